@@ -1,0 +1,31 @@
+// Jest covers everything below the screens; e2e/ covers the screens in a browser.
+const ES_MODULES = [
+  'cmu-pronouncing-dictionary',
+  'env-paths',
+  'is-safe-filename',
+  'n2words',
+  'ohash',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  testEnvironment: 'node',
+  roots: ['src', 'desktop', 'dev'],
+  testMatch: ['**/__tests__/*.test.ts'],
+  testTimeout: 120_000,
+  transform: {
+    '\\.(ts|m?js)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
+};

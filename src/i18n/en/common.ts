@@ -1,0 +1,3 @@
+export const common = {
+  unexpected: 'Something went wrong: {{cause}}',
+} as const;

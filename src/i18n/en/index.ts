@@ -1,0 +1,23 @@
+import { cli } from './cli';
+import { common } from './common';
+import { create } from './create';
+import { generation } from './generation';
+import { library } from './library';
+import { music } from './music';
+import { photo } from './photo';
+import { photoStep } from './photoStep';
+import { player } from './player';
+import { writing } from './writing';
+
+export const en = {
+  cli,
+  common,
+  create,
+  generation,
+  library,
+  music,
+  photo,
+  photoStep,
+  player,
+  writing,
+} as const;

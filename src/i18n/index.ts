@@ -1,0 +1,29 @@
+/** The interface's wording. It has no React in it, so the command line words its messages here too. */
+import { createInstance } from 'i18next';
+import { Problem } from '../problem';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Nothing here is rendered as HTML.
+  interpolation: { escapeValue: false },
+});
+
+export function describeError(error: unknown): string {
+  if (error instanceof Problem) {
+    return i18n.t(error.key, { ...error.values, defaultValue: error.key });
+  }
+  return i18n.t('common.unexpected', {
+    cause: error instanceof Error ? error.message : String(error),
+  });
+}

@@ -1,0 +1,50 @@
+/** A style is data: what the composer, the singer and the arranger each need to know of it. */
+import type { Mode } from '../score/key';
+
+/**
+ * One string per bar, in Roman numerals counted on the tonic's major scale in both modes, as
+ * `tonal` reads them: "I", "VIm7", "bVII". Chords that share a bar are joined by a space.
+ */
+export type Progression = readonly string[];
+
+export type Harmony = {
+  verse: readonly Progression[];
+  chorus: readonly Progression[];
+  bridge: readonly Progression[];
+  /** The two chords that close a chorus and the song; the second is the tonic. */
+  cadence: readonly [string, string];
+};
+
+/** Amounts run from 0 to 1. */
+export type MelodyManner = {
+  /** How often a stressed syllable anticipates its beat. */
+  syncopation: number;
+  /** The pace that suits the style, in syllables a second while a line is being sung. */
+  pace: number;
+  /** How firmly the tune keeps to the pentatonic scale. */
+  pentatonic: number;
+};
+
+/** Amounts run from 0 to 1. */
+export type VocalManner = {
+  register: 'higher' | 'lower';
+  vibrato: number;
+  scoop: number;
+  breathiness: number;
+  reverb: number;
+  echo: number;
+};
+
+export type Style = {
+  id: string;
+  name: string;
+  /** Other words that people use for it, for search and for reading a sentence. */
+  keywords: readonly string[];
+  tempo: { min: number; max: number };
+  beatsPerBar: 3 | 4;
+  /** As `Score.swing`. */
+  swing: number;
+  harmony: Record<Mode, Harmony>;
+  melody: MelodyManner;
+  vocal: VocalManner;
+};

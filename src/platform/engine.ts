@@ -1,0 +1,53 @@
+/** The native engine, which makes every sample. Each call runs off the JavaScript thread. */
+import type { BandClip } from '../music/arranger/bandClip';
+import type { Placed } from '../music/score/placed';
+import type { VocalClip } from '../music/singer/vocalClip';
+
+export type Mix = {
+  durationSec: number;
+  /** Files written by `sing` and by `play`. */
+  vocals: Placed<string>[];
+  band: Placed<string>[];
+  /** Vorbis comments. */
+  tags: Record<string, string>;
+  stems?: { vocals: string; band: string; lead: string };
+};
+
+export type Master = {
+  /** The gains that balanced the mix and brought it to its loudness. */
+  gains: { vocalsDb: number; bandDb: number };
+  /** Levels from 0 to 1, evenly spaced over the song. */
+  waveform: number[];
+};
+
+/** Paths are as in `Files`. A file appears whole or not at all. */
+export interface Engine {
+  /** How many calls are worth running at once. */
+  threads(): Promise<number>;
+  sing(clip: VocalClip, path: string): Promise<void>;
+  play(clip: BandClip, path: string): Promise<void>;
+  mix(mix: Mix, path: string): Promise<Master>;
+}
+
+/** What the Node-API addon and the TurboModule both offer: a named command, JSON in and JSON out. */
+export type EngineBinding = {
+  run(command: string, request: string): Promise<string>;
+};
+
+/** `folders` are absolute: the shipped assets, and the home that paths are relative to. */
+export function createEngine(
+  binding: EngineBinding,
+  folders: { assets: string; home: string },
+): Engine {
+  async function run<T>(command: string, request: object): Promise<T> {
+    return JSON.parse(
+      await binding.run(command, JSON.stringify({ ...request, folders })),
+    );
+  }
+  return {
+    threads: () => run('threads', {}),
+    sing: (clip, path) => run('sing', { clip, path }),
+    play: (clip, path) => run('play', { clip, path }),
+    mix: (mix, path) => run('mix', { mix, path }),
+  };
+}

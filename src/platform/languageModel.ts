@@ -1,0 +1,25 @@
+/** The system's language model on a phone, and a small open one on desktop. */
+import type { Language } from '../music/score/proposal';
+
+export type Availability =
+  | 'available'
+  | 'unsupportedDevice'
+  | 'unsupportedLanguage'
+  | 'switchedOff'
+  | 'notReady';
+
+export type Question = {
+  instructions: string;
+  prompt: string;
+  maxTokens: number;
+  temperature: number;
+  seed: number;
+};
+
+export type Answer =
+  { kind: 'text'; text: string } | { kind: 'refused' } | { kind: 'busy' };
+
+export interface LanguageModel {
+  availability(language: Language): Promise<Availability>;
+  ask(question: Question, signal: AbortSignal): Promise<Answer>;
+}

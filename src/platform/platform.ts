@@ -1,0 +1,18 @@
+/** Everything outside the app. Each entry point builds one of these, and screens never import an adapter. */
+import type { Database } from './database';
+import type { Engine } from './engine';
+import type { Files } from './files';
+import type { Images } from './images';
+import type { LanguageModel } from './languageModel';
+import type { Playback } from './playback';
+import type { Recognition } from './recognition';
+
+export type Platform = {
+  database: Database;
+  engine: Engine;
+  files: Files;
+  images: Images;
+  languageModel: LanguageModel;
+  recognition: Recognition;
+  Playback: Playback;
+};

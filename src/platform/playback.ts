@@ -1,0 +1,18 @@
+/** The loudspeaker: a component that draws nothing and plays one file. */
+import type { ComponentType, Ref } from 'react';
+
+export type PlaybackHandle = { seek(seconds: number): void };
+
+export type PlaybackProps = {
+  ref: Ref<PlaybackHandle>;
+  uri: string;
+  paused: boolean;
+  /** Comes a few times a second; the player interpolates between reports. */
+  onPosition(seconds: number): void;
+  /** The system stopped the sound: a call, or unplugged headphones. */
+  onInterrupted(): void;
+  onEnd(): void;
+  onError(): void;
+};
+
+export type Playback = ComponentType<PlaybackProps>;

@@ -1,0 +1,72 @@
+/** What the library stores. Times are milliseconds since 1970; paths are as in `Files`. */
+import type {
+  Format,
+  Language,
+  Mood,
+  Proposal,
+  Quality,
+} from '../music/score/proposal';
+import type { Score } from '../music/score/score';
+import type { Master } from '../platform/engine';
+import type { Rect } from '../platform/images';
+
+/** What the user brought. */
+export type Source = {
+  kind: 'text' | 'photo';
+  text: string | null;
+  mediaPath: string | null;
+  ocrText: string | null;
+};
+
+export type Song = {
+  id: string;
+  groupId: string;
+  parentId: string | null;
+  versionKind: 'original';
+  title: string;
+  styleId: string;
+  mood: Mood;
+  language: Language;
+  key: string;
+  tempo: number;
+  durationSec: number;
+  format: Format;
+  formatAnswer: string;
+  quality: Quality;
+  audioPath: string;
+  audioCodec: 'flac';
+  coverPath: string;
+  sourceId: string;
+  hearted: boolean;
+  playCount: number;
+  createdAt: number;
+};
+
+/** A song with the parts that are too large for a list. */
+export type WholeSong = Song & { score: Score; master: Master };
+
+/** Everything that decides a song: the same order gives the same audio. */
+export type Order = {
+  proposal: Proposal;
+  quality: Quality;
+  seed: number;
+  source: Source;
+  /** The square of the source's photo that becomes the cover. Without it, the cover is drawn from the melody. */
+  coverSquare?: Rect;
+};
+
+export type JobState =
+  'queued' | 'running' | 'paused' | 'done' | 'failed' | 'cancelled';
+export type Stage = 'composing' | 'singing' | 'playing' | 'mixing';
+
+export type Job = {
+  id: string;
+  songId: string;
+  order: Order;
+  state: JobState;
+  stage: Stage;
+  /** From 0 to 1. */
+  progress: number;
+  /** Why it failed, worded for the user. */
+  error: string | null;
+};
