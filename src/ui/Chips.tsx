@@ -1,0 +1,74 @@
+/** A labelled choice among short words, which wrap. The chosen one is ticked. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CORNER, SIZE, SPACE, STROKE } from '../theme/measures';
+import { themedStyles } from '../theme/palette';
+import type { Choice } from './choice';
+import { Icon } from './Icon';
+import { Labelled } from './Labelled';
+import type { Labels } from './Labelled';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Chips<T extends string>({
+  hint,
+  error,
+  ...choice
+}: Choice<T> & Labels): ReactElement {
+  return (
+    <Labelled label={choice.label} hint={hint} error={error}>
+      <ChipGroup {...choice} />
+    </Labelled>
+  );
+}
+
+/** The chips alone, for a place that shows their label itself. */
+export function ChipGroup<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Choice<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, chosen && styles.chosen]}
+          >
+            {chosen && <Icon name="check" size={SIZE.smallIcon} />}
+            <Text tone={chosen ? 'ink' : 'secondary'} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const TICK_WIDTH = SIZE.smallIcon + SPACE.xs;
+
+const useStyles = themedStyles(palette => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    // The tick takes its room from the padding, so choosing a chip moves none of the others.
+    paddingHorizontal: SPACE.sm + TICK_WIDTH / 2,
+    borderWidth: STROKE.outline,
+    borderRadius: CORNER,
+    borderColor: palette.rule,
+  },
+  chosen: { paddingHorizontal: SPACE.sm, borderColor: palette.ink },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,54 @@
+/** The app's icons: thin line art on a grid of 24. They are never spoken; their control is. */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { SIZE, STROKE } from '../theme/measures';
+import { usePalette } from '../theme/palette';
+import type { Tone } from './Text';
+
+const GRID = 24;
+
+const PATHS = {
+  add: 'M12 5v14M5 12h14',
+  again: 'M19.5 12a7.5 7.5 0 1 1-2.4-5.5L19.5 9M19.5 4v5h-5',
+  alert: 'M12 3.5 21.5 20h-19zM12 10v4.5M12 17.2v.1',
+  back: 'M11 5l-7 7 7 7M4 12h16',
+  check: 'M4.5 12.5l5 5 10-11',
+  close: 'M6 6l12 12M18 6 6 18',
+  down: 'M6 9l6 6 6-6',
+  forward: 'M9 5l7 7-7 7',
+  heart:
+    'M12 20C6.5 16 3.5 12.8 3.5 9.2A4.5 4.5 0 0 1 12 7.1a4.5 4.5 0 0 1 8.5 2.1c0 3.6-3 6.8-8.5 10.8z',
+  info: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 11v5.5M12 7.7v.1',
+  next: 'M6 6v12l9.5-6zM18 6v12',
+  pause: 'M7 5h3v14H7zM14 5h3v14h-3z',
+  play: 'M8 5v14l11-7z',
+  previous: 'M18 6v12l-9.5-6zM6 6v12',
+} as const;
+
+export type IconName = keyof typeof PATHS;
+
+type Props = { name: IconName; tone?: Tone; size?: number; solid?: boolean };
+
+export function Icon({
+  name,
+  tone = 'ink',
+  size = SIZE.icon,
+  solid = false,
+}: Props): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox={`0 0 ${GRID} ${GRID}`}>
+        <Path
+          d={PATHS[name]}
+          fill={solid ? color : 'none'}
+          stroke={color}
+          strokeWidth={STROKE.pen}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
