@@ -1,6 +1,8 @@
 // Jest covers everything below the screens; e2e/ covers the screens in a browser.
 const ES_MODULES = [
   'cmu-pronouncing-dictionary',
+  'd3-path',
+  'd3-shape',
   'env-paths',
   'is-safe-filename',
   'n2words',

@@ -1,4 +1,6 @@
-/** The SQLite file. Only `storage/` speaks SQL to it. */
+/** The SQLite file. Only `storage/` speaks SQL to it. Adapters enforce foreign keys. */
+
+export const DATABASE_FILE = 'library.sqlite';
 
 export type SqlValue = string | number | null;
 export type Statement = [sql: string, values?: SqlValue[]];

@@ -1,1 +1,7 @@
-export const generation = {} as const;
+export const generation = {
+  noSpace:
+    'This song needs {{needed}} MB of free space, and {{free}} MB is left. Free some space and try again.',
+  newerLibrary:
+    'This library was saved by a newer Linnet. Update the app to open it.',
+  songGone: 'This song is no longer in your library.',
+} as const;

@@ -1,0 +1,70 @@
+/** From an order to a song's files. The app's jobs and the command line both go through here. */
+import { checkProposal } from '../music/composer/check';
+import { compose } from '../music/composer/compose';
+import { loadPronouncer } from '../music/lyrics/pronouncer';
+import type { Score } from '../music/score/score';
+import { runInSlices } from '../music/work';
+import type { Mix } from '../platform/engine';
+import type { Platform } from '../platform/platform';
+import type { Order, WholeSong } from '../storage/records';
+import { drawMelodyCover } from './melodyCover';
+import type { Watcher } from './progress';
+import { render } from './render';
+import { requireSpaceForSong } from './space';
+
+const COVER_SIDE = 1024;
+
+export type Studio = Pick<Platform, 'engine' | 'files' | 'images'>;
+export type Recording = Pick<
+  WholeSong,
+  'score' | 'master' | 'audioPath' | 'coverPath'
+>;
+
+/** Throws the first thing that stands in the order's way. */
+export async function checkOrder(
+  { files }: Studio,
+  { proposal }: Order,
+): Promise<void> {
+  const [fault] = checkProposal(
+    proposal,
+    await loadPronouncer(proposal.language),
+  );
+  if (fault) {
+    throw fault.problem;
+  }
+  await requireSpaceForSong(files, proposal.durationSec);
+}
+
+export async function writeScore({ proposal, seed }: Order): Promise<Score> {
+  return runInSlices(
+    compose(proposal, await loadPronouncer(proposal.language), seed),
+  );
+}
+
+export async function recordSong(
+  studio: Studio,
+  { quality, source, coverSquare }: Order,
+  score: Score,
+  to: { folder: string; checkpoint: string; stems?: Mix['stems'] },
+  watcher: Watcher,
+): Promise<Recording> {
+  const audioPath = `${to.folder}/song.flac`;
+  const coverPath = `${to.folder}/cover.jpg`;
+  await studio.files.makeFolder(to.folder);
+  if (coverSquare && source.mediaPath) {
+    await studio.images.crop(
+      source.mediaPath,
+      coverSquare,
+      COVER_SIDE,
+      coverPath,
+    );
+  } else {
+    await studio.images.draw(drawMelodyCover(score, COVER_SIDE), coverPath);
+  }
+  const master = await render(
+    studio,
+    { ...to, score, quality, audioPath },
+    watcher,
+  );
+  return { score, master, audioPath, coverPath };
+}

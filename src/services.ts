@@ -1,0 +1,17 @@
+/** What screens work with, built once from an entry point's adapters. */
+import { openJobs, type Jobs } from './generation/jobs';
+import type { Platform } from './platform/platform';
+import { openJobRecords } from './storage/jobRecords';
+import { openLibrary, type Library } from './storage/library';
+import { migrate } from './storage/schema';
+
+export type Services = { platform: Platform; library: Library; jobs: Jobs };
+
+export async function startServices(platform: Platform): Promise<Services> {
+  await migrate(platform.database);
+  return {
+    platform,
+    library: openLibrary(platform.database),
+    jobs: await openJobs(platform, openJobRecords(platform)),
+  };
+}

@@ -1,0 +1,68 @@
+/** The repository of jobs. A job ends in one transaction, which also discards the files it no longer needs. */
+import { checkpointFolder, songFolder, sourceFolder } from './folders';
+import { insertSong } from './library';
+import type { Job, WholeSong } from './records';
+import { insert, update } from './sql';
+import { discard, emptyTrash, type Stores } from './trash';
+
+const UNFINISHED = "state NOT IN ('done', 'cancelled')";
+
+export type JobStatus = Pick<Job, 'state' | 'stage' | 'progress' | 'error'>;
+
+export interface JobRecords {
+  /** The unfinished jobs, oldest first. Those that a crash interrupted come back paused. */
+  reopen(): Promise<Job[]>;
+  add(job: Job): Promise<void>;
+  save(id: string, status: JobStatus): Promise<void>;
+  finish(job: Job, song: WholeSong): Promise<void>;
+  cancel(job: Job): Promise<void>;
+}
+
+export function openJobRecords(stores: Stores): JobRecords {
+  const { database } = stores;
+  // A file that won't go stays listed for the next sweep, and must not undo a finished job.
+  const sweep = (): Promise<void> => emptyTrash(stores).catch(() => {});
+  return {
+    async reopen() {
+      await sweep();
+      const rows = await database.select<
+        Omit<Job, 'order'> & { params: string }
+      >(`SELECT * FROM jobs WHERE ${UNFINISHED} ORDER BY rowid`);
+      return rows.map(({ params, ...job }) => ({
+        ...job,
+        order: JSON.parse(params),
+        state: job.state === 'failed' ? 'failed' : 'paused',
+      }));
+    },
+    add: ({ order, ...job }) =>
+      database.write([
+        insert('jobs', { ...job, params: JSON.stringify(order) }),
+      ]),
+    save: (id, { state, stage, progress, error }) =>
+      database.write([
+        [
+          `UPDATE jobs SET state = ?, stage = ?, progress = ?, error = ? WHERE id = ? AND ${UNFINISHED}`,
+          [state, stage, progress, error, id],
+        ],
+      ]),
+    async finish(job, song) {
+      await database.write([
+        insert('sources', { id: song.sourceId, ...job.order.source }),
+        ...insertSong(song),
+        // An ended job keeps none of the user's words.
+        update('jobs', job.id, { state: 'done', progress: 1, params: '{}' }),
+        discard(checkpointFolder(job.id)),
+      ]);
+      await sweep();
+    },
+    async cancel({ id, songId }) {
+      await database.write([
+        update('jobs', id, { state: 'cancelled', params: '{}' }),
+        ...[checkpointFolder(id), songFolder(songId), sourceFolder(songId)].map(
+          discard,
+        ),
+      ]);
+      await sweep();
+    },
+  };
+}
