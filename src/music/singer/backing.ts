@@ -1,0 +1,59 @@
+/** The singers behind the lead in a chorus. */
+import { deriveSeed } from '../random';
+import type { Score } from '../score/score';
+import { takeOf, type Delivery } from './expression';
+import { harmonise, type Side } from './harmonise';
+import type { TimedNote } from './phrasing';
+import type { VocalPart } from './vocalClip';
+
+/** A singer with no side doubles the tune. */
+type Singer = Pick<VocalPart, 'gainDb' | 'pan' | 'lateSec' | 'formantScale'> & {
+  side?: Side;
+};
+
+export type Choir = readonly Singer[];
+
+export const CHORUS: Choir = [
+  { gainDb: -14, pan: -0.7, lateSec: 0.014, formantScale: 0.98 },
+  { gainDb: -12, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
+];
+export const LAST_CHORUS: Choir = [
+  { gainDb: -14, pan: -0.85, lateSec: 0.014, formantScale: 0.98 },
+  { gainDb: -14, pan: 0.85, lateSec: 0.02, formantScale: 1.015 },
+  { gainDb: -11, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
+  { gainDb: -12, pan: -0.5, lateSec: 0.011, formantScale: 0.97, side: 'below' },
+];
+
+const CONSONANTS_DB = -9;
+/** Backing singers sing plainer than the lead, and may go a little outside its range. */
+const ORNAMENT_SHARE = 0.4;
+const EXTRA_RANGE_SEMITONES = 3;
+
+export function backingOf(
+  choir: Choir,
+  score: Score,
+  notes: TimedNote[],
+  delivery: Delivery,
+  seed: number,
+): VocalPart[] {
+  const { voice, manner } = delivery;
+  const plain = {
+    ...manner,
+    vibrato: manner.vibrato * ORNAMENT_SHARE,
+    scoop: manner.scoop * ORNAMENT_SHARE,
+  };
+  const range = {
+    low: voice.range.low - EXTRA_RANGE_SEMITONES,
+    high: voice.range.high + EXTRA_RANGE_SEMITONES,
+  };
+  return choir.map(({ side, ...singer }, index) => ({
+    ...takeOf(
+      side ? harmonise(score, notes, side, range) : notes,
+      { ...delivery, manner: plain },
+      deriveSeed(seed, 'backing', index),
+    ),
+    ...singer,
+    formantScale: singer.formantScale * voice.formantScale,
+    consonantsDb: CONSONANTS_DB,
+  }));
+}

@@ -1,0 +1,42 @@
+/** Spells syllables as the tokens that a voice reads, and says how a singer leans on each consonant. */
+import type { Syllable } from '../score/score';
+import type { Token } from './vocalClip';
+
+/** Sung consonants against spoken ones. The symbols cover every language's. */
+const CONSONANTS = [
+  { symbols: 'szʃʒɕʂ', stretch: 1.15, gainDb: 1 },
+  { symbols: 'fvθðhxçχɸβɣ', stretch: 1.25, gainDb: 6 },
+  { symbols: 'mnŋɲɳɴ', stretch: 1.4, gainDb: 2 },
+  { symbols: 'wjlɹɥʎʁʋɻ', stretch: 1.4, gainDb: 2 },
+  { symbols: 'ptkbdɡʈɖcɟq', stretch: 1.05, gainDb: 6 },
+  { symbols: 'ʧʤʦʣʨʥ', stretch: 1.05, gainDb: 2 },
+];
+const DIPHTHONGS = /^[WIAOY]/;
+
+export const PHRASE_START: readonly Token[] = [{ symbol: '$' }];
+export const PHRASE_END: readonly Token[] = [{ symbol: '!' }, { symbol: '$' }];
+export const WORD_BREAK: Token = { symbol: ' ' };
+
+export type Spelling = {
+  onset: Token[];
+  vowel: Token[];
+  coda: Token[];
+  glides: boolean;
+};
+
+function consonant(symbol: string): Token {
+  const kind = CONSONANTS.find(({ symbols }) => symbols.includes(symbol));
+  return kind
+    ? { symbol, stretch: kind.stretch, gainDb: kind.gainDb }
+    : { symbol };
+}
+
+/** The voices learnt every vowel with a stress mark before it. */
+export function spell({ onset, vowel, coda, stressed }: Syllable): Spelling {
+  return {
+    onset: [...onset].map(consonant),
+    vowel: [stressed ? 'ˈ' : 'ˌ', ...vowel].map(symbol => ({ symbol })),
+    coda: [...coda].map(consonant),
+    glides: DIPHTHONGS.test(vowel),
+  };
+}
