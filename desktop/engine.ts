@@ -1,0 +1,14 @@
+/** The engine on a desktop: the Node-API addon that set-up compiles from engine/. */
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { createEngine, type Engine } from '../src/platform/engine';
+import { ASSETS, ROOT } from './folders';
+
+const ADDON = path.join(ROOT, 'build', 'engine', 'linnet.node');
+
+export function openEngine(home: string): Engine {
+  return createEngine(createRequire(ADDON)(ADDON), {
+    assets: ASSETS,
+    home: path.resolve(home),
+  });
+}
