@@ -1,5 +1,6 @@
 /** A style is data: what the composer, the singer and the arranger each need to know of it. */
 import type { Mode } from '../score/key';
+import type { Band } from './band';
 
 /**
  * One string per bar, in Roman numerals counted on the tonic's major scale in both modes, as
@@ -47,4 +48,5 @@ export type Style = {
   harmony: Record<Mode, Harmony>;
   melody: MelodyManner;
   vocal: VocalManner;
+  band: Band;
 };

@@ -1,5 +1,9 @@
 /** Caribbean styles. */
+import { FILLS } from '../library/fills';
+import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
+import { HELD, PLAYERS } from '../library/players';
+import { KITS, SOUNDS } from '../library/sounds';
 import type { Style } from '../style';
 
 export const CARIBBEAN: readonly Style[] = [
@@ -19,6 +23,80 @@ export const CARIBBEAN: readonly Style[] = [
       breathiness: 0.2,
       reverb: 0.3,
       echo: 0.5,
+    },
+    band: {
+      roomSec: 1.4,
+      core: [
+        {
+          role: 'drums',
+          sound: KITS.studio,
+          channel: { gainDb: 0 },
+          plays: GROOVES.oneDrop,
+          fills: FILLS.timbales,
+        },
+        {
+          role: 'bass',
+          sound: SOUNDS.fingeredBass,
+          channel: { gainDb: 2, lowPassHz: 700 },
+          centre: 36,
+          plays: {
+            0: 'X - - .',
+            1: ['X- xx 5- .. | X- xx 3- 5.', 'X- -x 3- 5. | X- x. .. 5a'],
+            3: 'X- xx 5- 3. | X- xx 85 -a',
+          },
+        },
+        {
+          role: 'guitar',
+          sound: SOUNDS.cleanGuitar,
+          channel: { gainDb: -5, pan: 0.45, highPassHz: 320, echo: 0.1 },
+          grip: 'high',
+          plays: {
+            0: '. X.. . X..',
+            2: '. X.. . X.. | . X.. . X.u.',
+            3: '. X.u. . X.u.',
+          },
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.brass,
+          channel: { gainDb: -1, echo: 0.2 },
+          centre: 68,
+        },
+      ],
+      extras: [
+        {
+          role: 'keys',
+          sound: SOUNDS.organ,
+          channel: { gainDb: -11, pan: -0.55 },
+          voicing: 'triad',
+          centre: 58,
+          plays: { 1: '..x. ..x. ..x. ..x.', 2: '..x. o.x. ..x. o.x.' },
+        },
+        {
+          role: 'keys',
+          sound: SOUNDS.piano,
+          channel: { gainDb: -7, pan: -0.3, highPassHz: 280 },
+          voicing: 'close',
+          centre: 67,
+          plays: { 2: '. X.. . X..' },
+        },
+        {
+          role: 'answers',
+          name: 'Horn answers',
+          sound: SOUNDS.brass,
+          channel: { gainDb: -5, pan: 0.25 },
+          centre: 69,
+        },
+        { ...PLAYERS.handDrums, plays: { 3: GROOVES.handDrums[3] } },
+        {
+          ...PLAYERS.pad,
+          sound: SOUNDS.rockOrgan,
+          channel: { gainDb: -16, pan: 0.3 },
+          voicing: 'triad',
+          centre: 74,
+          plays: { 4: HELD },
+        },
+      ],
     },
   },
 ];

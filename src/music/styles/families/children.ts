@@ -1,5 +1,7 @@
 /** Music for children. */
 import { HARMONIES } from '../library/harmonies';
+import { HELD, PLAYERS } from '../library/players';
+import { SOUNDS } from '../library/sounds';
 import type { Style } from '../style';
 
 export const CHILDREN: readonly Style[] = [
@@ -19,6 +21,62 @@ export const CHILDREN: readonly Style[] = [
       breathiness: 0.65,
       reverb: 0.55,
       echo: 0.1,
+    },
+    band: {
+      roomSec: 2.3,
+      core: [
+        {
+          role: 'keys',
+          sound: SOUNDS.musicBox,
+          channel: { gainDb: -6, pan: 0.3 },
+          voicing: 'triad',
+          centre: 77,
+          touch: 'ring',
+          plays: {
+            0: '1 3 2',
+            1: ['1 o o', '1 2 3 | 4 3 2'],
+            2: ['1 32 3', '12 3 4 | 3 2 3'],
+            3: '12 34 32',
+          },
+        },
+        {
+          role: 'bass',
+          name: 'Harp, left hand',
+          sound: SOUNDS.harp,
+          channel: { gainDb: -2, pan: -0.15 },
+          centre: 46,
+          touch: 'ring',
+          plays: { 0: 'x - -', 1: 'x 5 8', 3: 'X5 8 5' },
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.celesta,
+          channel: { gainDb: 0, pan: -0.1 },
+          centre: 77,
+        },
+      ],
+      extras: [
+        {
+          role: 'keys',
+          sound: SOUNDS.harp,
+          channel: { gainDb: -8, pan: -0.45, highPassHz: 140 },
+          voicing: 'triad',
+          centre: 62,
+          touch: 'ring',
+          plays: { 2: '. o o', 4: '. x o' },
+        },
+        {
+          ...PLAYERS.lowStrings,
+          channel: { gainDb: -15, pan: 0.2, lowPassHz: 2500 },
+          plays: { 3: HELD },
+        },
+        {
+          role: 'answers',
+          sound: SOUNDS.glockenspiel,
+          channel: { gainDb: -10, pan: -0.4 },
+          centre: 84,
+        },
+      ],
     },
   },
 ];

@@ -1,5 +1,10 @@
 /** Dance music made of synthesisers and drum machines. */
+import { FILLS } from '../library/fills';
+import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
+import { HELD, PLAYERS } from '../library/players';
+import { KITS } from '../library/sounds';
+import { SYNTHS } from '../library/synths';
 import type { Style } from '../style';
 
 export const ELECTRONIC: readonly Style[] = [
@@ -19,6 +24,79 @@ export const ELECTRONIC: readonly Style[] = [
       breathiness: 0.35,
       reverb: 0.45,
       echo: 0.55,
+    },
+    band: {
+      roomSec: 1.9,
+      lilt: 0.55,
+      core: [
+        {
+          role: 'drums',
+          sound: KITS.punchyMachine,
+          channel: { gainDb: 1 },
+          plays: GROOVES.house,
+          fills: FILLS.snareRoll,
+        },
+        {
+          role: 'bass',
+          sound: SYNTHS.clubBass,
+          channel: { gainDb: 0, pump: 0.5 },
+          centre: 35,
+          plays: {
+            1: '.X .X .X .X',
+            2: ['.X .X .X .x.8', '.X ..Xx .X .8'],
+            3: '..X- .x.X -.X- .8.a',
+          },
+        },
+        {
+          role: 'keys',
+          sound: SYNTHS.stab,
+          channel: { gainDb: -7, pump: 0.35, pan: -0.15 },
+          voicing: 'close',
+          centre: 62,
+          plays: {
+            0: 'x- -o -- o-',
+            1: ['x-.. ..o- . .', '. .x . .o-.'],
+            2: 'x-.x -.x- . .x',
+            3: 'X-.x -.X- ..x- .x-.',
+          },
+        },
+        {
+          role: 'tune',
+          sound: SYNTHS.brightLead,
+          channel: { gainDb: -2, pump: 0.3 },
+          centre: 74,
+        },
+      ],
+      extras: [
+        { ...PLAYERS.pad, channel: { gainDb: -11, pump: 0.75 } },
+        {
+          role: 'keys',
+          sound: SYNTHS.pluck,
+          channel: { gainDb: -10, pan: 0.5, pump: 0.4, echo: 0.3 },
+          voicing: 'triad',
+          centre: 74,
+          plays: {
+            3: ['1.31 .31. 4.31 .32.', '.13. 41.3 .14. 3.2.'],
+            4: '1341 3413 4134 1342',
+          },
+        },
+        PLAYERS.riser,
+        {
+          role: 'answers',
+          sound: SYNTHS.bell,
+          channel: { gainDb: -6, pan: -0.4 },
+          centre: 79,
+        },
+        { ...PLAYERS.shaker, channel: { gainDb: -9, pan: -0.45, pump: 0.4 } },
+        {
+          ...PLAYERS.pad,
+          sound: SYNTHS.wideSaws,
+          channel: { gainDb: -13, pump: 0.85 },
+          voicing: 'triad',
+          centre: 72,
+          plays: { 4: HELD },
+        },
+      ],
     },
   },
 ];

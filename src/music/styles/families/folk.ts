@@ -1,5 +1,9 @@
 /** Songs around an acoustic guitar. */
+import { FILLS } from '../library/fills';
+import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
+import { PLAYERS } from '../library/players';
+import { KITS, SOUNDS } from '../library/sounds';
 import type { Style } from '../style';
 
 export const FOLK: readonly Style[] = [
@@ -25,6 +29,91 @@ export const FOLK: readonly Style[] = [
       breathiness: 0.3,
       reverb: 0.28,
       echo: 0.05,
+    },
+    band: {
+      roomSec: 1.3,
+      core: [
+        {
+          role: 'guitar',
+          sound: SOUNDS.steelGuitar,
+          channel: { gainDb: -4, pan: -0.3, highPassHz: 85 },
+          grip: 'open',
+          touch: 'ring',
+          plays: {
+            0: 'B3 21 -2 3-',
+            1: ['B- b2 B1 b2', 'B3 b1 B2 b3'],
+            2: ['B ou b ou', 'B.2. b1.3 B.2. b.1.'],
+            3: 'X. xu .u xu',
+            4: 'X.ou X.ou xuou X.ou',
+          },
+        },
+        {
+          role: 'bass',
+          sound: SOUNDS.uprightBass,
+          channel: { gainDb: -2 },
+          centre: 37,
+          plays: {
+            1: 'x - - .',
+            2: 'x -. 5 -.',
+            3: 'X -. 5 -. | X -. 5 a',
+            4: 'X -x 5 -. | X 3 5 a',
+          },
+        },
+        {
+          role: 'drums',
+          sound: KITS.brushes,
+          channel: { gainDb: -3 },
+          plays: GROOVES.train,
+          fills: FILLS.gentle,
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.harmonica,
+          channel: { gainDb: -2, pan: 0.1 },
+          centre: 72,
+        },
+      ],
+      extras: [
+        {
+          role: 'guitar',
+          name: 'High guitar',
+          sound: SOUNDS.steelGuitar,
+          channel: { gainDb: -9, pan: 0.65, highPassHz: 220 },
+          grip: 'high',
+          touch: 'ring',
+          plays: {
+            1: 'o - - - | - - - -',
+            2: '. P . P',
+            3: '31 23 12 31',
+            4: '3213 2132 1321 3212',
+          },
+        },
+        {
+          role: 'answers',
+          sound: SOUNDS.nylonGuitar,
+          channel: { gainDb: -2, pan: 0.35 },
+          centre: 69,
+        },
+        {
+          role: 'keys',
+          sound: SOUNDS.cello,
+          channel: { gainDb: -10, pan: 0.25 },
+          voicing: 'triad',
+          centre: 56,
+          touch: 'tie',
+          plays: { 0: '1', 1: '.', 3: '1' },
+        },
+        PLAYERS.shaker,
+        {
+          role: 'keys',
+          sound: SOUNDS.piano,
+          channel: { gainDb: -10, pan: -0.55 },
+          voicing: 'open',
+          centre: 64,
+          touch: 'ring',
+          plays: { 4: 'X- -x -- --' },
+        },
+      ],
     },
   },
 ];

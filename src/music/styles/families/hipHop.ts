@@ -1,5 +1,10 @@
 /** Hip-hop beats. */
+import { FILLS } from '../library/fills';
+import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
+import { PLAYERS } from '../library/players';
+import { KITS, SOUNDS } from '../library/sounds';
+import { SYNTHS } from '../library/synths';
 import type { Style } from '../style';
 
 export const HIP_HOP: readonly Style[] = [
@@ -19,6 +24,72 @@ export const HIP_HOP: readonly Style[] = [
       breathiness: 0.2,
       reverb: 0.3,
       echo: 0.45,
+    },
+    band: {
+      roomSec: 2,
+      core: [
+        {
+          role: 'drums',
+          sound: KITS.deepMachine,
+          channel: { gainDb: 0 },
+          plays: GROOVES.trap,
+          fills: FILLS.stutter,
+        },
+        {
+          role: 'bass',
+          sound: SYNTHS.boomBass,
+          channel: { gainDb: 1 },
+          centre: 33,
+          plays: {
+            1: 'X - - - | -. .x - -.',
+            2: 'X- -- -. .x | -. X- -- -. | X- -- -. x- | -. .X -. x-',
+            3: 'X- -- -. .x | -. X- -- 8. | X- -- -. x- | -. .X -. 85',
+          },
+        },
+        {
+          role: 'keys',
+          sound: SYNTHS.bell,
+          channel: { gainDb: -7, pan: 0.25, echo: 0.2 },
+          voicing: 'triad',
+          centre: 72,
+          touch: 'ring',
+          plays: {
+            0: '1 3 2 3',
+            1: ['1- -3 -- 2- | 1- -3 -- 42', '3- 2- 1- -2 | 3- 4- 1- --'],
+            3: '13 24 -3 23',
+          },
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.flute,
+          channel: { gainDb: -2, echo: 0.3 },
+          centre: 77,
+        },
+      ],
+      extras: [
+        {
+          ...PLAYERS.pad,
+          channel: { gainDb: -13, lowPassHz: 900 },
+          centre: 58,
+        },
+        {
+          role: 'keys',
+          sound: SOUNDS.piano,
+          channel: { gainDb: -7, pan: -0.4, lowPassHz: 2200, chorus: 0.3 },
+          voicing: 'open',
+          centre: 60,
+          touch: 'ring',
+          plays: { 2: 'x - - -', 4: 'X- -x -- x-' },
+        },
+        {
+          role: 'answers',
+          sound: SYNTHS.pluck,
+          channel: { gainDb: -6, pan: -0.45 },
+          centre: 76,
+        },
+        PLAYERS.riser,
+        PLAYERS.highStrings,
+      ],
     },
   },
 ];

@@ -1,5 +1,9 @@
 /** Latin American styles. */
+import { FILLS } from '../library/fills';
+import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
+import { HELD, PLAYERS } from '../library/players';
+import { KITS, SOUNDS } from '../library/sounds';
 import type { Style } from '../style';
 
 export const LATIN: readonly Style[] = [
@@ -19,6 +23,73 @@ export const LATIN: readonly Style[] = [
       breathiness: 0.6,
       reverb: 0.3,
       echo: 0.05,
+    },
+    band: {
+      roomSec: 1.3,
+      core: [
+        {
+          role: 'guitar',
+          sound: SOUNDS.nylonGuitar,
+          channel: { gainDb: -3, pan: -0.3 },
+          grip: 'open',
+          plays: {
+            0: 'P- -P -- P- | -. P- -P --',
+            1: ['P- P- .P -P | -P -. P- P.', 'P- .P -. P- | .. P- .P -.'],
+            3: 'P- P. .P -P | -P .P -. P.',
+          },
+        },
+        {
+          role: 'bass',
+          sound: SOUNDS.uprightBass,
+          channel: { gainDb: -1 },
+          centre: 38,
+          plays: {
+            0: 'x - 5 -',
+            1: 'x- -o 5- -.',
+            2: 'x- -o 5- -5 | x- -o 5- -a',
+            4: 'X- -5 8- 5a',
+          },
+        },
+        {
+          role: 'drums',
+          sound: KITS.brushes,
+          channel: { gainDb: -4 },
+          plays: GROOVES.bossa,
+          fills: FILLS.gentle,
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.flute,
+          channel: { gainDb: -1, pan: 0.1 },
+          centre: 76,
+        },
+      ],
+      extras: [
+        {
+          role: 'guitar',
+          name: 'Nylon guitar, thumb',
+          sound: SOUNDS.nylonGuitar,
+          channel: { gainDb: -7, pan: -0.3, highPassHz: 120 },
+          grip: 'open',
+          plays: { 0: 'B - b -' },
+        },
+        {
+          role: 'keys',
+          sound: SOUNDS.electricPiano,
+          channel: { gainDb: -11, pan: 0.5 },
+          voicing: 'close',
+          centre: 64,
+          plays: { 2: 'o - - - | - - - .', 3: 'x- -- .o -- | -. o- -- -.' },
+        },
+        {
+          role: 'answers',
+          sound: SOUNDS.vibraphone,
+          channel: { gainDb: -5, pan: 0.4 },
+          centre: 75,
+        },
+        { ...PLAYERS.handDrums, channel: { gainDb: -9, pan: 0.45 } },
+        { ...PLAYERS.lowStrings, centre: 66, plays: { 4: HELD } },
+      ],
     },
   },
 ];

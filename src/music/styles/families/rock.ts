@@ -1,5 +1,9 @@
 /** Bands of electric guitars, bass and drums. */
+import { FILLS } from '../library/fills';
+import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
+import { HELD, PLAYERS } from '../library/players';
+import { KITS, SOUNDS } from '../library/sounds';
 import type { Style } from '../style';
 
 export const ROCK: readonly Style[] = [
@@ -19,6 +23,93 @@ export const ROCK: readonly Style[] = [
       breathiness: 0.1,
       reverb: 0.28,
       echo: 0.25,
+    },
+    band: {
+      roomSec: 1.2,
+      core: [
+        {
+          role: 'drums',
+          sound: KITS.power,
+          channel: { gainDb: 0 },
+          plays: GROOVES.rock,
+          fills: FILLS.toms,
+        },
+        {
+          role: 'bass',
+          sound: SOUNDS.pickedBass,
+          channel: { gainDb: -1, drive: 0.15 },
+          centre: 35,
+          plays: {
+            0: 'x - - -',
+            1: 'Xx xx Xx xx | Xx xx Xx xa',
+            3: 'Xx xX xx Xa',
+            4: 'Xx xX xx Xa | Xx xX x8 5a',
+          },
+        },
+        {
+          role: 'guitar',
+          sound: SOUNDS.drivenGuitar,
+          channel: { gainDb: -8, pan: -0.6 },
+          grip: 'power',
+          plays: {
+            0: 'x - - -',
+            1: ['xm mm mm mm', 'xm mx mm xm'],
+            2: ['X- mm X- mm', 'Xm mX mm Xm'],
+            3: 'X- xX -x Xx',
+            4: 'Xx xX xx Xx',
+          },
+        },
+        {
+          role: 'tune',
+          name: 'Lead guitar',
+          sound: SOUNDS.drivenGuitar,
+          channel: { gainDb: 0, pan: 0.1, reverb: 0.3, echo: 0.25 },
+          centre: 71,
+        },
+      ],
+      extras: [
+        {
+          role: 'guitar',
+          sound: SOUNDS.distortedGuitar,
+          channel: { gainDb: -9, pan: 0.75 },
+          grip: 'power',
+          plays: { 3: 'X- -X -- -- | X- -X -- x-', 4: 'X- xX -x X-' },
+        },
+        {
+          role: 'guitar',
+          sound: SOUNDS.cleanGuitar,
+          channel: { gainDb: -10, pan: 0.6, chorus: 0.35 },
+          grip: 'open',
+          touch: 'ring',
+          plays: {
+            0: 'B3 21 -2 32',
+            1: 'x - - -',
+            2: ['B3 21 -2 32', 'B2 3B 23 12'],
+            3: '.',
+          },
+        },
+        {
+          role: 'answers',
+          name: 'Guitar answers',
+          sound: SOUNDS.drivenGuitar,
+          channel: { gainDb: -5, pan: 0.3, reverb: 0.25 },
+          centre: 71,
+        },
+        {
+          ...PLAYERS.pad,
+          sound: SOUNDS.rockOrgan,
+          channel: { gainDb: -15, pan: -0.25 },
+          centre: 69,
+          plays: { 0: HELD, 1: '.', 4: HELD },
+        },
+        {
+          ...PLAYERS.shaker,
+          plays: {
+            3: { tambourine: '. x . x' },
+            4: { tambourine: 'xo Xo xo Xo' },
+          },
+        },
+      ],
     },
   },
 ];

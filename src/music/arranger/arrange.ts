@@ -1,0 +1,100 @@
+/** From a Score to what each member of its style's band plays. */
+import { Problem } from '../../problem';
+import type { Quality } from '../score/proposal';
+import type { Score } from '../score/score';
+import type { Band, Player } from '../styles/band';
+import { findStyle } from '../styles/catalogue';
+import type { Work } from '../work';
+import type { Arrangement, Part } from './arrangement';
+import type { PlayedNote } from './bandClip';
+import { drawChart, type Chart, type Playing } from './chart';
+import { perform, untangle } from './perform';
+import type { Phrase } from './plan';
+import { playAnswers } from './players/answers';
+import { playBass } from './players/bass';
+import { playDrums } from './players/drums';
+import { playGuitar } from './players/guitar';
+import { playKeys } from './players/keys';
+import { playRiser } from './players/riser';
+import { playTune } from './players/tune';
+
+/** The share of the extra players that even the sparsest mood keeps throughout. Density adds to it. */
+const LEAST_EXTRAS = 0.35;
+
+function* prepare(chart: Chart, player: Player): Work<Playing> {
+  switch (player.role) {
+    case 'drums':
+      return playDrums(chart, player);
+    case 'bass':
+      return playBass(chart, player);
+    case 'keys':
+      return playKeys(chart, player);
+    case 'guitar':
+      return yield* playGuitar(chart, player);
+    case 'tune':
+      return playTune(chart, player);
+    case 'answers':
+      return playAnswers(chart, player);
+    case 'riser':
+      return playRiser(chart, player);
+  }
+}
+
+function* playPart(
+  chart: Chart,
+  band: Band,
+  player: Player,
+  phrases: readonly Phrase[],
+): Work<Part> {
+  const { sound, name = sound.name } = player;
+  const play = yield* prepare(chart, player);
+  const notes: PlayedNote[] = [];
+  for (const phrase of phrases) {
+    yield;
+    notes.push(...perform(chart, band, player, phrase, play(phrase)));
+  }
+  yield;
+  return {
+    name,
+    program: sound.program,
+    isDrums: player.role === 'drums',
+    instrument: sound.instrument,
+    channel: { ...sound.channel, ...player.channel },
+    notes: untangle(notes),
+  };
+}
+
+export function* arrange(score: Score, quality: Quality): Work<Arrangement> {
+  const style = findStyle(score.styleId);
+  if (!style) {
+    throw new Problem('music.unknownStyle', { id: score.styleId });
+  }
+  const { band } = style;
+  const chart = drawChart(score, style);
+  const players =
+    quality === 'light' ? band.core : [...band.core, ...band.extras];
+  const regulars =
+    band.core.length + band.extras.length * (LEAST_EXTRAS + chart.density);
+  const height = Math.max(...chart.phrases.map(({ energy }) => energy));
+  const peak = chart.phrases.filter(({ energy }) => energy === height);
+
+  const parts: Part[] = [];
+  for (const [seat, player] of players.entries()) {
+    yield;
+    parts.push(
+      yield* playPart(
+        chart,
+        band,
+        player,
+        seat < regulars ? chart.phrases : peak,
+      ),
+    );
+  }
+  return {
+    seed: score.seed,
+    beatSec: 60 / score.tempo,
+    beatsPerBar: score.beatsPerBar,
+    roomSec: band.roomSec,
+    parts: parts.filter(part => part.notes.length > 0),
+  };
+}

@@ -1,0 +1,19 @@
+/** The band's whole performance of a song, which the engine plays in clips and MIDI holds as tracks. */
+import type { BandPart } from './bandClip';
+
+/** Its notes are in order, timed from the song's start, and no pitch overlaps itself. */
+export type Part = BandPart & {
+  name: string;
+  /** The nearest General MIDI program, from 0; for drums, the nearest kit. */
+  program: number;
+  isDrums: boolean;
+};
+
+export type Arrangement = {
+  seed: number;
+  beatSec: number;
+  beatsPerBar: number;
+  /** The room's decay time. */
+  roomSec: number;
+  parts: Part[];
+};

@@ -1,0 +1,56 @@
+/** Players who do the same job in many bands. A style spreads one and changes what it needs. */
+import type { Player } from '../band';
+import { GROOVES } from './grooves';
+import { KITS, SOUNDS } from './sounds';
+import { SYNTHS } from './synths';
+
+/** Struck on every beat and tied, so that it lasts as long as its chord in any metre. */
+export const HELD = 'x';
+
+export const PLAYERS = {
+  pad: {
+    role: 'keys',
+    sound: SYNTHS.warmPad,
+    channel: { gainDb: -13 },
+    voicing: 'open',
+    centre: 62,
+    touch: 'tie',
+    plays: { 0: HELD },
+  },
+  lowStrings: {
+    role: 'keys',
+    sound: SOUNDS.slowStrings,
+    channel: { gainDb: -12, pan: 0.3 },
+    voicing: 'open',
+    centre: 60,
+    touch: 'tie',
+    plays: { 2: HELD },
+  },
+  highStrings: {
+    role: 'keys',
+    sound: SOUNDS.strings,
+    channel: { gainDb: -12, pan: -0.4 },
+    voicing: 'triad',
+    centre: 76,
+    touch: 'tie',
+    plays: { 3: '3', 4: HELD },
+  },
+  shaker: {
+    role: 'drums',
+    sound: KITS.percussion,
+    channel: { gainDb: -8, pan: 0.4 },
+    plays: GROOVES.shakerAndTambourine,
+  },
+  handDrums: {
+    role: 'drums',
+    sound: KITS.percussion,
+    channel: { gainDb: -8, pan: -0.3 },
+    plays: GROOVES.handDrums,
+  },
+  riser: {
+    role: 'riser',
+    sound: SYNTHS.riser,
+    channel: { gainDb: -14 },
+    centre: 60,
+  },
+} satisfies Record<string, Player>;
