@@ -24,7 +24,9 @@ export const LAST_CHORUS: Choir = [
   { gainDb: -12, pan: -0.5, lateSec: 0.011, formantScale: 0.97, side: 'below' },
 ];
 
+/** The words are left to the lead. */
 const CONSONANTS_DB = -9;
+const PRESENCE_DB = -3;
 /** Backing singers sing plainer than the lead, and may go a little outside its range. */
 const ORNAMENT_SHARE = 0.4;
 const EXTRA_RANGE_SEMITONES = 3;
@@ -54,6 +56,7 @@ export function backingOf(
     ),
     ...singer,
     formantScale: singer.formantScale * voice.formantScale,
+    presenceDb: voice.presenceDb + PRESENCE_DB,
     consonantsDb: CONSONANTS_DB,
   }));
 }

@@ -107,6 +107,7 @@ export function takeOf(
     vibratoHz: roundTo(2, within(VIBRATO_HZ, pace + random.between(-0.2, 0.2))),
     breathiness: roundTo(2, Math.min(1, Math.max(0, breathiness))),
     formantScale: delivery.voice.formantScale,
+    presenceDb: delivery.voice.presenceDb,
     gainDb: 0,
     consonantsDb: 0,
     pan: 0,

@@ -64,6 +64,10 @@ export function timeNotes(
   return timed;
 }
 
+function releaseOf(note: TimedNote): number {
+  return roundTo(4, note.endSec + RELEASE_SEC);
+}
+
 function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
   const tokens = [...PHRASE_START];
   const vowels: SungVowel[] = [];
@@ -81,7 +85,12 @@ function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
     tokens.push(...onset, ...vowel, ...coda);
     vowels.push({ fromToken, toToken, glides, startSec, endSec });
   });
-  return { tokens: [...tokens, ...PHRASE_END], vowels, earliestSec };
+  return {
+    tokens: [...tokens, ...PHRASE_END],
+    vowels,
+    earliestSec,
+    latestSec: releaseOf(notes[notes.length - 1]),
+  };
 }
 
 export function phrasesOf(notes: TimedNote[]): Phrase[] {
@@ -91,7 +100,7 @@ export function phrasesOf(notes: TimedNote[]): Phrase[] {
   return starts.map((start, nth) =>
     phraseOf(
       notes.slice(start, starts[nth + 1]),
-      start === 0 ? 0 : roundTo(4, notes[start - 1].endSec + RELEASE_SEC),
+      start === 0 ? 0 : releaseOf(notes[start - 1]),
     ),
   );
 }

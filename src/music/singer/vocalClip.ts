@@ -18,8 +18,9 @@ export type SungVowel = {
 export type Phrase = {
   tokens: Token[];
   vowels: SungVowel[];
-  /** The opening consonants begin no earlier than this. */
+  /** The opening and closing consonants stay within these. */
   earliestSec: number;
+  latestSec: number;
 };
 
 export type Breath = { startSec: number; durSec: number; gainDb: number };
@@ -46,6 +47,7 @@ export type VocalPart = {
   /** From 0 to 1. */
   breathiness: number;
   formantScale: number;
+  presenceDb: number;
   gainDb: number;
   /** Backing singers soften their consonants, so that the lead's stay crisp. */
   consonantsDb: number;

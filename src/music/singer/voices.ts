@@ -14,6 +14,8 @@ export type Voice = {
   network: string;
   /** Scales the network's formants: below 1 is a larger singer. */
   formantScale: number;
+  /** The lift near 3 kHz that carries this voice over a band. */
+  presenceDb: number;
 };
 
 export const VOICES: readonly Voice[] = [
@@ -25,6 +27,7 @@ export const VOICES: readonly Voice[] = [
     range: { low: 55, high: 74 },
     network: 'en-wren',
     formantScale: 1,
+    presenceDb: 7,
   },
   {
     id: 'thrush',
@@ -34,6 +37,7 @@ export const VOICES: readonly Voice[] = [
     range: { low: 45, high: 64 },
     network: 'en-thrush',
     formantScale: 1,
+    presenceDb: 3,
   },
 ];
 

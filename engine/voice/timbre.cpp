@@ -1,0 +1,98 @@
+#include "voice/timbre.h"
+
+namespace linnet::voice {
+namespace {
+
+/** The share of noise in a sung vowel, in dB by frequency, from the clearest tone to the
+ * breathiest. */
+constexpr Point kClearDb[] = {{0, -36}, {1000, -27}, {3000, -20}, {6000, -12}, {12000, -2}};
+constexpr Point kBreathyDb[] = {{0, -29}, {1000, -19}, {3000, -11}, {6000, -5}, {12000, 0}};
+/** What each dB of effort adds to the level, by frequency: a stronger voice rings near 3 kHz. */
+constexpr Point kBrightening[] = {{300, 0.8}, {1200, 1.2}, {3000, 1.8}, {4500, 1.5}, {9000, 1}};
+/** The teacher has nothing above 12 kHz, so the noise is continued from just below that. */
+constexpr float kAirFromHz = 10800, kAirDbPerKilohertz = -3;
+constexpr float kPulsing = 0.6f;
+/** Above the pitch of speech, a harmonic gathers the power around it, or formants would fall
+ * between harmonics. */
+constexpr float kSpeechPitchHz = 190, kGatheringShare = 0.7f, kLeastGatheringHz = 20;
+constexpr float kLowestFormantHz = 120;
+
+}  // namespace
+
+Timbre::Timbre(const Part& part) : consonantsDb_(part.consonantsDb) {
+  for (int band = 0; band < kBands; ++band) {
+    const float hz = bandHz(band);
+    breathDb_[band] = mix(along(kClearDb, hz), along(kBreathyDb, hz), part.breathiness);
+    brightening_[band] = along(kBrightening, hz);
+    noisePlace_[band] = hz / kTopHz * (kNoiseBands + 1);
+  }
+  for (int bin = 0; bin < kNoiseBins; ++bin) {
+    const float hz = bin * kNoiseBinHz / part.formantScale;
+    noiseBand_[bin] = bandAt(std::min(hz, kAirFromHz));
+    airGain_[bin] = dbToGain(std::max(0.0f, hz - kAirFromHz) / 1000 * kAirDbPerKilohertz);
+  }
+}
+
+Timbre::Spectrum Timbre::spectrumOf(const Chant& chant, const Moment& moment) const {
+  const int frame = static_cast<int>(moment.frame);
+  const auto read = [&](const Matrix& rows, int column) {
+    return mix(rows[frame][column], rows[frame + 1][column], moment.frame - frame);
+  };
+  const float voiced = between(chant.voiced.data(), moment.frame);
+  const float vowel = between(chant.vowel.data(), moment.frame);
+  // WORLD fixes the share of noise at both ends of the spectrum.
+  const float spokenDb[] = {-60, read(chant.noiseDb, 0), read(chant.noiseDb, 1),
+                            read(chant.noiseDb, 2), 0};
+  const float consonantDb = consonantsDb_ * (1 - (vowel + voiced) / 2);
+
+  Spectrum spectrum;
+  for (int band = 0; band < kBands; ++band) {
+    const float gainDb = consonantDb + voiced * moment.forceDb * brightening_[band];
+    const float power = std::exp(2 * (read(chant.logAmplitude, band) + gainDb * kNepersPerDb));
+    const float noiseDb = mix(between(spokenDb, noisePlace_[band]), breathDb_[band], vowel);
+    const float toneShare = voiced * std::max(0.0f, 1 - std::exp(2 * kNepersPerDb * noiseDb));
+    spectrum.tone[band] = power * toneShare;
+    spectrum.noise[band] = power * (1 - toneShare);
+    spectrum.phase[band] = read(chant.phase, band);
+  }
+  return spectrum;
+}
+
+void Timbre::setHarmonics(const Spectrum& spectrum, const Moment& moment, Sound& sound) {
+  const Bands& widths = bandWidthsHz();
+  std::array<double, kBands + 1> powerBelow{};
+  for (int band = 0; band < kBands; ++band) {
+    powerBelow[band + 1] = powerBelow[band] + spectrum.tone[band] * widths[band];
+  }
+  const auto powerWithin = [&](float lowHz, float highHz) -> float {
+    return std::max(0.0, between(powerBelow.data(), bandAt(highHz) + 0.5f) -
+                             between(powerBelow.data(), bandAt(lowHz) + 0.5f));
+  };
+
+  const float spacingHz = moment.pitchHz / moment.formantScale;
+  const float excess = std::max(0.0f, spacingHz * spacingHz - kSpeechPitchHz * kSpeechPitchHz);
+  const float widthHz = std::max(kLeastGatheringHz, kGatheringShare * std::sqrt(excess));
+  const int count = std::min(kMostHarmonics, static_cast<int>(kTopHz / spacingHz));
+  for (int i = 0; i < count; ++i) {
+    const float hz = (i + 1) * spacingHz;
+    float power = powerWithin(hz - widthHz / 2, hz + widthHz / 2) * spacingHz / widthHz;
+    // Singers raise the first formant when the pitch passes it, so the fundamental keeps its power.
+    if (i == 0) power = std::max(power, powerWithin(kLowestFormantHz, hz + widthHz / 2));
+    sound.harmonics[i] =
+        std::polar(std::sqrt(2 * power), between(spectrum.phase.data(), bandAt(hz)));
+  }
+}
+
+Sound Timbre::soundOf(const Chant& chant, const Moment& moment) const {
+  const Spectrum spectrum = spectrumOf(chant, moment);
+  Sound sound;
+  sound.pitchHz = moment.pitchHz;
+  sound.pulsing = kPulsing * between(chant.voiced.data(), moment.frame);
+  setHarmonics(spectrum, moment, sound);
+  for (int bin = 0; bin < kNoiseBins; ++bin) {
+    sound.noise[bin] = airGain_[bin] * std::sqrt(between(spectrum.noise.data(), noiseBand_[bin]));
+  }
+  return sound;
+}
+
+}  // namespace linnet::voice
