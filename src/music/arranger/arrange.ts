@@ -20,8 +20,24 @@ import { playTune } from './players/tune';
 
 /** The share of the extra players that even the sparsest mood keeps throughout. Density adds to it. */
 const LEAST_EXTRAS = 0.35;
+/** The share of them that waits until a section comes round again. */
+const HELD_BACK = 0.3;
 
-function* prepare(chart: Chart, player: Player): Work<Playing> {
+/** Extra players join as the song goes on, take turns to rest in a long one, and all play its height. */
+function phrasesOfExtra(
+  { phrases, density }: Chart,
+  seat: number,
+  seats: number,
+): Phrase[] {
+  const height = Math.max(...phrases.map(({ energy }) => energy));
+  return phrases.filter(({ energy, take }) => {
+    const share = LEAST_EXTRAS + density - (take === 0 ? HELD_BACK : 0);
+    const rests = take > 1 && take % seats === seat;
+    return energy === height || (seat < seats * share && !rests);
+  });
+}
+
+function* prepare(chart: Chart, band: Band, player: Player): Work<Playing> {
   switch (player.role) {
     case 'drums':
       return playDrums(chart, player);
@@ -32,7 +48,7 @@ function* prepare(chart: Chart, player: Player): Work<Playing> {
     case 'guitar':
       return yield* playGuitar(chart, player);
     case 'tune':
-      return playTune(chart, player);
+      return playTune(chart, band, player);
     case 'answers':
       return playAnswers(chart, player);
     case 'riser':
@@ -47,7 +63,7 @@ function* playPart(
   phrases: readonly Phrase[],
 ): Work<Part> {
   const { sound, name = sound.name } = player;
-  const play = yield* prepare(chart, player);
+  const play = yield* prepare(chart, band, player);
   const notes: PlayedNote[] = [];
   for (const phrase of phrases) {
     yield;
@@ -73,22 +89,16 @@ export function* arrange(score: Score, quality: Quality): Work<Arrangement> {
   const chart = drawChart(score, style);
   const players =
     quality === 'light' ? band.core : [...band.core, ...band.extras];
-  const regulars =
-    band.core.length + band.extras.length * (LEAST_EXTRAS + chart.density);
-  const height = Math.max(...chart.phrases.map(({ energy }) => energy));
-  const peak = chart.phrases.filter(({ energy }) => energy === height);
 
   const parts: Part[] = [];
-  for (const [seat, player] of players.entries()) {
+  for (const player of players) {
     yield;
-    parts.push(
-      yield* playPart(
-        chart,
-        band,
-        player,
-        seat < regulars ? chart.phrases : peak,
-      ),
-    );
+    const seat = band.extras.indexOf(player);
+    const phrases =
+      seat < 0
+        ? chart.phrases
+        : phrasesOfExtra(chart, seat, band.extras.length);
+    parts.push(yield* playPart(chart, band, player, phrases));
   }
   return {
     seed: score.seed,

@@ -10,7 +10,7 @@ const FINGERS = 4;
 /** The most frets between the first finger and the last. */
 const REACH_FRETS = 3;
 /** The lowest fret of a shape up the neck. */
-const HIGH_FRET = 5;
+const HIGH_FRET = 7;
 const TOP_FRET = 15;
 
 /** Costs, against playing one fret further up the neck. */

@@ -1,7 +1,7 @@
 /** Voice leading: each chord takes the inversion that moves the hand least. */
 import type { Voicing } from '../styles/band';
 import type { Tones } from './changes';
-import { climb, meanOf, OCTAVE, stackFrom } from './pitches';
+import { classOf, climb, meanOf, OCTAVE, stackFrom } from './pitches';
 
 const VOICES: Record<Voicing, number> = { triad: 3, close: 4, open: 4 };
 
@@ -9,6 +9,7 @@ const VOICES: Record<Voicing, number> = { triad: 3, close: 4, open: 4 };
 const OFF_CENTRE_COST = 2;
 const SEMITONE_COST = 5;
 const SEMITONE_ON_TOP_COST = 20;
+const DOUBLED_THIRD_COST = 6;
 const MUD_COST = 12;
 /** Below this pitch, voices closer than a fourth blur. */
 const MUD_BELOW_MIDI = 52;
@@ -53,7 +54,10 @@ export function leadVoices(
         0,
       ) +
       OFF_CENTRE_COST * Math.abs(meanOf(pitches) - centre) ** 1.5 +
-      spacingCost(pitches);
+      spacingCost(pitches) +
+      (tones.length < voices && classOf(close[0]) === chord.third
+        ? DOUBLED_THIRD_COST
+        : 0);
     if (cost < best.cost) {
       best = { pitches, cost };
     }

@@ -105,7 +105,7 @@ export type Band = {
   roomSec: number;
   /** Where the off-sixteenth falls within its eighth, when not halfway. */
   lilt?: number;
-  /** The small band, which every quality has. */
+  /** The small band, which every quality has. Whoever plays the tune belongs here. */
   core: readonly Player[];
   /** The rest, most wanted first: a sparse mood saves the later ones for the song's peak. */
   extras: readonly Player[];

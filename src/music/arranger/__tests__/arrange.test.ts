@@ -122,11 +122,11 @@ test('the song ends on one stroke, with the tonic in the bass', () =>
     ).toEqual([]);
   }));
 
-test('the lead instrument plays every note of the tunes', () =>
+test('the lead instruments play every note of the tunes', () =>
   forAnyScore((score, arrangement) => {
-    const played = partsIn(score, arrangement, 'tune').flatMap(
-      part => part.notes,
-    );
+    const played = partsIn(score, arrangement, 'tune')
+      .flatMap(part => part.notes)
+      .sort((a, b) => a.startSec - b.startSec);
     expect(played.map(note => note.pitchMidi % 12)).toEqual(
       score.sections.flatMap(({ tune }) =>
         tune.map(note => note.pitchMidi % 12),

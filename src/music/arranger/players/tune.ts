@@ -1,5 +1,6 @@
-/** The lead instrument, which takes the melody where nobody sings. */
-import type { Sound, Soloist } from '../../styles/band';
+/** The lead instruments, which take the melody where nobody sings. */
+import type { Section } from '../../score/score';
+import type { Band, Player, Soloist, Sound } from '../../styles/band';
 import type { Chart, Playing, Stroke } from '../chart';
 import { meanOf, nearest, OCTAVE } from '../pitches';
 
@@ -22,26 +23,45 @@ function shiftFor(
   return Math.min(...pitches) + shift < low ? shift + OCTAVE : shift;
 }
 
+/** The first lead opens and closes the song, and all of them take turns in between. */
+function solosOf(
+  sections: readonly Section[],
+  band: Band,
+  player: Player,
+): Section[] {
+  const leads = band.core.filter(({ role }) => role === 'tune');
+  return sections
+    .filter(({ tune }) => tune.length > 0)
+    .filter(
+      ({ kind }, turn) =>
+        leads[kind === 'outro' ? 0 : turn % leads.length] === player,
+    );
+}
+
 export function playTune(
   { score }: Chart,
-  { centre, sound }: Soloist & { sound: Sound },
+  band: Band,
+  player: Player & Soloist,
 ): Playing {
-  const strokes = score.sections.flatMap(({ tune }): Stroke[] => {
-    const shift = shiftFor(
-      tune.map(note => note.pitchMidi),
-      centre,
-      sound.range,
-    );
-    return tune.map(({ beat, beats, pitchMidi }) => ({
-      beat,
-      beats: beats * GATE,
-      pitchMidi: pitchMidi + shift,
-      force:
-        FORCE +
-        FORCE_PER_SEMITONE * (pitchMidi + shift - centre) -
-        (Number.isInteger(beat) ? 0 : OFF_BEAT_EASE),
-    }));
-  });
+  const { centre, sound } = player;
+  const strokes = solosOf(score.sections, band, player).flatMap(
+    ({ tune }): Stroke[] => {
+      const shift = shiftFor(
+        tune.map(note => note.pitchMidi),
+        centre,
+        sound.range,
+      );
+      return tune.map(({ beat, beats, pitchMidi }) => ({
+        beat,
+        beats: beats * GATE,
+        pitchMidi: pitchMidi + shift,
+        force:
+          FORCE +
+          FORCE_PER_SEMITONE * (pitchMidi + shift - centre) -
+          (Number.isInteger(beat) ? 0 : OFF_BEAT_EASE),
+      }));
+    },
+  );
   return phrase =>
     strokes.filter(({ beat }) => beat >= phrase.beat && beat < phrase.end);
 }

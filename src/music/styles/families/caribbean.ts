@@ -38,7 +38,7 @@ export const CARIBBEAN: readonly Style[] = [
           role: 'bass',
           sound: SOUNDS.fingeredBass,
           channel: { gainDb: 2, lowPassHz: 700 },
-          centre: 36,
+          centre: 35,
           plays: {
             0: 'X - - .',
             1: ['X- xx 5- .. | X- xx 3- 5.', 'X- -x 3- 5. | X- x. .. 5a'],
@@ -61,6 +61,12 @@ export const CARIBBEAN: readonly Style[] = [
           sound: SOUNDS.brass,
           channel: { gainDb: -1, echo: 0.2 },
           centre: 68,
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.harmonica,
+          channel: { gainDb: -1, echo: 0.4 },
+          centre: 72,
         },
       ],
       extras: [

@@ -54,6 +54,12 @@ export const CHILDREN: readonly Style[] = [
           channel: { gainDb: 0, pan: -0.1 },
           centre: 77,
         },
+        {
+          role: 'tune',
+          sound: SOUNDS.flute,
+          channel: { gainDb: -3 },
+          centre: 73,
+        },
       ],
       extras: [
         {

@@ -66,6 +66,12 @@ export const ELECTRONIC: readonly Style[] = [
           channel: { gainDb: -2, pump: 0.3 },
           centre: 74,
         },
+        {
+          role: 'tune',
+          sound: SOUNDS.piano,
+          channel: { gainDb: 1, echo: 0.3, pump: 0.2 },
+          centre: 75,
+        },
       ],
       extras: [
         { ...PLAYERS.pad, channel: { gainDb: -11, pump: 0.75 } },

@@ -72,6 +72,13 @@ export const FOLK: readonly Style[] = [
           channel: { gainDb: -2, pan: 0.1 },
           centre: 72,
         },
+        {
+          role: 'tune',
+          sound: SOUNDS.steelGuitar,
+          name: 'Guitar melody',
+          channel: { gainDb: 1, pan: 0.15 },
+          centre: 68,
+        },
       ],
       extras: [
         {

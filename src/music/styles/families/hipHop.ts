@@ -65,6 +65,12 @@ export const HIP_HOP: readonly Style[] = [
           channel: { gainDb: -2, echo: 0.3 },
           centre: 77,
         },
+        {
+          role: 'tune',
+          sound: SYNTHS.softLead,
+          channel: { gainDb: -2 },
+          centre: 72,
+        },
       ],
       extras: [
         {

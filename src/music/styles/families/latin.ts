@@ -63,6 +63,12 @@ export const LATIN: readonly Style[] = [
           channel: { gainDb: -1, pan: 0.1 },
           centre: 76,
         },
+        {
+          role: 'tune',
+          sound: SOUNDS.piano,
+          channel: { gainDb: 1, pan: 0.1 },
+          centre: 74,
+        },
       ],
       extras: [
         {
@@ -71,7 +77,7 @@ export const LATIN: readonly Style[] = [
           sound: SOUNDS.nylonGuitar,
           channel: { gainDb: -7, pan: -0.3, highPassHz: 120 },
           grip: 'open',
-          plays: { 0: 'B - b -' },
+          plays: { 0: 'B - B -' },
         },
         {
           role: 'keys',

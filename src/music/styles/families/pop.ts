@@ -68,6 +68,13 @@ export const POP: readonly Style[] = [
           channel: { gainDb: -1 },
           centre: 74,
         },
+        {
+          role: 'tune',
+          sound: SOUNDS.piano,
+          name: 'Piano melody',
+          channel: { gainDb: 1, echo: 0.2 },
+          centre: 76,
+        },
       ],
       extras: [
         {
@@ -159,6 +166,12 @@ export const POP: readonly Style[] = [
           sound: SOUNDS.piano,
           channel: { gainDb: 2, reverb: 0.4 },
           centre: 77,
+        },
+        {
+          role: 'tune',
+          sound: SOUNDS.cello,
+          channel: { gainDb: -1 },
+          centre: 60,
         },
       ],
       extras: [

@@ -66,6 +66,13 @@ export const ROCK: readonly Style[] = [
           channel: { gainDb: 0, pan: 0.1, reverb: 0.3, echo: 0.25 },
           centre: 71,
         },
+        {
+          role: 'tune',
+          sound: SOUNDS.rockOrgan,
+          name: 'Organ melody',
+          channel: { gainDb: -1 },
+          centre: 74,
+        },
       ],
       extras: [
         {
