@@ -1,6 +1,7 @@
 /** What set-up fetches. Tests get by on a much smaller language model. */
+import { LYRICS_MODEL, TEST_LYRICS_MODEL } from '../languageModel/models';
 import type { DesktopModel } from './desktopModel';
 
-export const DESKTOP_MODELS: readonly DesktopModel[] = [];
+export const DESKTOP_MODELS: readonly DesktopModel[] = [LYRICS_MODEL];
 
-export const TEST_MODELS: readonly DesktopModel[] = [];
+export const TEST_MODELS: readonly DesktopModel[] = [TEST_LYRICS_MODEL];

@@ -1,0 +1,68 @@
+/** A scripted language model for tests and the preview. */
+import type {
+  Answer,
+  LanguageModel,
+  Question,
+} from '../../src/platform/languageModel';
+
+export const BEHAVIOURS = [
+  'good',
+  'malformed',
+  'refusing',
+  'busy',
+  'silent',
+  'absent',
+] as const;
+export type Behaviour = (typeof BEHAVIOURS)[number];
+
+const STANZAS = [
+  'Open the window and let in the day\nAll of our worries are blowing away\nSing it out softly and sing it out clear\nEverything’s better whenever you’re here',
+  'The kettle is warm and the toast is done\nThe kitchen floor is full of sun\nWe leave our shoes beside the door\nAnd dance a little, then some more',
+  'We took the long road into town\nAnd watched the yellow leaves come down\nYou told a joke I knew by heart\nI still was laughing from the start',
+  'And if the night is cold and long\nI’ll wrap you up inside this song\nI’ll leave a lamp on in the hall\nAnd I will answer when you call',
+  'Paper boats go down the stream\nEach one carries half a dream\nWave them off and let them go\nWhere they land we’ll never know',
+  'Count the rooftops, count the stars\nCount the lights of passing cars\nEvery one is shining through\nEvery one leads back to you',
+  'Apples falling in the lane\nBicycles left in the rain\nNothing much and nothing new\nStill I’m glad I came with you',
+];
+const TITLES = ['Let In the Day', 'Paper Boats', 'The Long Road Into Town'];
+
+function writeWell({ prompt, seed }: Question): string {
+  const choices = prompt.endsWith('the title only.')
+    ? TITLES
+    : STANZAS.filter(
+        stanza => !stanza.split('\n').some(line => prompt.includes(line)),
+      );
+  return choices[seed % choices.length];
+}
+
+/** Each question is met with the next behaviour in the script, and the last one goes on. */
+export function scriptedLanguageModel(
+  ...script: [Behaviour, ...Behaviour[]]
+): LanguageModel {
+  let asked = 0;
+  return {
+    availability: async () =>
+      script[0] === 'absent' ? 'unsupportedDevice' : 'available',
+    async ask(question, signal): Promise<Answer> {
+      switch (script[Math.min(asked++, script.length - 1)]) {
+        case 'good':
+          return { kind: 'text', text: writeWell(question) };
+        case 'malformed':
+          return {
+            kind: 'text',
+            text: 'Sure! Here is your song:\n```json\n{"lines": [',
+          };
+        case 'refusing':
+          return { kind: 'refused' };
+        case 'busy':
+          return { kind: 'busy' };
+        case 'silent':
+          return new Promise((_, reject) =>
+            signal.addEventListener('abort', () => reject(signal.reason)),
+          );
+        case 'absent':
+          throw new Error('An absent model was asked a question');
+      }
+    },
+  };
+}

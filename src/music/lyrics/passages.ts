@@ -1,0 +1,190 @@
+/** Groups a pasted poem into verses and choruses. Only the grouping is ours: lines stay byte for byte. */
+import type { Passage, SectionKind } from '../score/proposal';
+
+const USUAL_LINES = 4;
+/** A longer run of lines is divided into several passages. */
+const MOST_LINES = 8;
+/** Two lines that come back together are a refrain; one may be chance. */
+const FEWEST_REFRAIN_LINES = 2;
+
+const HEADING_KINDS: Record<string, SectionKind> = {
+  intro: 'intro',
+  verse: 'verse',
+  stanza: 'verse',
+  prechorus: 'verse',
+  chorus: 'chorus',
+  postchorus: 'chorus',
+  refrain: 'chorus',
+  hook: 'chorus',
+  bridge: 'bridge',
+  outro: 'outro',
+  coda: 'outro',
+};
+/** Matched against a line's `wordsKey`. */
+const HEADING = new RegExp(
+  '^(?:repeat|first|second|third|fourth|last|final|\\d(?:st|nd|rd|th))?' +
+    `(${Object.keys(HEADING_KINDS).join('|')})` +
+    '(?:\\d{1,2}|one|two|three|four|five|i{1,3}|iv|vi{0,3})??' +
+    '(?:repeat)?(?:x([1-9])|([1-9])x)?$',
+);
+const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+/** A rule between stanzas, such as "* * *", counts as a blank line. */
+const BLANK = /^[\s\p{Cf}\p{Pd}*_=~•·]*$/u;
+const NOT_WORDS = /[^\p{L}\p{M}\p{N}]|\p{Variation_Selector}/gu;
+
+type Heading = { kind: SectionKind; times: number };
+/** `gap` counts the blank lines above the row. */
+type Row = { text: string; gap: number; heading?: Heading };
+type Stanza = { lines: string[]; heading?: Heading };
+
+/** What is left of a text without its capitals, spacing and punctuation. */
+export function wordsKey(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replace(NOT_WORDS, '');
+}
+
+function stanzaKey({ lines }: Stanza): string {
+  return wordsKey(lines.join(''));
+}
+
+function readHeading(line: string): Heading | undefined {
+  // In square brackets, a heading may go on to say who sings: "[Verse 1: Anna]".
+  const label = /^\[([^:\]]*):[^\]]*\]$/.exec(line.trim())?.[1] ?? line;
+  const match = HEADING.exec(wordsKey(label.replace('×', 'x')));
+  return match
+    ? {
+        kind: HEADING_KINDS[match[1]],
+        times: Number(match[2] ?? match[3] ?? 1),
+      }
+    : undefined;
+}
+
+function readRows(text: string): Row[] {
+  const rows: Row[] = [];
+  let gap = 0;
+  for (const line of text.replace(/^\uFEFF/, '').split(LINE_END)) {
+    if (!BLANK.test(line)) {
+      rows.push({ text: line, gap, heading: readHeading(line) });
+      gap = 0;
+    } else {
+      gap++;
+    }
+  }
+  return rows;
+}
+
+function readStanzas(rows: Row[]): Stanza[] {
+  // In double-spaced text every line has a blank one above it, and only a wider gap parts stanzas.
+  const spacing = rows
+    .slice(1)
+    .reduce((least, row) => Math.min(least, row.gap), Infinity);
+  const stanzas: Stanza[] = [];
+  let chorusWritten = false;
+  for (const { text, gap, heading } of rows) {
+    if (heading) {
+      stanzas.push({ heading, lines: [] });
+      continue;
+    }
+    const open = stanzas.at(-1);
+    const isChorus = open?.heading?.kind === 'chorus';
+    // A heading reaches over a gap to its lines, unless it only calls the chorus back.
+    const awaitsLines =
+      open?.lines.length === 0 && !(isChorus && chorusWritten);
+    if (open && (gap <= spacing || awaitsLines)) {
+      open.lines.push(text);
+      chorusWritten ||= isChorus;
+    } else {
+      stanzas.push({ lines: [text] });
+    }
+  }
+  return stanzas;
+}
+
+function countEach(keys: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
+  return counts;
+}
+
+/** Cuts a run of lines before and after each block that comes back within it. */
+function cutAtRefrains(lines: string[]): string[][] {
+  const keys = lines.map(wordsKey);
+  const firstSeen = new Map<string, number>();
+  const cuts = new Set([0]);
+  for (let at = 0; at + FEWEST_REFRAIN_LINES <= keys.length;) {
+    const opening = keys.slice(at, at + FEWEST_REFRAIN_LINES).join('\n');
+    const earlier = firstSeen.get(opening) ?? at;
+    firstSeen.set(opening, earlier);
+    let length = 0;
+    while (
+      earlier + length < at &&
+      keys[earlier + length] === keys[at + length]
+    ) {
+      length++;
+    }
+    if (length < FEWEST_REFRAIN_LINES) {
+      at++;
+      continue;
+    }
+    [earlier, earlier + length, at, at + length].forEach(cut => cuts.add(cut));
+    at += length;
+  }
+  const blocks: string[][] = [];
+  lines.forEach((line, index) =>
+    cuts.has(index)
+      ? blocks.push([line])
+      : blocks[blocks.length - 1].push(line),
+  );
+  return blocks;
+}
+
+/** Quatrains, with a single line that is left over joined to the last. */
+function cutIntoQuatrains(lines: string[]): string[][] {
+  if (lines.length <= MOST_LINES) {
+    return [lines];
+  }
+  const count = Math.ceil((lines.length - 1) / USUAL_LINES);
+  return Array.from({ length: count }, (_, index) =>
+    lines.slice(
+      index * USUAL_LINES,
+      index + 1 < count ? (index + 1) * USUAL_LINES : undefined,
+    ),
+  );
+}
+
+function divideLongStanzas(
+  stanzas: Stanza[],
+  cut: (lines: string[]) => string[][],
+): Stanza[] {
+  const counts = countEach(stanzas.map(stanzaKey));
+  return stanzas.flatMap(stanza =>
+    !stanza.heading &&
+    stanza.lines.length >= MOST_LINES &&
+    counts.get(stanzaKey(stanza)) === 1
+      ? cut(stanza.lines).map(lines => ({ lines }))
+      : [stanza],
+  );
+}
+
+export function splitPoem(text: string): Passage[] {
+  const stanzas = [cutAtRefrains, cutIntoQuatrains].reduce(
+    divideLongStanzas,
+    readStanzas(readRows(text)),
+  );
+  const counts = countEach(stanzas.map(stanzaKey));
+  const kindOf = (stanza: Stanza): SectionKind =>
+    stanza.heading?.kind ??
+    (counts.get(stanzaKey(stanza)) === 1 ? 'verse' : 'chorus');
+
+  let chorus =
+    stanzas.find(each => each.lines.length > 0 && kindOf(each) === 'chorus')
+      ?.lines ?? [];
+  return stanzas.flatMap(stanza => {
+    const kind = kindOf(stanza);
+    if (kind === 'chorus' && stanza.lines.length > 0) {
+      chorus = stanza.lines;
+    }
+    const lines = kind === 'chorus' ? chorus : stanza.lines;
+    const times = lines.length > 0 ? (stanza.heading?.times ?? 1) : 0;
+    return Array.from({ length: times }, () => ({ kind, lines }));
+  });
+}

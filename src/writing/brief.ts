@@ -1,0 +1,155 @@
+/** What the user asks for, and our first guess at it from their sentence. */
+import { MAX_SENTENCE_LENGTH } from '../music/score/limits';
+import type { Format, Language, Mood } from '../music/score/proposal';
+import { STYLES } from '../music/styles/catalogue';
+import { MOOD_MANNERS } from '../music/styles/moods';
+import { cuesFor, type Cues } from './cues/cues';
+import { findBrand, findName, findQuoted, findRelation } from './names';
+import { findPhrase, plainWords } from './words';
+
+export type Brief = {
+  sentence: string;
+  /** What a photo shows. */
+  subject?: string;
+  format: Format;
+  /** The reply to the format's question. May be empty. */
+  answer: string;
+  styleId: string;
+  /** Set while the user has not picked a style, so that a proposal may try another that suits. */
+  styleIsOpen?: boolean;
+  mood: Mood;
+  language: Language;
+  voiceId?: string;
+  /** Without it, the length is fitted to the words. */
+  durationSec?: number;
+  title?: string;
+};
+
+const NEGATION_REACH_WORDS = 2;
+/** A mood that is named outright counts as this many hints. */
+const NAMED_MOOD_WEIGHT = 3;
+
+const USUAL_MOODS: Record<Format, Mood> = {
+  jingle15: 'happy',
+  shortVideo: 'playful',
+  striking: 'energetic',
+  full: 'happy',
+  forSomeone: 'warm',
+  lullaby: 'calm',
+};
+const USUAL_STYLES: Partial<Record<Format, readonly string[]>> = {
+  lullaby: ['music-box'],
+};
+
+function mentions(
+  words: string[],
+  phrases: readonly string[],
+  cues: Cues,
+): boolean {
+  return phrases.some(phrase => {
+    const at = findPhrase(words, phrase, 's');
+    return (
+      at >= 0 &&
+      !words
+        .slice(Math.max(0, at - NEGATION_REACH_WORDS), at)
+        .some(word => cues.negations.includes(word))
+    );
+  });
+}
+
+function guessFormat(sentence: string, cues: Cues): Format {
+  const words = plainWords(sentence);
+  const named = cues.formats.find(([, phrases]) =>
+    mentions(words, phrases, cues),
+  );
+  if (named) {
+    return named[0];
+  }
+  return findName(sentence, cues) || findRelation(sentence, cues)
+    ? 'forSomeone'
+    : 'full';
+}
+
+/** The mood with the most cues in a text, if it has any. */
+export function guessMood(
+  text: string,
+  language: Language = 'en',
+): Mood | undefined {
+  const words = plainWords(text);
+  const cues = cuesFor(language);
+  const moods = Object.keys(cues.moods) as Mood[];
+  const weights = moods.map(mood => {
+    const [name, ...hints] = cues.moods[mood].map(cue =>
+      mentions(words, [cue], cues),
+    );
+    return (name ? NAMED_MOOD_WEIGHT : 0) + hints.filter(Boolean).length;
+  });
+  return moods[weights.indexOf(Math.max(1, ...weights))];
+}
+
+/** What the sentence already says in reply to a format's question. */
+export function guessAnswer(
+  sentence: string,
+  format: Format,
+  language: Language = 'en',
+): string {
+  const cues = cuesFor(language);
+  switch (format) {
+    case 'jingle15':
+      return [findBrand(sentence, cues), findQuoted(sentence)]
+        .filter(Boolean)
+        .join(', ');
+    case 'striking':
+      return findQuoted(sentence);
+    case 'forSomeone':
+    case 'lullaby':
+      return findName(sentence, cues);
+    default:
+      return '';
+  }
+}
+
+/** Ids of the styles that suit a brief, best first: the one that its sentence names, or else its format's or its mood's. */
+export function suitedStyles({
+  sentence,
+  format,
+  mood,
+  language,
+}: Pick<
+  Brief,
+  'sentence' | 'format' | 'mood' | 'language'
+>): readonly string[] {
+  const words = plainWords(sentence);
+  const cues = cuesFor(language);
+  const named = STYLES.find(style => mentions(words, [style.name], cues));
+  const hinted = STYLES.find(style => mentions(words, style.keywords, cues));
+  if (named) {
+    return [named.id];
+  }
+  return (
+    USUAL_STYLES[format] ?? (hinted ? [hinted.id] : MOOD_MANNERS[mood].styles)
+  );
+}
+
+/** Whatever is `chosen` is kept, and steers the guesses that depend on it. */
+export function guessBrief(
+  sentence: string,
+  chosen: Partial<Brief> = {},
+): Brief {
+  const { language = 'en' } = chosen;
+  const cues = cuesFor(language);
+  const text = sentence.slice(0, MAX_SENTENCE_LENGTH);
+  const format = chosen.format ?? guessFormat(text, cues);
+  const mood = chosen.mood ?? guessMood(text, language) ?? USUAL_MOODS[format];
+  return {
+    ...chosen,
+    sentence,
+    format,
+    answer: chosen.answer ?? guessAnswer(text, format, language),
+    styleId:
+      chosen.styleId ??
+      suitedStyles({ sentence: text, format, mood, language })[0],
+    mood,
+    language,
+  };
+}

@@ -1,0 +1,32 @@
+/** The words that give away what kind of song a sentence asks for. Adding a language takes a table like English's. */
+import type { Format, Language, Mood } from '../../music/score/proposal';
+import { ENGLISH } from './en';
+
+/** Every entry is a word or a phrase, in lower case. */
+export type Cues = {
+  /** Tried in order, so a birthday lullaby is a lullaby. */
+  formats: readonly (readonly [Format, readonly string[]])[];
+  /** A mood's first cue is its name. In a tie the earlier mood wins. */
+  moods: Record<Mood, readonly string[]>;
+  /** They cancel a cue that follows closely: "not too sad". */
+  negations: readonly string[];
+  /** A name that follows one of these is whom the song is for. */
+  dedications: readonly string[];
+  /** They introduce a name however it is written: "called luna". */
+  namings: readonly string[];
+  relations: readonly string[];
+  /** Relations that serve as a name. */
+  familiarNames: readonly string[];
+  /** With a name or a relation, they make a song for someone. */
+  occasions: readonly string[];
+  /** Words with a capital that name nobody. */
+  notNames: readonly string[];
+  /** Small words that lean on the next one, so that no line or title ends on them. */
+  leaningWords: readonly string[];
+};
+
+const CUES: Partial<Record<Language, Cues>> = { en: ENGLISH };
+
+export function cuesFor(language: Language): Cues {
+  return CUES[language] ?? ENGLISH;
+}

@@ -1,0 +1,93 @@
+import type { Cues } from './cues';
+
+const list = (text: string): string[] => text.split(/,\s+/);
+
+export const ENGLISH: Cues = {
+  formats: [
+    ['full', list('full song, full length, jingle bells')],
+    ['jingle15', list('jingle, slogan, tagline')],
+    [
+      'lullaby',
+      list(`lullaby, lullabies, lullabye, cradle song, bedtime song, sleep song,
+      baby to sleep, fall asleep to`),
+    ],
+    [
+      'jingle15',
+      list(
+        'advert, advertisement, ad for, radio ad, commercial for, promo for, our brand, my brand',
+      ),
+    ],
+    [
+      'shortVideo',
+      list(`short video, my video, our video, video of, video about, for a video,
+      tiktok, tik tok, reel, reels, instagram, youtube, vlog, clip`),
+    ],
+    [
+      'striking',
+      list(
+        'striking, anthem, earworm, chant, catchphrase, motto, mantra, battle cry',
+      ),
+    ],
+    [
+      'forSomeone',
+      list('happy birthday, birthday song, dedicated to, song for someone'),
+    ],
+  ],
+  moods: {
+    sad: list(`sad, heartbreak, heartbroken, broken heart, breakup, break up, broke up, lonely,
+      grief, tears, crying, goodbye, farewell, funeral, died, passed away, miss you, missing, melancholy`),
+    playful: list(
+      'playful, funny, silly, goofy, cheeky, joke, quirky, fun, cat, kitten, puppy, dinosaur, pirate',
+    ),
+    energetic: list(
+      'energetic, workout, gym, running, race, hype, victory, epic, angry, party, anthem, road trip',
+    ),
+    romantic: list(
+      'romantic, romance, love song, in love, wedding, valentine, anniversary, kiss, crush, marry, first date',
+    ),
+    mysterious: list(
+      'mysterious, mystery, spooky, haunted, ghost, halloween, dark, eerie, secret, shadow, fog, witch',
+    ),
+    nostalgic: list(
+      'nostalgic, nostalgia, remember, memory, memories, childhood, old days, hometown, growing up, years ago, homesick',
+    ),
+    dreamy: list(
+      'dreamy, dream, star, moon, moonlight, cloud, floating, galaxy, space',
+    ),
+    calm: list(
+      'calm, peaceful, quiet, gentle, relaxing, soothing, chill, lazy, sleep, sleepy, rain, rainy',
+    ),
+    warm: list(
+      'warm, cosy, cozy, heartfelt, tender, thank, grateful, family, home, friendship, christmas',
+    ),
+    happy: list(
+      'happy, cheerful, joy, joyful, upbeat, bright, sunny, sunshine, summer, beach, birthday, celebrate, holiday',
+    ),
+  },
+  negations: list('not, no, nothing, never, without'),
+  dedications: list(
+    'for, dear, birthday, birthday to, dedicated to, song to, thank you, thanks, congratulations, goodnight',
+  ),
+  namings: list('named, called'),
+  relations:
+    list(`mother, father, parents, wife, husband, partner, girlfriend, boyfriend, fiancé, fiancée,
+    son, daughter, baby, child, kids, boy, girl, brother, sister, niece, nephew, cousin, aunt, uncle,
+    grandmother, grandfather, grandson, granddaughter, godson, goddaughter, friend, bestie, roommate,
+    colleague, coworker, boss, teacher, coach, neighbour, neighbor, dog, cat`),
+  familiarNames: list(
+    'mum, mom, mummy, mommy, mama, dad, daddy, papa, grandma, granny, nana, grandpa, grandad, auntie',
+  ),
+  occasions: list(
+    'birthday, anniversary, wedding, graduation, retirement, valentine, congratulations, thank you, get well',
+  ),
+  notNames:
+    list(`i, me, you, us, him, them, someone, everyone, happy, song, jingle, lullaby, birthday,
+    monday, tuesday, wednesday, thursday, friday, saturday, sunday, mondays, fridays, sundays,
+    january, february, march, july, september, october, november, december, spring, summer, autumn, winter,
+    christmas, easter, halloween, thanksgiving, diwali, eid, hanukkah, valentine, new year, mother, father,
+    tiktok, instagram, youtube`),
+  leaningWords:
+    list(`a, an, the, my, your, his, her, our, their, its, and, or, but, so, of, in, on, at, to,
+    for, from, with, by, about, as, like, into, under, over, through, who, that, which, when, where,
+    while, because, if, i, we, is, are`),
+};

@@ -1,0 +1,36 @@
+/** A title taken from the song's own words. */
+import { MAX_TITLE_LENGTH } from '../music/score/limits';
+import type { Language, Passage } from '../music/score/proposal';
+import { cuesFor } from './cues/cues';
+import { breakIntoLines } from './lineBreaks';
+import { capitalise, plainWords, typedWords, unquote } from './words';
+
+export function titleFromLine(line: string, language: Language): string {
+  const [opening = ''] = breakIntoLines(unquote(line), language);
+  const words = typedWords(opening);
+  const wasCut = words.length < typedWords(line).length;
+  while (
+    wasCut &&
+    words.length > 1 &&
+    cuesFor(language).leaningWords.includes(words[words.length - 1])
+  ) {
+    words.pop();
+  }
+  return capitalise(words.join(' '))
+    .slice(0, MAX_TITLE_LENGTH)
+    .replace(/[\s,;:.…—–-]+$/, '');
+}
+
+/** The chorus's first line, or else the song's. */
+export function titleFromLyrics(
+  passages: Passage[],
+  language: Language,
+): string {
+  const hook = [
+    ...passages.filter(({ kind }) => kind === 'chorus'),
+    ...passages,
+  ]
+    .flatMap(({ lines }) => lines)
+    .find(line => plainWords(line).length > 0);
+  return titleFromLine(hook ?? '', language);
+}
