@@ -3,7 +3,7 @@ import { FILLS } from '../library/fills';
 import { GROOVES } from '../library/grooves';
 import { HARMONIES } from '../library/harmonies';
 import { HELD, PLAYERS } from '../library/players';
-import { KITS } from '../library/sounds';
+import { KITS, SOUNDS } from '../library/sounds';
 import { SYNTHS } from '../library/synths';
 import type { Style } from '../style';
 
