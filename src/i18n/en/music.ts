@@ -7,7 +7,7 @@ export const music = {
   badTempo: 'The tempo must be a whole number from {{min}} to {{max}} BPM.',
   badLength:
     'The length must be a whole number from {{min}} to {{max}} seconds.',
-  fixedLength: 'This format is exactly {{seconds}} seconds long.',
+  fixedLength: 'This format is exactly {{max}} seconds long.',
   unknownFormat: 'There is no format called “{{id}}”.',
   unknownMood: 'There is no mood called “{{id}}”.',
   unknownStyle: 'There is no style called “{{id}}”.',

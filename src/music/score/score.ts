@@ -30,12 +30,16 @@ export type Note = { beat: number; beats: number; pitchMidi: number };
 /** Neighbouring notes with the same word and syllable are a melisma. */
 export type SungNote = Note & { wordIndex: number; syllableIndex: number };
 
+/** A line with nothing to sing, such as a row of stars, has no words and no notes. */
 export type Line = { text: string; words: Word[]; notes: SungNote[] };
 
 /** `symbol` is a chord name that `tonal` reads: "Am7", "G/B". */
 export type Chord = { beat: number; beats: number; symbol: string };
 
-/** Sections are whole bars and follow each other with no gap. A line may start on a pickup before its section. */
+/**
+ * Sections start on bar lines and follow each other with no gap; the last stops on the song's
+ * last whole beat. A line may start on a pickup before its section.
+ */
 export type Section = {
   kind: SectionKind;
   beat: number;

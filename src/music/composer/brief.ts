@@ -1,0 +1,105 @@
+/** A proposal as the composer needs it: names looked up and lyrics pronounced. */
+import type { Pronouncer } from '../lyrics/pronouncer';
+import type { Format, Proposal, SectionKind } from '../score/proposal';
+import type { Line, Word } from '../score/score';
+import { findStyle } from '../styles/catalogue';
+import type { Style } from '../styles/style';
+import type { Work } from '../work';
+import type { Metre } from './metre';
+
+export type Lyric = Omit<Line, 'notes'> & {
+  /** The index of the word that ends the name, brand or line given as the format's answer, or -1. */
+  featured: number;
+};
+
+export type Stanza = { kind: SectionKind; lyrics: Lyric[] };
+
+export type Brief = {
+  format: Format;
+  style: Style;
+  metre: Metre;
+  /** Each has at least one word. */
+  stanzas: Stanza[];
+};
+
+export const hasWords = ({ words }: Lyric): boolean => words.length > 0;
+
+const bare = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+/** The whole answer, then the brand before its slogan, then a first name. */
+function namesIn({
+  format,
+  answer,
+}: Pick<Proposal, 'format' | 'answer'>): string[] {
+  if (format === 'full' || format === 'shortVideo') {
+    return [];
+  }
+  const [brand] = answer.trim().split(/[,:;.!–—]| - /);
+  const names =
+    format === 'striking'
+      ? [answer]
+      : [answer, brand, brand.replace(/^(the|my|our) /i, '').split(/\s/)[0]];
+  return (format === 'jingle15' ? names.slice(1) : names)
+    .map(bare)
+    .filter(Boolean);
+}
+
+function endOfName(words: Word[], name: string): number {
+  const spellings = words.map(({ text }) => bare(text));
+  for (let last = words.length - 1; last >= 0; last--) {
+    let run = '';
+    for (let first = last; first >= 0 && run.length < name.length; first--) {
+      run = spellings[first] + run;
+    }
+    if (run === name || run === `${name}s`) {
+      return last;
+    }
+  }
+  return -1;
+}
+
+export function* readStanzas(
+  proposal: Pick<Proposal, 'format' | 'answer' | 'passages'>,
+  pronouncer: Pronouncer,
+): Work<Stanza[]> {
+  const { passages } = proposal;
+  const name = namesIn(proposal).find(candidate =>
+    passages.some(({ lines }) =>
+      lines.some(line => bare(line).includes(candidate)),
+    ),
+  );
+  const stanzas: Stanza[] = [];
+  // A passage with nothing to sing, such as a row of stars, joins its neighbour.
+  let lyrics: Lyric[] = [];
+  for (const { kind, lines } of passages) {
+    for (const text of lines.filter(line => line.trim())) {
+      const words = pronouncer.words(text);
+      lyrics.push({
+        text,
+        words,
+        featured: name ? endOfName(words, name) : -1,
+      });
+      yield;
+    }
+    if (lyrics.some(hasWords)) {
+      stanzas.push({ kind, lyrics });
+      lyrics = [];
+    }
+  }
+  stanzas.at(-1)?.lyrics.push(...lyrics);
+  return stanzas;
+}
+
+/** The style must be a known one. */
+export function briefFor(
+  { format, styleId, tempo }: Pick<Proposal, 'format' | 'styleId' | 'tempo'>,
+  stanzas: Stanza[],
+): Brief {
+  const style = findStyle(styleId)!;
+  const { beatsPerBar, swing } = style;
+  return { format, style, metre: { tempo, beatsPerBar, swing }, stanzas };
+}

@@ -1,0 +1,151 @@
+/** From a proposal to a Score: the form, then each section's rhythm, chords and pitches. */
+import type { Pronouncer } from '../lyrics/pronouncer';
+import { createRandom } from '../random';
+import { parseKey } from '../score/key';
+import type { Proposal } from '../score/proposal';
+import type { Chord, Score, Section } from '../score/score';
+import { findVoice } from '../singer/voices';
+import { MOOD_MANNERS } from '../styles/moods';
+import type { Work } from '../work';
+import { briefFor } from './brief';
+import { checkSettings, fitLyrics, readLyrics } from './check';
+import { planForm, type Form } from './form';
+import { chooseChanges, cutAt } from './harmony';
+import { toBeats } from './metre';
+import { isSung } from './parts';
+import { playEnding, playHook, playSolo, type Played } from './playedSections';
+import { placeInVoice } from './scale';
+import { linesOf, setSungParts } from './sungSections';
+import type { Song } from './theme';
+
+function moved<T extends { beat: number }>(
+  items: readonly T[],
+  by: number,
+): T[] {
+  return items.map(item => ({ ...item, beat: item.beat + by }));
+}
+
+/** An instrument gives way to the singer's pickup. */
+function clearPickups(sections: Section[]): Section[] {
+  return sections.map((section, index) => {
+    const entry = sections[index + 1]?.lines.find(({ notes }) => notes.length)
+      ?.notes[0];
+    return entry
+      ? { ...section, tune: cutAt(section.tune, entry.beat) }
+      : section;
+  });
+}
+
+function* writeSections(
+  song: Song,
+  { parts, closingBar }: Form,
+  endBeat: number,
+): Work<Pick<Score, 'sections' | 'chords'>> {
+  const { beatsPerBar } = song.metre;
+  const closingBeat = closingBar * beatsPerBar;
+  const closing = {
+    beat: closingBeat,
+    beats: endBeat - closingBeat,
+    symbol: song.changes.tonic,
+  };
+  const { settings, hook } = yield* setSungParts(song, parts.filter(isSung));
+  const sections: Section[] = [];
+  const chords: Chord[] = [];
+  let beat = 0;
+  let solos = 0;
+  for (const [index, part] of parts.entries()) {
+    const isLast = index === parts.length - 1;
+    const beats = isLast ? endBeat - beat : part.bars * beatsPerBar;
+    let lines: Section['lines'] = [];
+    let played: Played;
+    if (isSung(part)) {
+      const setting = settings.shift()!;
+      lines = linesOf(song, part, setting, beat);
+      played = { tune: [], chords: setting.chords };
+    } else if (part.plays === 'solo') {
+      played = yield* playSolo(song, part, solos++);
+    } else {
+      played = isLast
+        ? playEnding(song, part, hook, closing.beats)
+        : playHook(song, part, hook);
+    }
+    sections.push({
+      kind: part.kind,
+      beat,
+      beats,
+      lines,
+      tune: moved(played.tune, beat),
+    });
+    chords.push(...moved(played.chords, beat));
+    beat += beats;
+    yield;
+  }
+  return {
+    sections: clearPickups(sections),
+    chords: [...cutAt(chords, closingBeat), closing],
+  };
+}
+
+/** Throws a Problem for a proposal that `checkProposal` refuses. */
+export function* compose(
+  proposal: Proposal,
+  pronouncer: Pronouncer,
+  seed: number,
+): Work<Score> {
+  const stanzas = yield* readLyrics(proposal, pronouncer);
+  const [fault] = checkSettings(proposal);
+  if (fault) {
+    throw fault.problem;
+  }
+  const {
+    title,
+    format,
+    answer,
+    styleId,
+    voiceId,
+    mood,
+    language,
+    durationSec,
+  } = proposal;
+  const brief = briefFor(proposal, stanzas);
+  const { style, metre } = brief;
+  const form = planForm(yield* fitLyrics(brief, durationSec), durationSec);
+  yield;
+  const key = parseKey(proposal.key)!;
+  const song: Song = {
+    ...brief,
+    seed,
+    pentatonic: style.melody.pentatonic,
+    tessitura: placeInVoice(
+      key,
+      findVoice(voiceId)!.range,
+      MOOD_MANNERS[mood].lift,
+      format === 'lullaby',
+    ),
+    changes: chooseChanges(
+      style.harmony[key.mode],
+      key,
+      createRandom(seed, 'changes'),
+    ),
+  };
+  yield;
+  const music = yield* writeSections(
+    song,
+    form,
+    Math.floor(toBeats(metre, durationSec)),
+  );
+  return {
+    title,
+    format,
+    answer,
+    styleId,
+    voiceId,
+    mood,
+    language,
+    durationSec,
+    seed,
+    key,
+    ...metre,
+    ...music,
+  };
+}

@@ -1,0 +1,185 @@
+/** Plans the song's sections so that they fill its length exactly and every written line is sung, in order. */
+import type { Work } from '../work';
+import { additionsFor, type Addition } from './additions';
+import type { Brief, Stanza } from './brief';
+import { PACINGS, type Pacing } from './layout';
+import { barSeconds, barsNear, type Metre } from './metre';
+import {
+  countBars,
+  createPartMaker,
+  isSung,
+  type Part,
+  type PartMaker,
+} from './parts';
+
+export type Form = {
+  parts: Part[];
+  /** The bar of the closing chord: the one after the parts, or their last where time is short. */
+  closingBar: number;
+};
+
+export type Draft = { brief: Brief; parts: Part[]; makePart: PartMaker };
+
+const SHORTEST_RING_SEC = 2;
+/** A one-bar intro that would take more of the song than this is left out. */
+const MOST_INTRO_SHARE = 0.3;
+const LONGEST_JINGLE_INTRO_SEC = 4;
+const FILLING_SOLO_SEC = 8;
+
+/** How many bars come before the closing chord. */
+export function barsWithin(metre: Metre, seconds: number): number {
+  return Math.floor((seconds - SHORTEST_RING_SEC) / barSeconds(metre) + 1e-9);
+}
+
+/** The fewest whole seconds that hold these parts and the closing chord. */
+export function secondsFor(metre: Metre, parts: readonly Part[]): number {
+  return Math.ceil(countBars(parts) * barSeconds(metre) + SHORTEST_RING_SEC);
+}
+
+/** The short formats have no time to work up to a chorus, so a stanza becomes one. */
+function withHook(brief: Brief): Brief {
+  const { format, stanzas } = brief;
+  const hook =
+    format === 'jingle15'
+      ? stanzas.at(-1)
+      : format === 'shortVideo'
+        ? stanzas[0]
+        : undefined;
+  if (stanzas.some(({ kind }) => kind === 'chorus')) {
+    return brief;
+  }
+  return {
+    ...brief,
+    stanzas: stanzas.map((stanza): Stanza =>
+      stanza === hook ? { ...stanza, kind: 'chorus' } : stanza,
+    ),
+  };
+}
+
+/** The words once through, after the shortest intro. */
+export function draftForm(written: Brief, pacing: Pacing): Draft {
+  const brief = withHook(written);
+  const makePart = createPartMaker(brief, pacing);
+  const hasIntro = pacing.packing === 'regular';
+  const sung = brief.stanzas.map((stanza, index) =>
+    makePart(stanza, index === 0 && !hasIntro),
+  );
+  const intro: Part[] = hasIntro
+    ? [{ kind: 'intro', plays: 'hook', bars: 1 }]
+    : [];
+  return { brief, makePart, parts: [...intro, ...sung] };
+}
+
+/** A last phrase of two bars or more comes to rest in its last bar, which can then be the closing chord's. */
+function fits(metre: Metre, parts: Part[], seconds: number): boolean {
+  const last = parts.at(-1)!;
+  const bars = countBars(parts);
+  const closesItself =
+    isSung(last) &&
+    last.phrases.every(
+      ({ beat, beats }) => (beat + beats) % (2 * metre.beatsPerBar) === 0,
+    ) &&
+    bars * barSeconds(metre) <= seconds;
+  return bars <= barsWithin(metre, seconds) + Number(closesItself);
+}
+
+/** The most comfortable draft that the length holds, if any does. */
+export function* fitDraft(
+  brief: Brief,
+  seconds: number,
+): Work<Draft | undefined> {
+  const introFits = barSeconds(brief.metre) <= seconds * MOST_INTRO_SHARE;
+  for (const pacing of PACINGS.filter(
+    ({ packing }) => introFits || packing !== 'regular',
+  )) {
+    const draft = draftForm(brief, pacing);
+    if (fits(brief.metre, draft.parts, seconds)) {
+      return draft;
+    }
+    yield;
+  }
+  return undefined;
+}
+
+/** Gives a draft its format's shape within `shapeSec`, then lengthens it towards `seconds`. */
+export function develop(
+  { brief, parts: written, makePart }: Draft,
+  seconds: number,
+  shapeSec = seconds,
+): Part[] {
+  const { shape, reprise, finish } = additionsFor(brief, makePart);
+  let parts = written;
+  const add = (additions: Addition[], limit: number): boolean => {
+    const before = countBars(parts);
+    for (const addition of additions) {
+      const longer = addition(parts);
+      parts = fits(brief.metre, longer, limit) ? longer : parts;
+    }
+    return countBars(parts) > before;
+  };
+  add(shape, shapeSec);
+  let round = 0;
+  while (add(reprise(round), seconds) || round === 0) {
+    round++;
+  }
+  add(finish, seconds);
+  return parts;
+}
+
+/** Hands the last spare bars to the band: a solo before the last chorus, and the rest to the ending. */
+function fillSpareBars(
+  { format, metre }: Brief,
+  developed: Part[],
+  bars: number,
+): Part[] {
+  const parts = [...developed];
+  const spare = (): number => bars - countBars(parts);
+  const lengthen = (index: number, extra: number): void => {
+    parts[index] = { ...parts[index], bars: parts[index].bars + extra };
+  };
+  if (format === 'jingle15' && !isSung(parts[0])) {
+    const room = Math.floor(LONGEST_JINGLE_INTRO_SEC / barSeconds(metre)) - 1;
+    lengthen(0, Math.max(0, Math.min(spare(), room)));
+  }
+  const soloBars = barsNear(metre, FILLING_SOLO_SEC);
+  while (spare() >= soloBars) {
+    const lastChorus = parts.map(({ kind }) => kind).lastIndexOf('chorus');
+    const afterSinging = parts.map(isSung).lastIndexOf(true) + 1;
+    parts.splice(
+      lastChorus > parts.findIndex(isSung) ? lastChorus : afterSinging,
+      0,
+      {
+        kind: 'bridge',
+        plays: 'solo',
+        bars: spare() >= 2 * soloBars ? 2 * soloBars : soloBars,
+      },
+    );
+  }
+  if (spare() >= 0) {
+    const last = parts.at(-1)!;
+    if (isSung(last) || last.kind !== 'outro') {
+      parts.push({ kind: 'outro', plays: 'hook', bars: 0 });
+    }
+    lengthen(parts.length - 1, spare());
+  }
+  return parts;
+}
+
+/** A song with no time for a chorus sings every second verse to the chorus's tune. */
+function contrastVerses(parts: Part[]): Part[] {
+  if (parts.some(part => isSung(part) && part.role === 'chorus')) {
+    return parts;
+  }
+  let count = 0;
+  return parts.map(part =>
+    isSung(part) && part.role === 'verse' && count++ % 2
+      ? { ...part, role: 'chorus' }
+      : part,
+  );
+}
+
+export function planForm(draft: Draft, seconds: number): Form {
+  const closingBar = barsWithin(draft.brief.metre, seconds);
+  const parts = fillSpareBars(draft.brief, develop(draft, seconds), closingBar);
+  return { parts: contrastVerses(parts), closingBar };
+}
