@@ -10,9 +10,7 @@ export const SIZE = {
   icon: 24,
   smallIcon: 16,
   thumbnail: 56,
-  cover: 96,
-  drawing: 88,
-  largeDrawing: 160,
+  cover: 120,
   /** A page is no wider than this, on a tablet or a phone on its side. */
   page: 640,
 } as const;

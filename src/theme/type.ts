@@ -31,6 +31,7 @@ export const TYPE = {
   title: set(FACE.display, [26, 32], 2),
   heading: set(FACE.display, [20, 26], 2.5),
   lyrics: set(FACE.text, [22, 32], 2.4),
+  writing: set(FACE.text, [18, 27], 2.8),
   body: set(FACE.text, [15, 22], 3.6),
   note: set(FACE.text, [13, 18], 3.6),
   caps: set(FACE.mono, [11, 16], 2.5, {

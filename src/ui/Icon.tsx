@@ -22,8 +22,10 @@ const PATHS = {
   info: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 11v5.5M12 7.7v.1',
   next: 'M6 6v12l9.5-6zM18 6v12',
   pause: 'M7 5h3v14H7zM14 5h3v14h-3z',
+  pencil: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',
   play: 'M8 5v14l11-7z',
   previous: 'M18 6v12l-9.5-6zM6 6v12',
+  wave: 'M4 10v4M8 6v12M12 9v6M16 4v16M20 10v4',
 } as const;
 
 export type IconName = keyof typeof PATHS;

@@ -1,9 +1,10 @@
-/** A mark and a sentence: an error, which is also announced, or something worth knowing. */
+/** A mark and a sentence: an error, which is also announced and scrolled to, or something worth knowing. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../theme/measures';
 import { useLargeText } from '../theme/type';
 import { Icon } from './Icon';
+import { useRevealed } from './ScrollBody';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -13,9 +14,14 @@ export function Notice({ kind, message }: Props): ReactElement {
   const largeText = useLargeText();
   const isError = kind === 'error';
   const tone = isError ? 'ink' : 'secondary';
+  const revealed = useRevealed(isError ? message : undefined);
   useAnnouncement(isError ? message : undefined);
   return (
-    <View role={isError ? 'alert' : 'note'} style={!largeText && styles.row}>
+    <View
+      ref={revealed}
+      role={isError ? 'alert' : 'note'}
+      style={!largeText && styles.row}
+    >
       <View style={styles.mark}>
         <Icon
           name={isError ? 'alert' : 'info'}

@@ -1,6 +1,6 @@
 /** The frame of every screen: a bar, a body and a fixed footer, clear of the system's bars and the keyboard. */
-import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
@@ -26,38 +26,9 @@ export function Screen({ bar, footer, children }: Props): ReactElement {
   );
 }
 
-export type Scroller = ComponentRef<typeof ScrollView>;
-
-/** A screen's scrolling body, whose controls take a tap while the keyboard is open. */
-export function ScrollBody({
-  ref,
-  children,
-}: {
-  ref?: Ref<Scroller>;
-  children: ReactNode;
-}): ReactElement {
-  const styles = useStyles();
-  const page = usePageStyle();
-  return (
-    <ScrollView
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[page, styles.body]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = themedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.paper },
   fill: { flex: 1 },
   footer: { borderTopWidth: STROKE.hairline, borderColor: palette.rule },
   actions: { gap: SPACE.sm, paddingVertical: SPACE.md },
-  body: {
-    flexGrow: 1,
-    gap: SPACE.lg,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.lg,
-  },
 }));

@@ -2,8 +2,16 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ViewStyle } from 'react-native';
 import { SIZE, SPACE } from '../theme/measures';
+import { useLargeText } from '../theme/type';
 
 const SMALL_PHONE_WIDTH = 360;
+const SHORT_WINDOW_HEIGHT = 600;
+
+/** True when the window is short or the text large, so that nothing but content can be given room. */
+export function useCramped(): boolean {
+  const { height } = useWindowDimensions();
+  return useLargeText() || height < SHORT_WINDOW_HEIGHT;
+}
 
 export function usePageStyle(): ViewStyle {
   return useWindowDimensions().width < SMALL_PHONE_WIDTH

@@ -1,22 +1,14 @@
-/** What a screen shows when it has nothing yet, is waiting, or has failed. */
+/** What a screen shows when it has nothing yet, is waiting, or has failed. Each fills a scrolling body. */
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeError } from '../i18n';
+import { FadeIn } from '../motion/FadeIn';
 import { SPACE } from '../theme/measures';
 import { usePalette } from '../theme/palette';
 import { Button } from './Button';
 import { Notice } from './Notice';
-import { ScrollBody } from './Screen';
 import { Text } from './Text';
-
-function Middle({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollBody>
-      <View style={styles.middle}>{children}</View>
-    </ScrollBody>
-  );
-}
 
 export function EmptyState({
   drawing,
@@ -26,24 +18,33 @@ export function EmptyState({
   message: string;
 }): ReactElement {
   return (
-    <Middle>
+    <View style={styles.middle}>
       {drawing}
       <Text type="heading" style={styles.centred}>
         {message}
       </Text>
-    </Middle>
+    </View>
+  );
+}
+
+/** A wait within a page. */
+export function Waiting({ label }: { label: string }): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={styles.waiting}>
+      <ActivityIndicator accessible aria-label={label} color={palette.ink} />
+      <Text aria-hidden tone="secondary" style={styles.wrapping}>
+        {label}
+      </Text>
+    </View>
   );
 }
 
 export function LoadingState({ label }: { label: string }): ReactElement {
-  const palette = usePalette();
   return (
-    <Middle>
-      <ActivityIndicator aria-label={label} color={palette.ink} />
-      <Text aria-hidden tone="secondary" style={styles.centred}>
-        {label}
-      </Text>
-    </Middle>
+    <FadeIn style={styles.loading}>
+      <Waiting label={label} />
+    </FadeIn>
   );
 }
 
@@ -56,14 +57,27 @@ export function ErrorState({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Middle>
+    <View style={styles.middle}>
       <Notice kind="error" message={describeError(error)} />
       <Button label={t('common.retry')} onPress={onRetry} />
-    </Middle>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
+  middle: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    paddingVertical: SPACE.lg,
+  },
+  loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  waiting: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    maxWidth: '100%',
+  },
+  wrapping: { flexShrink: 1 },
   centred: { textAlign: 'center' },
 });

@@ -1,1 +1,27 @@
-export const library = {} as const;
+export const library = {
+  empty: 'No songs yet. Hum, snap or type to begin.',
+  create: 'Create',
+  count_one: '{{count}} song',
+  count_other: '{{count}} songs',
+  like: 'Like {{title}}',
+  unlike: 'Unlike {{title}}',
+  heartFailed: 'That heart wasn’t saved',
+  jobs: {
+    queued: 'Waiting its turn',
+    running: 'Being made, {{percent}}%',
+    paused: 'Paused at {{percent}}%',
+    failed: 'Couldn’t be finished',
+  },
+  draft: {
+    label: 'Draft',
+    discard: 'Discard draft',
+    discardQuestion: 'Discard this draft?',
+    discardWarning: 'Its words can’t be brought back.',
+    confirmDiscard: 'Discard',
+    keep: 'Keep it',
+    underWay: 'You have a draft',
+    restartWarning: 'Starting a new song discards it, with its words.',
+    continue: 'Continue the draft',
+    restart: 'Discard and start anew',
+  },
+} as const;

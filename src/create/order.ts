@@ -1,0 +1,84 @@
+/** From a draft to the order that a job makes, and back again when the job is cancelled. */
+import { describeError } from '../i18n';
+import { checkProposal } from '../music/composer/check';
+import { loadPronouncer } from '../music/lyrics/pronouncer';
+import type { Proposal } from '../music/score/proposal';
+import type { Order } from '../storage/records';
+import { proposalFromLyrics } from '../writing/fromLyrics';
+import { briefOf, emptyDraft, readTempo, TYPED_FIELDS } from './draft';
+import type { Draft, Errors, LyricsMode } from './draft';
+import {
+  stanzasOf,
+  toPassages,
+  toStanzas,
+  withStanzas,
+  withText,
+} from './lyrics/stanzas';
+
+/** A field that was left empty, or emptied, takes the value that suits the song. */
+export function proposalOf(draft: Draft, mode: LyricsMode): Promise<Proposal> {
+  const { typed, proposed, seed } = draft;
+  const title =
+    typed.title?.trim() || (mode === 'propose' ? proposed?.title : undefined);
+  return proposalFromLyrics(
+    { ...briefOf(draft), title },
+    toPassages(stanzasOf(draft, mode)),
+    seed,
+    {
+      key: typed.key?.trim() || undefined,
+      tempo: readTempo(typed.tempo),
+    },
+  );
+}
+
+/** A fault in something that the Proposal step has no field for is shown over the lyrics. */
+export async function findErrors(proposal: Proposal): Promise<Errors> {
+  const faults = checkProposal(
+    proposal,
+    await loadPronouncer(proposal.language),
+  );
+  return Object.fromEntries(
+    faults.map(({ field, problem }) => [
+      TYPED_FIELDS.find(typed => typed === field) ?? 'passages',
+      describeError(problem),
+    ]),
+  );
+}
+
+export async function orderOf(draft: Draft, mode: LyricsMode): Promise<Order> {
+  const { quality, seed, text } = draft;
+  return {
+    proposal: await proposalOf(draft, mode),
+    quality,
+    seed,
+    source: { kind: 'text', text, mediaPath: null, ocrText: null },
+  };
+}
+
+/** Only what differs from our own suggestions counts as typed, so a fitted length goes on fitting. */
+export async function draftFromOrder({
+  proposal,
+  quality,
+  seed,
+  source,
+}: Order): Promise<Draft> {
+  const { format, styleId, mood, language, voiceId, answer, passages } =
+    proposal;
+  const brought = withText(emptyDraft(seed), source.text ?? '');
+  let draft: Draft = {
+    ...withStanzas(brought, 'steps', toStanzas(passages)),
+    step: 'proposal',
+    chosen: { format, styleId, mood, language, voiceId },
+    answers: { [format]: answer },
+    quality,
+  };
+  for (const field of TYPED_FIELDS) {
+    if ((await proposalOf(draft, 'steps'))[field] !== proposal[field]) {
+      draft = {
+        ...draft,
+        typed: { ...draft.typed, [field]: String(proposal[field]) },
+      };
+    }
+  }
+  return draft;
+}

@@ -1,0 +1,65 @@
+/** Music: style, mood, singer, language, length and quality, each already set to a guess. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SUNG_LANGUAGES } from '../../music/lyrics/pronouncer';
+import { MOODS, QUALITIES } from '../../music/score/proposal';
+import { defaultVoice, voicesFor } from '../../music/singer/voices';
+import { findStyle } from '../../music/styles/catalogue';
+import { Chips } from '../../ui/Chips';
+import { choose, editDraft } from '../draftStore';
+import { LengthField } from './LengthField';
+import type { StepProps } from './step';
+import { StyleSearch } from './StyleSearch';
+
+export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const register = findStyle(brief.styleId)?.vocal.register ?? 'higher';
+  return (
+    <>
+      <StyleSearch styleId={brief.styleId} />
+      <Chips
+        label={t('create.music.mood')}
+        options={MOODS.map(value => ({
+          value,
+          label: t(`common.moods.${value}`),
+        }))}
+        value={brief.mood}
+        onChange={mood => choose({ mood })}
+      />
+      <Chips
+        label={t('create.music.singer')}
+        options={voicesFor(brief.language).map(voice => ({
+          value: voice.id,
+          label: t(`create.music.registers.${voice.register}`, {
+            name: voice.name,
+          }),
+        }))}
+        value={brief.voiceId ?? defaultVoice(brief.language, register).id}
+        onChange={voiceId => choose({ voiceId })}
+      />
+      <Chips
+        label={t('create.music.language')}
+        options={SUNG_LANGUAGES.map(value => ({
+          value,
+          label: t(`common.languages.${value}`),
+        }))}
+        value={brief.language}
+        onChange={language =>
+          language !== brief.language &&
+          choose({ language, voiceId: undefined })
+        }
+      />
+      <LengthField draft={draft} brief={brief} errors={errors} />
+      <Chips
+        label={t('create.music.quality')}
+        hint={t(`create.qualities.${draft.quality}.about`)}
+        options={QUALITIES.map(value => ({
+          value,
+          label: t(`create.qualities.${value}.name`),
+        }))}
+        value={draft.quality}
+        onChange={quality => editDraft({ quality })}
+      />
+    </>
+  );
+}

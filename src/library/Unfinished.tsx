@@ -1,0 +1,84 @@
+/** The rows above the songs: the draft, and every job that has not ended. */
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { draftName, hasWords } from '../create/draft';
+import { discardDraft, useDraft } from '../create/draftStore';
+import { useServices } from '../navigation/servicesContext';
+import { Confirm } from '../ui/Confirm';
+import { percent } from '../ui/figures';
+import { IconButton } from '../ui/IconButton';
+import { BlankCover, Row } from './Row';
+
+const JOB_ICONS = {
+  queued: 'wave',
+  running: 'wave',
+  paused: 'pause',
+  failed: 'alert',
+} as const;
+
+export function JobRows({
+  onOpen,
+}: {
+  onOpen(jobId: string): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { jobs } = useStore(useServices().jobs.store);
+  return (
+    <>
+      {Object.values(jobs).map(
+        ({ id, state, progress, order }) =>
+          state !== 'done' &&
+          state !== 'cancelled' && (
+            <Row
+              key={id}
+              picture={<BlankCover icon={JOB_ICONS[state]} />}
+              title={order.proposal.title}
+              details={[
+                t(`library.jobs.${state}`, { percent: percent(progress) }),
+              ]}
+              onPress={() => onOpen(id)}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+export function DraftRow({ onOpen }: { onOpen(): void }): ReactElement | null {
+  const { t } = useTranslation();
+  const name = useDraft(draft =>
+    hasWords(draft) ? draftName(draft) : undefined,
+  );
+  const [asking, setAsking] = useState(false);
+  if (name === undefined) {
+    return null;
+  }
+  return (
+    <>
+      <Row
+        picture={<BlankCover icon="pencil" />}
+        title={name}
+        details={[t('library.draft.label')]}
+        onPress={onOpen}
+        action={
+          <IconButton
+            icon="close"
+            label={t('library.draft.discard')}
+            onPress={() => setAsking(true)}
+          />
+        }
+      />
+      <Confirm
+        visible={asking}
+        title={t('library.draft.discardQuestion')}
+        message={t('library.draft.discardWarning')}
+        confirmLabel={t('library.draft.confirmDiscard')}
+        keepLabel={t('library.draft.keep')}
+        onConfirm={discardDraft}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+/** The library's data, as screens read and change it. */
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../navigation/servicesContext';
+import type { Song, WholeSong } from '../storage/records';
+
+const SONGS = ['songs'];
+
+export function useSongs(): UseQueryResult<Song[]> {
+  const { library } = useServices();
+  return useQuery({ queryKey: SONGS, queryFn: () => library.listSongs() });
+}
+
+export function useSong(id: string): UseQueryResult<WholeSong> {
+  const { library } = useServices();
+  return useQuery({
+    queryKey: [...SONGS, id],
+    queryFn: () => library.getSong(id),
+  });
+}
+
+export function useSetHearted(
+  id: string,
+): UseMutationResult<void, Error, boolean> {
+  const { library } = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    scope: { id },
+    mutationFn: hearted => library.setHearted(id, hearted),
+    onSettled: () => client.invalidateQueries({ queryKey: SONGS }),
+  });
+}
+
+/** Brings each song into the list as its job ends, whichever screen is open. */
+export function useFinishedSongs(): void {
+  const client = useQueryClient();
+  const finished = useStore(
+    useServices().jobs.store,
+    ({ jobs }) =>
+      Object.values(jobs).filter(job => job.state === 'done').length,
+  );
+  useEffect(() => {
+    if (finished > 0) {
+      client.invalidateQueries({ queryKey: SONGS, exact: true });
+    }
+  }, [client, finished]);
+}

@@ -1,0 +1,88 @@
+/** The page of lyrics. It follows the singer, except just after the user has scrolled it. */
+import { useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
+import { useSize } from '../motion/useSize';
+import { SPACE } from '../theme/measures';
+import { usePageStyle } from '../ui/page';
+import type { Scroller } from '../ui/ScrollBody';
+import { Text } from '../ui/Text';
+import { LyricLine } from './LyricLine';
+import { lineAt, wordAt } from './lyricSheet';
+import type { SheetLine } from './lyricSheet';
+import { usePlayer } from './playerStore';
+
+/** The share of the page's spare height that stays above the current line. */
+const READING_HEIGHT = 0.35;
+const HANDS_OFF_MS = 4000;
+
+type Props = {
+  sheet: SheetLine[];
+  /** Scrolls away above the first line. */
+  header?: ReactNode;
+  onPressLine(line: SheetLine): void;
+};
+
+export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
+  const { t } = useTranslation();
+  const page = usePageStyle();
+  const still = useReducedMotion();
+  const current = usePlayer(state => lineAt(sheet, state.positionSec));
+  const sung = usePlayer(useShallow(state => wordAt(sheet, state.positionSec)));
+  const [{ height }, onLayout] = useSize();
+  const scroller = useRef<Scroller>(null);
+  const places = useRef<{ y: number; height: number }[]>([]);
+  const draggedAtMs = useRef(0);
+
+  useEffect(() => {
+    if (Date.now() - draggedAtMs.current > HANDS_OFF_MS) {
+      const place = places.current[current];
+      const y = place
+        ? place.y - READING_HEIGHT * Math.max(0, height - place.height)
+        : 0;
+      scroller.current?.scrollTo({ y: Math.max(0, y), animated: !still });
+    }
+  }, [current, height, still]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      role="region"
+      aria-label={t('player.lyrics')}
+      onLayout={onLayout}
+      onScrollBeginDrag={() => (draggedAtMs.current = Infinity)}
+      onScrollEndDrag={() => (draggedAtMs.current = Date.now())}
+      contentContainerStyle={[page, styles.page]}
+    >
+      {header}
+      {sheet.map((line, index) => (
+        <View
+          key={index}
+          onLayout={({ nativeEvent }) =>
+            (places.current[index] = nativeEvent.layout)
+          }
+        >
+          {line.opens && (
+            <Text type="caps" tone="secondary" style={styles.section}>
+              {t(`common.sections.${line.opens}`)}
+            </Text>
+          )}
+          <LyricLine
+            line={line}
+            current={index === current}
+            sungWord={sung?.line === index ? sung.word : undefined}
+            onPress={onPressLine}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingBottom: SPACE.xxl },
+  section: { paddingTop: SPACE.lg },
+});

@@ -1,0 +1,54 @@
+/** A song's cover, title and particulars. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Cover } from '../library/Cover';
+import { styleName } from '../library/styleName';
+import type { Song } from '../storage/records';
+import { SIZE, SPACE, STROKE } from '../theme/measures';
+import { themedStyles } from '../theme/palette';
+import { useLargeText } from '../theme/type';
+import { Text } from '../ui/Text';
+
+/** A title with more characters than this is set a size smaller. */
+const LONG_TITLE = 30;
+
+export function SongHeader({ song }: { song: Song }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const beside = !useLargeText();
+  return (
+    <View style={[styles.header, beside && styles.row]}>
+      <Cover
+        path={song.coverPath}
+        size={SIZE.cover}
+        label={t('player.cover')}
+      />
+      <View style={styles.words}>
+        <Text type="caps" tone="secondary">
+          {styleName(song.styleId)}
+        </Text>
+        <Text
+          type={song.title.length > LONG_TITLE ? 'heading' : 'title'}
+          role="heading"
+        >
+          {song.title}
+        </Text>
+        <Text type="note" tone="secondary">
+          {t('player.particulars', { key: song.key, tempo: song.tempo })}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  header: {
+    gap: SPACE.md,
+    paddingBottom: SPACE.md,
+    borderBottomWidth: STROKE.hairline,
+    borderColor: palette.rule,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flexShrink: 1, gap: SPACE.xs },
+}));

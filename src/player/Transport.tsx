@@ -1,0 +1,76 @@
+/** The waveform, the times and the play controls. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { WholeSong } from '../storage/records';
+import { SPACE } from '../theme/measures';
+import { useLargeText } from '../theme/type';
+import { clockTime } from '../ui/figures';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { nextCue, previousCue } from './lyricSheet';
+import type { SheetLine } from './lyricSheet';
+import { player, usePlayer } from './playerStore';
+import { Waveform } from './Waveform';
+
+export function Transport({
+  song,
+  sheet,
+}: {
+  song: WholeSong;
+  sheet: SheetLine[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const largeText = useLargeText();
+  const playing = usePlayer(state => state.status === 'playing');
+  const elapsed = usePlayer(state => clockTime(state.positionSec));
+  const jumpTo = (cue: typeof nextCue): void =>
+    player.seek(
+      cue(sheet, usePlayer.getState().positionSec) ?? song.durationSec,
+    );
+  return (
+    <>
+      <Waveform levels={song.master.waveform} durationSec={song.durationSec} />
+      <View>
+        <View aria-hidden style={[styles.times, !largeText && styles.beside]}>
+          <Text type="mono" tone="secondary">
+            {elapsed}
+          </Text>
+          <Text type="mono" tone="secondary">
+            {clockTime(song.durationSec)}
+          </Text>
+        </View>
+        <View style={styles.buttons}>
+          <IconButton
+            icon="previous"
+            label={t('player.previousLine')}
+            onPress={() => jumpTo(previousCue)}
+          />
+          <IconButton
+            look="filled"
+            solid
+            icon={playing ? 'pause' : 'play'}
+            label={t(playing ? 'player.pause' : 'player.play')}
+            onPress={() => (playing ? player.pause() : player.play(song))}
+          />
+          <IconButton
+            icon="next"
+            label={t('player.nextLine')}
+            onPress={() => jumpTo(nextCue)}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  beside: { position: 'absolute', left: 0, right: 0 },
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACE.md,
+    paddingTop: SPACE.sm,
+  },
+});
