@@ -1,1 +1,18 @@
-export const cli = {} as const;
+export const cli = {
+  noSource: 'There is nothing to sing. Give --text, --lyrics or --photo.',
+  sentenceTooLong:
+    '--text takes up to {{max}} characters. Put longer words in a file and give --lyrics.',
+  lyricsTooLong: '{{file}} is too long: lyrics take up to {{max}} characters.',
+  notText: '{{file}} is not UTF-8 text. Save it as plain text in UTF-8.',
+  unreadable: 'Cannot read {{file}} ({{cause}}).',
+  unwritable: 'Cannot write to {{file}} ({{cause}}).',
+  songExists: '{{file}} already exists. Choose another --out.',
+  noModel: 'No language model is installed, so the sentence itself is sung.',
+  made: 'Made “{{title}}” in {{out}}',
+  stage: {
+    composing: 'Composing',
+    singing: 'Singing',
+    playing: 'Recording the band',
+    mixing: 'Mixing',
+  },
+} as const;

@@ -1,0 +1,24 @@
+/** The `linnet` command. Bad input exits with 2 and one line; anything else that fails, with 1. */
+import { Command, CommanderError } from 'commander';
+import { describeError } from '../../src/i18n';
+import { Problem } from '../../src/problem';
+import { addMake } from './make';
+import { addStyles } from './styles';
+
+const program = new Command('linnet')
+  .description('Makes a complete sung song on this machine.')
+  .showSuggestionAfterError(false)
+  .exitOverride();
+
+for (const add of [addMake, addStyles]) {
+  add(program);
+}
+
+program.parseAsync().catch((error: unknown) => {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode === 0 ? 0 : 2;
+    return;
+  }
+  console.error(`error: ${describeError(error).replace(/\s+/g, ' ')}`);
+  process.exitCode = error instanceof Problem ? 2 : 1;
+});
