@@ -1,0 +1,61 @@
+/** The desktop adapters as the page may call them. They are real unless a setting names a stand-in. */
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { openDatabase } from '../../desktop/database';
+import { openEngine } from '../../desktop/engine';
+import { openFiles } from '../../desktop/files';
+import { openImages } from '../../desktop/images';
+import { openLanguageModel } from '../../desktop/languageModel/languageModel';
+import type { Database } from '../../src/platform/database';
+import type { Images, Picture } from '../../src/platform/images';
+import type { LanguageModel } from '../../src/platform/languageModel';
+import { BEHAVIOURS, scriptedLanguageModel } from '../standIns/languageModel';
+
+function chooseLanguageModel(): LanguageModel {
+  const behaviour = BEHAVIOURS.find(
+    name => process.env.LINNET_LANGUAGE_MODEL === `stand-in:${name}`,
+  );
+  return behaviour ? scriptedLanguageModel(behaviour) : openLanguageModel();
+}
+
+function withoutAttach(database: Database): Database {
+  return {
+    ...database,
+    async write(statements) {
+      if (statements.some(([sql]) => /\battach\b/i.test(sql))) {
+        throw new Error(
+          "ATTACH could open a file outside the library's folder",
+        );
+      }
+      await database.write(statements);
+    },
+  };
+}
+
+/** The page sends a photo's bytes, and can't name a file on this machine. */
+function keepingUploads(images: Images, uploads: string): object {
+  async function keep(
+    bytes: Uint8Array,
+    to: string,
+    maxPixels: number,
+  ): Promise<Picture> {
+    const upload = path.join(uploads, randomUUID());
+    await fs.writeFile(upload, bytes);
+    return images.keep(upload, to, maxPixels).finally(() => fs.rm(upload));
+  }
+  return { ...images, keep };
+}
+
+export function openAdapters(
+  home: string,
+  uploads: string,
+): Record<string, object> {
+  return {
+    database: withoutAttach(openDatabase(home)),
+    engine: openEngine(home),
+    files: openFiles(home),
+    images: keepingUploads(openImages(home), uploads),
+    languageModel: chooseLanguageModel(),
+  };
+}

@@ -1,0 +1,26 @@
+/** The preview's entry point: the app, on adapters that run in the preview's process. */
+import { createRoot } from 'react-dom/client';
+import { App } from '../../../App';
+import type { Files } from '../../../src/platform/files';
+import type { Images } from '../../../src/platform/images';
+import { Playback } from '../../../src/platform/phone/Playback';
+import type { Platform } from '../../../src/platform/platform';
+import { FILES_ROUTE } from '../protocol';
+import { call, remote } from './remote';
+
+const platform: Platform = {
+  database: remote('database'),
+  engine: remote('engine'),
+  files: remote<Files>('files', { uri: path => `${FILES_ROUTE}/${path}` }),
+  images: remote<Images>('images', {
+    async keep(uri, ...rest) {
+      const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+      return call('images', 'keep', [bytes, ...rest]);
+    },
+  }),
+  languageModel: remote('languageModel'),
+  recognition: remote('recognition'),
+  Playback,
+};
+
+createRoot(document.getElementById('app')!).render(<App platform={platform} />);
