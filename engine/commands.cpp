@@ -1,37 +1,58 @@
 #include "commands.h"
 
-#include <algorithm>
 #include <map>
+#include <sstream>
 #include <stdexcept>
-#include <thread>
 
-#include "core/files.h"
-#include "core/flush_denormals.h"
-#include "core/json.h"
-#if __has_include("voice/sing.h")
+#include "band/bank.h"
+#include "band/play.h"
+#include "core/parallel.h"
+#include "mix/mix.h"
 #include "voice/sing.h"
-#endif
 
 namespace linnet {
 namespace {
 
-std::string threads(const Json&) {
-  return std::to_string(std::clamp(std::thread::hardware_concurrency(), 1u, 4u));
+std::filesystem::path folder(const Json& request, std::string_view name) {
+  return request["folders"][name].string();
 }
 
-std::string sing([[maybe_unused]] const Json& request) {
-#if __has_include("voice/sing.h")
-  voice::sing(request["clip"], request["folders"]["assets"].string(),
-              pathInside(request["folders"]["home"].string(), request["path"].string()));
-#endif
+std::filesystem::path outputOf(const Json& request) {
+  return pathInside(folder(request, "home"), request["path"].string());
+}
+
+std::string runThreads(const Json&) { return std::to_string(usefulThreads()); }
+
+std::string runSing(const Json& request) {
+  voice::sing(request["clip"], folder(request, "assets"), outputOf(request));
   return "null";
+}
+
+std::string runPlay(const Json& request) {
+  const auto out = outputOf(request);
+  writeClip(out, band::play(request["clip"], folder(request, "assets")));
+  return "null";
+}
+
+std::string runMix(const Json& request) {
+  // The band has played by now, and an idle app should not hold on to its instruments.
+  band::Bank::release();
+  const auto [gains, waveform] =
+      mix::mix(request["mix"], folder(request, "home"), outputOf(request));
+  std::ostringstream json;
+  json.imbue(std::locale::classic());
+  json << R"({"gains":{"vocalsDb":)" << gains.vocalsDb << R"(,"bandDb":)" << gains.bandDb
+       << R"(},"waveform":[)";
+  for (size_t i = 0; i < waveform.size(); ++i) json << (i > 0 ? "," : "") << waveform[i];
+  json << "]}";
+  return json.str();
 }
 
 }  // namespace
 
 std::string run(std::string_view command, std::string_view request) {
   static const std::map<std::string_view, std::string (*)(const Json&)> commands = {
-      {"threads", threads}, {"sing", sing}};
+      {"threads", runThreads}, {"sing", runSing}, {"play", runPlay}, {"mix", runMix}};
   const auto found = commands.find(command);
   if (found == commands.end()) {
     throw std::invalid_argument("Bad request: no command is called " + std::string(command));

@@ -23,6 +23,21 @@ struct StereoSpan {
   }
 };
 
+/** A stereo recording that grows as it is played into. */
+struct Track {
+  Samples left, right;
+
+  StereoSpan whole() { return {left, right}; }
+  StereoSpan at(size_t first, size_t count) {
+    if (first + count > left.size()) resize(first + count);
+    return whole().subspan(first, count);
+  }
+  void resize(size_t frames) {
+    left.resize(frames);
+    right.resize(frames);
+  }
+};
+
 inline int toFrames(double sec) { return static_cast<int>(std::lround(sec * kSampleRate)); }
 inline float dbToGain(double db) { return static_cast<float>(std::pow(10.0, db / 20)); }
 inline double midiToHz(double pitch) { return 440 * std::exp2((pitch - 69) / 12); }

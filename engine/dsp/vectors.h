@@ -27,6 +27,9 @@ inline int32_t nearest(float value) {
   return std::bit_cast<int32_t>(value + kLarge) - std::bit_cast<int32_t>(kLarge);
 }
 
+/** Bends a share from 0 to 1 so that it starts and ends gently. */
+inline float ease(float share) { return share * share * (3 - 2 * share); }
+
 /** The largest magnitude; not finite if any sample is not. */
 inline float peak(std::span<const float> samples) {
   int32_t largest = 0;

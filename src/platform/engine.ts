@@ -3,6 +3,9 @@ import type { BandClip } from '../music/arranger/bandClip';
 import type { Placed } from '../music/score/placed';
 import type { VocalClip } from '../music/singer/vocalClip';
 
+/** What balances a mix and brings it to its loudness. */
+export type Gains = { vocalsDb: number; bandDb: number };
+
 export type Mix = {
   durationSec: number;
   /** Files written by `sing` and by `play`. */
@@ -11,11 +14,15 @@ export type Mix = {
   /** Vorbis comments. */
   tags: Record<string, string>;
   stems?: { vocals: string; band: string; lead: string };
+  /**
+   * An earlier master's gains, to use as they are. The samples then equal that master's wherever
+   * no changed clip, and no changed ending, is within 0.3 s.
+   */
+  gains?: Gains;
 };
 
 export type Master = {
-  /** The gains that balanced the mix and brought it to its loudness. */
-  gains: { vocalsDb: number; bandDb: number };
+  gains: Gains;
   /** Levels from 0 to 1, evenly spaced over the song. */
   waveform: number[];
 };

@@ -1,0 +1,13 @@
+// Reads FLAC from memory, through miniaudio.
+#pragma once
+
+#include <cstddef>
+#include <cstdint>
+#include <span>
+
+namespace linnet::codec {
+
+/** Fills `samples`, interleaved, from the stream's start. False if it is damaged or too short. */
+bool decodeFlac(std::span<const std::byte> stream, int channels, std::span<int16_t> samples);
+
+}  // namespace linnet::codec
