@@ -2,9 +2,21 @@
 import type { Language } from '../../music/score/proposal';
 import type { Size } from '../../platform/images';
 import type { TextBox } from '../../platform/recognition';
+import { readColumns } from './columns';
+import { findHeadings } from './headings';
+import { languageOf } from './language';
+import { level } from './level';
+import { type Run, textOf, type TextRange, typical } from './run';
+import { joinColumns, splitAtGaps } from './stanzas';
+import {
+  findMarginalia,
+  findStrayBlocks,
+  isNeverSung,
+  isWorthSinging,
+} from './strays';
+import { joinTurnovers } from './turnovers';
 
-/** Offsets into a line's text, as `slice` takes them. */
-export type TextRange = { start: number; end: number };
+export type { TextRange };
 
 export type FoundLine = {
   text: string;
@@ -20,17 +32,17 @@ export type FoundLine = {
 
 export type Page = { title?: string; language?: Language; lines: FoundLine[] };
 
-export function readPage(boxes: TextBox[], _size: Size): Page {
-  const lines = [...boxes]
-    .sort((a, b) => a.corners[0].y - b.corners[0].y)
-    .map(({ text, corners }) => ({
-      text,
-      stanza: 0,
-      kept: /\p{L}/u.test(text),
-      doubtful: [],
-      outlines: [corners],
-    }));
-  return { lines };
+export function readPage(boxes: TextBox[], size: Size): Page {
+  const { runs, askew } = level(boxes);
+  const columns = readColumns(runs);
+  const { stanzas, title } = findVerse(columns);
+  const verse = stanzas.flat();
+  const offered = isWorthSinging(verse, size);
+  return {
+    title: offered ? title : undefined,
+    language: offered ? languageOf(textOf(verse)) : undefined,
+    lines: listLines([...columns.flat(), ...askew], stanzas, offered),
+  };
 }
 
 /** The kept lines, with a blank line between stanzas. */
@@ -43,4 +55,61 @@ export function pageText(lines: FoundLine[]): string {
         : line.text,
     )
     .join('\n');
+}
+
+function findVerse(columns: Run[][]): { stanzas: Run[][]; title?: string } {
+  const confidence = typical(columns.flat(), 'confidence');
+  const blocksByColumn = columns.map(column => {
+    const rows = column.filter(row => !isNeverSung(row, confidence));
+    return splitAtGaps(without(rows, findMarginalia(rows)));
+  });
+  const blocks = blocksByColumn.flat();
+  const strays = findStrayBlocks(blocks);
+  const headings = findHeadings(without(blocks, strays));
+  const stanzasByColumn = blocksByColumn.map(column =>
+    without(column, strays)
+      .map(block => without(block, headings.rows))
+      .filter(block => block.length > 0),
+  );
+  return {
+    stanzas: joinColumns(stanzasByColumn.map(joinTurnovers)),
+    title: headings.title?.text,
+  };
+}
+
+/** The verse's lines, with every row that was left out at its place among them. */
+function listLines(
+  rows: Run[],
+  stanzas: Run[][],
+  offered: boolean,
+): FoundLine[] {
+  const verseAt = new Map(
+    stanzas.flatMap((lines, stanza) =>
+      lines.flatMap(line =>
+        line.outlines.map(outline => [outline, { line, stanza }] as const),
+      ),
+    ),
+  );
+  let stanza = 0;
+  return rows.flatMap(row => {
+    const verse = verseAt.get(row.outlines[0]);
+    const { text, doubtful, outlines } = verse?.line ?? row;
+    stanza = verse?.stanza ?? stanza;
+    const isTurnover = outlines[0] !== row.outlines[0];
+    return isTurnover
+      ? []
+      : [
+          {
+            text,
+            stanza,
+            kept: offered && verse !== undefined,
+            doubtful,
+            outlines,
+          },
+        ];
+  });
+}
+
+function without<T>(items: T[], unwanted: T[]): T[] {
+  return items.filter(item => !unwanted.includes(item));
 }

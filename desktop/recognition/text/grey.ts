@@ -1,0 +1,103 @@
+/** One-channel pictures, and the blobs in them. */
+import type { Size } from '../../../src/platform/images';
+import type { Point } from '../../../src/platform/recognition';
+
+export type Grey = Size & { data: Uint8Array | Uint8ClampedArray };
+
+export const WHITE = 255;
+
+export function paint(
+  width: number,
+  height: number,
+  shade: (x: number, y: number) => number,
+): Grey {
+  const data = new Uint8ClampedArray(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      data[y * width + x] = shade(x, y);
+    }
+  }
+  return { width, height, data };
+}
+
+/** The shade between pixels, whose centres lie at halves. The border continues outwards. */
+export function shadeAt(
+  { width, height, data }: Grey,
+  x: number,
+  y: number,
+): number {
+  const u = Math.min(Math.max(x - 0.5, 0), width - 1);
+  const v = Math.min(Math.max(y - 0.5, 0), height - 1);
+  const [left, right] = [Math.floor(u), Math.ceil(u)];
+  const upper = Math.floor(v) * width;
+  const lower = Math.ceil(v) * width;
+  const above =
+    data[upper + left] +
+    (data[upper + right] - data[upper + left]) * (u - left);
+  const below =
+    data[lower + left] +
+    (data[lower + right] - data[lower + left]) * (u - left);
+  return above + (below - above) * (v - Math.floor(v));
+}
+
+/** The groups of side-by-side pixels for which `isSet(index)` holds. */
+export function findBlobs(
+  { width, height }: Size,
+  isSet: (index: number) => boolean,
+): Point[][] {
+  const seen = new Uint8Array(width * height);
+  const blobs: Point[][] = [];
+  let blob: Point[] = [];
+  const visit = (x: number, y: number): void => {
+    const index = y * width + x;
+    if (
+      x >= 0 &&
+      y >= 0 &&
+      x < width &&
+      y < height &&
+      !seen[index] &&
+      isSet(index)
+    ) {
+      seen[index] = 1;
+      blob.push({ x, y });
+    }
+  };
+  for (let index = 0; index < seen.length; index++) {
+    visit(index % width, Math.floor(index / width));
+    if (blob.length > 0) {
+      for (const { x, y } of blob) {
+        visit(x - 1, y);
+        visit(x + 1, y);
+        visit(x, y - 1);
+        visit(x, y + 1);
+      }
+      blobs.push(blob);
+      blob = [];
+    }
+  }
+  return blobs;
+}
+
+export type Bounds = {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+};
+
+/** The outer edges of these pixels. */
+export function boundsOf(pixels: Point[]): Bounds {
+  const bounds = {
+    left: Infinity,
+    top: Infinity,
+    right: -Infinity,
+    bottom: -Infinity,
+  };
+  for (const { x, y } of pixels) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x + 1);
+    bounds.bottom = Math.max(bounds.bottom, y + 1);
+  }
+  return bounds;
+}

@@ -1,0 +1,15 @@
+/** What a recogniser makes of one line. */
+import type { TextBox } from '../../../src/platform/recognition';
+import { sum } from '../../../src/photo/page/geometry';
+
+export type Reading = Required<Omit<TextBox, 'corners'>>;
+
+/** The confidence of several words or lines together, each weighing as much as it is long. */
+export function overallConfidence(
+  parts: { text: string; confidence: number }[],
+): number {
+  return (
+    sum(parts.map(part => part.confidence * part.text.length)) /
+    Math.max(1, sum(parts.map(part => part.text.length)))
+  );
+}
