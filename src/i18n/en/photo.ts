@@ -8,4 +8,10 @@ export const photo = {
     'That picture has {{size}} megapixels, and a photo can have at most {{limit}}.',
   tooSmall:
     'That picture is too small. Each side needs at least {{limit}} pixels.',
+  noModel:
+    'The photo model isn’t installed, so no subject is proposed. `npm run setup` fetches it.',
+  unread: {
+    scene: 'The photo’s subject couldn’t be read.',
+    writing: 'The photo’s writing couldn’t be read.',
+  },
 } as const;
