@@ -1,5 +1,6 @@
 /** `linnet make` */
 import type { Command } from 'commander';
+import { checkOrder } from '../../src/generation/makeSong';
 import { i18n } from '../../src/i18n';
 import { splitPoem } from '../../src/music/lyrics/passages';
 import { SUNG_LANGUAGES } from '../../src/music/lyrics/pronouncer';
@@ -12,13 +13,13 @@ import {
   type Format,
   type Language,
   type Mood,
-  type Proposal,
   type Quality,
 } from '../../src/music/score/proposal';
 import { VOICES } from '../../src/music/singer/voices';
 import { STYLES } from '../../src/music/styles/catalogue';
 import { Problem } from '../../src/problem';
-import { guessBrief, type Brief } from '../../src/writing/brief';
+import type { Order } from '../../src/storage/records';
+import { guessBrief } from '../../src/writing/brief';
 import {
   proposalFromLyrics,
   sentenceAsLyrics,
@@ -46,33 +47,6 @@ type Options = {
   stems: boolean;
   out: string;
 };
-
-async function write(
-  brief: Brief,
-  lyrics: string | undefined,
-  seed: number,
-  { tempo, key }: Options,
-): Promise<Proposal> {
-  const fixed = { tempo, key };
-  if (lyrics !== undefined) {
-    return proposalFromLyrics(brief, splitPoem(lyrics), seed, fixed);
-  }
-  const model = openLanguageModel();
-  if ((await model.availability(brief.language)) === 'available') {
-    return propose(model, brief, {
-      seed,
-      fixed,
-      signal: new AbortController().signal,
-    });
-  }
-  console.error(i18n.t('cli.noModel'));
-  return proposalFromLyrics(
-    brief,
-    splitPoem(sentenceAsLyrics(brief)),
-    seed,
-    fixed,
-  );
-}
 
 async function make(options: Options): Promise<void> {
   const {
@@ -104,16 +78,31 @@ async function make(options: Options): Promise<void> {
     voiceId: options.voice,
     durationSec: options.seconds,
   });
-  const proposal = await write(brief, lyrics, seed, options);
-  await folder.make(
-    {
-      proposal,
-      quality,
-      seed,
-      source: { kind: 'text', text, mediaPath: null, ocrText: null },
-    },
-    options.stems,
-  );
+  const fixed = { tempo: options.tempo, key: options.key };
+  const model = openLanguageModel();
+  const proposing =
+    lyrics === undefined &&
+    (await model.availability(brief.language)) === 'available';
+  const proposal = proposing
+    ? await propose(model, brief, { seed, fixed })
+    : await proposalFromLyrics(
+        brief,
+        splitPoem(lyrics ?? sentenceAsLyrics(brief)),
+        seed,
+        fixed,
+      );
+  const order: Order = {
+    proposal,
+    quality,
+    seed,
+    source: { kind: 'text', text, mediaPath: null, ocrText: null },
+  };
+
+  await checkOrder(folder.studio, order);
+  if (lyrics === undefined && !proposing) {
+    console.error(i18n.t('cli.noModel'));
+  }
+  await folder.make(order, options.stems);
 }
 
 export function addMake(program: Command): void {

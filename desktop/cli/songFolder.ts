@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { toSongJson } from '../../src/exports/songJson';
 import {
-  checkOrder,
   recordSong,
   writeScore,
   type Studio,
@@ -84,7 +83,6 @@ export function openSongFolder(out: string): SongFolder {
     home,
     studio,
     async make(order, withStems) {
-      await checkOrder(studio, order);
       const watcher = printStages();
       watcher('composing', 0);
       const score = await writeScore(order);
