@@ -1,5 +1,6 @@
 /** What a song does with the time that its written words leave, in the order that it wants them. */
-import { hasWords, type Brief, type Lyric } from './brief';
+import { hasWords, type Brief } from './brief';
+import { MOST_REPEATED_LINES, opensOnHook, refrainOf } from './hook';
 import { barsNear } from './metre';
 import {
   isSung,
@@ -24,15 +25,12 @@ export type Additions = {
 const INTRO_SEC = 5.5;
 const TURNAROUND_SEC = 5;
 const SOLO_SEC = 15;
-/** A longer passage returns only in part. */
-const MOST_REPEATED_LINES = 8;
-const REFRAIN_LINES = 4;
+
 /** A section with no more phrases than this is sung twice through. */
 const SHORT_PHRASES = { chorus: 2, verse: 1, bridge: 0, intro: 0, outro: 0 };
 
 const isChorus = (part?: Part): boolean => part?.kind === 'chorus';
 const isVerse = (part?: Part): boolean => part?.kind === 'verse';
-const isFeatured = ({ featured }: Lyric): boolean => featured >= 0;
 
 function insert(parts: Part[], index: number, ...added: Part[]): Part[] {
   return [...parts.slice(0, index), ...added, ...parts.slice(index)];
@@ -50,30 +48,10 @@ const append =
   parts =>
     insert(parts, endOfBody(parts), ...added);
 
-/** The written chorus or, where there is none, the lines that will serve as one. */
-function refrainOf({ stanzas, format }: Brief): Lyric[] {
-  const chorus = stanzas.find(({ kind }) => kind === 'chorus');
-  if (chorus && chorus.lyrics.length <= MOST_REPEATED_LINES) {
-    return chorus.lyrics;
-  }
-  const source =
-    chorus ??
-    stanzas.find(({ lyrics }) => lyrics.some(isFeatured)) ??
-    stanzas[0];
-  const lyrics = source.lyrics.filter(hasWords);
-  const featured = Math.max(0, lyrics.findIndex(isFeatured));
-  const start =
-    format === 'striking' ? featured : featured - (featured % REFRAIN_LINES);
-  return lyrics.slice(start, start + REFRAIN_LINES);
-}
-
 export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
   const { format, metre, stanzas } = brief;
   const refrain = makePart({ kind: 'chorus', lyrics: refrainOf(brief) });
-  const refrainLines = refrain.lyrics.filter(hasWords);
-  const featuredLines = stanzas.flatMap(({ lyrics }) =>
-    lyrics.filter(isFeatured),
-  );
+
   const verses = stanzas.filter(({ kind }) => kind === 'verse');
   const played = (
     kind: Part['kind'],
@@ -99,37 +77,15 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
           part.phrases[0].beat === 0,
       ) ?? refrain;
 
-  const doubleShortSections: Addition = parts =>
-    parts.map((part, index) =>
-      isSung(part) && part.phrases.length <= SHORT_PHRASES[part.kind]
-        ? makePart(
-            { kind: part.kind, lyrics: [...part.lyrics, ...part.lyrics] },
-            index === 0,
-          )
-        : part,
-    );
+  const doubled = (part: Part, index?: number): Part =>
+    isSung(part) && part.phrases.length <= SHORT_PHRASES[part.kind]
+      ? makePart(
+          { kind: part.kind, lyrics: [...part.lyrics, ...part.lyrics] },
+          index === 0,
+        )
+      : part;
 
-  const openOnHook: Addition = parts => {
-    const hook = featuredLines[0] ?? refrainLines[0];
-    const [intro, first] = parts;
-    return isSung(intro) ||
-      (isSung(first) && first.lyrics.find(hasWords) === hook)
-      ? parts
-      : insert(parts, 1, makePart({ kind: 'intro', lyrics: [hook] }));
-  };
-
-  const leadChorusesWithHook: Addition = parts =>
-    parts.map((part, index) =>
-      isSung(part) &&
-      isChorus(part) &&
-      featuredLines.length &&
-      !isFeatured(part.lyrics.find(hasWords)!)
-        ? makePart(
-            { kind: 'chorus', lyrics: [featuredLines[0], ...part.lyrics] },
-            index === 0,
-          )
-        : part,
-    );
+  const doubleShortSections: Addition = parts => parts.map(doubled);
 
   const endOnChorus: Addition = parts =>
     isChorus(parts[endOfBody(parts) - 1])
@@ -156,10 +112,10 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
 
   /** A solo goes before a written bridge, which then leads to the last chorus as its writer meant. */
   const soloBeforeBridge: Addition = parts => {
-    const bridge = parts.findIndex(
+    const index = parts.findIndex(
       part => isSung(part) && part.kind === 'bridge',
     );
-    return isChorus(parts[bridge - 1]) ? insert(parts, bridge, solo) : parts;
+    return isChorus(parts[index - 1]) ? insert(parts, index, solo) : parts;
   };
 
   const chorusAfter =
@@ -167,83 +123,72 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
     parts =>
       append(...before, chorusIn(parts))(parts);
 
-  const secondChorus: Addition = parts =>
-    parts.filter(isChorus).length > 1 ? parts : chorusAfter(shortSolo)(parts);
+  const secondChorusAfter =
+    (before: Part): Addition =>
+    parts =>
+      parts.filter(isChorus).length > 1 ? parts : chorusAfter(before)(parts);
 
-  const tag =
-    (line: Lyric): Addition =>
-    parts => {
-      const last = parts.map(isSung).lastIndexOf(true);
-      return insert(
-        parts,
-        last + 1,
-        makePart({ kind: 'outro', lyrics: [line] }),
-      );
-    };
+  const verseAgain = (index: number): Part => {
+    const verse = verses[index % verses.length] ?? refrain;
+    const lyrics = verse.lyrics.filter(hasWords).slice(0, MOST_REPEATED_LINES);
+    return doubled(makePart({ kind: 'verse', lyrics }));
+  };
+
+  const tag: Addition = parts => {
+    const last = parts.filter(isSung).at(-1)!;
+    const lyrics = last.lyrics.filter(hasWords).slice(-1);
+    return insert(
+      parts,
+      parts.lastIndexOf(last) + 1,
+      makePart({ kind: 'outro', lyrics }),
+    );
+  };
 
   const playOut: Addition = parts => [
     ...parts,
     played('outro', 'hook', TURNAROUND_SEC),
   ];
 
+  const lengthenIntro: Addition = parts =>
+    isSung(parts[0]) || opensOnHook(brief)
+      ? parts
+      : [played('intro', 'hook', INTRO_SEC), ...parts.slice(1)];
+
   if (format === 'jingle15') {
-    const brandTag = tag(featuredLines.at(-1) ?? refrainLines.at(-1)!);
-    const endsOnBrand =
-      !featuredLines.length ||
-      isFeatured(stanzas.at(-1)!.lyrics.filter(hasWords).at(-1)!);
-    return {
-      shape: endsOnBrand
-        ? [doubleShortSections]
-        : [brandTag, doubleShortSections],
-      reprise: () => [brandTag],
-      finish: [],
-    };
+    return { shape: [doubleShortSections], reprise: () => [tag], finish: [] };
   }
 
-  const opening: Addition[] =
-    format === 'striking' || format === 'shortVideo'
-      ? [openOnHook, endOnChorus, leadChorusesWithHook]
-      : [
-          endOnChorus,
-          parts =>
-            isSung(parts[0])
-              ? parts
-              : [played('intro', 'hook', INTRO_SEC), ...parts.slice(1)],
-        ];
-  const hasBridge = stanzas.some(({ kind }) => kind === 'bridge');
+  const hasChorus = stanzas.some(({ kind }) => kind === 'chorus');
+  const bridge = stanzas.find(({ kind }) => kind === 'bridge');
   const hasOutro = stanzas.at(-1)!.kind === 'outro';
   return {
     shape: [
-      ...opening,
+      endOnChorus,
+      lengthenIntro,
+      doubleShortSections,
       doubleShortSections,
       chorusAfterVerses(2),
-      secondChorus,
+      ...(hasChorus && verses.length ? [secondChorusAfter(verseAgain(0))] : []),
+      secondChorusAfter(shortSolo),
       breatheAfterChoruses,
       playOut,
     ],
     reprise(round) {
       if (round === 0) {
         return [
-          hasBridge
+          bridge
             ? soloBeforeBridge
             : parts =>
                 parts.includes(shortSolo) ? parts : chorusAfter(solo)(parts),
         ];
       }
-      const verse = verses[(round - 1) % verses.length] ?? {
-        lyrics: refrainLines,
-      };
-      const lyrics = verse.lyrics
-        .filter(hasWords)
-        .slice(0, MOST_REPEATED_LINES);
-      const [, again] = doubleShortSections([
-        turnaround,
-        makePart({ kind: 'verse', lyrics }),
-      ]);
-      return [
-        round % 2 ? chorusAfter(turnaround, again) : chorusAfter(solo, again),
+      const departures = [
+        [turnaround, verseAgain(round - 1)],
+        bridge ? [solo, makePart(bridge)] : [solo],
+        [shortSolo, verseAgain(round - 2)],
       ];
+      return [chorusAfter(...departures[(round - 1) % departures.length])];
     },
-    finish: [chorusAfter(), ...(hasOutro ? [] : [tag(refrainLines.at(-1)!)])],
+    finish: [chorusAfter(), ...(hasOutro ? [] : [tag])],
   };
 }

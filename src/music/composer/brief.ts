@@ -3,7 +3,7 @@ import type { Pronouncer } from '../lyrics/pronouncer';
 import type { Format, Proposal, SectionKind } from '../score/proposal';
 import type { Line, Word } from '../score/score';
 import { findStyle } from '../styles/catalogue';
-import type { Style } from '../styles/style';
+import type { MelodyManner, Style } from '../styles/style';
 import type { Work } from '../work';
 import type { Metre } from './metre';
 
@@ -17,10 +17,14 @@ export type Stanza = { kind: SectionKind; lyrics: Lyric[] };
 export type Brief = {
   format: Format;
   style: Style;
+  manner: MelodyManner;
   metre: Metre;
   /** Each has at least one word. */
   stanzas: Stanza[];
 };
+
+/** In syllables a second, whatever the style. */
+const LULLABY_PACE = 2;
 
 export const hasWords = ({ words }: Lyric): boolean => words.length > 0;
 
@@ -100,6 +104,16 @@ export function briefFor(
   stanzas: Stanza[],
 ): Brief {
   const style = findStyle(styleId)!;
-  const { beatsPerBar, swing } = style;
-  return { format, style, metre: { tempo, beatsPerBar, swing }, stanzas };
+  const { beatsPerBar, swing, melody } = style;
+  const manner =
+    format === 'lullaby'
+      ? { ...melody, syncopation: 0, pace: Math.min(melody.pace, LULLABY_PACE) }
+      : melody;
+  return {
+    format,
+    style,
+    manner,
+    metre: { tempo, beatsPerBar, swing },
+    stanzas,
+  };
 }

@@ -115,7 +115,7 @@ export function* compose(
   const song: Song = {
     ...brief,
     seed,
-    pentatonic: style.melody.pentatonic,
+
     tessitura: placeInVoice(
       key,
       findVoice(voiceId)!.range,

@@ -1,34 +1,37 @@
 /** Gives each of a song's tunes rhythmic habits of its own, so that its lines belong together and its sections differ. */
 import type { Random } from '../random';
-import type { MelodyManner } from '../styles/style';
+import type { Work } from '../work';
 import { cheapest, mean } from './arithmetic';
-import { feltBeat, toSeconds, type Grid, type Metre } from './metre';
+import type { Brief } from './brief';
+import { feltBeat, toSeconds, type Grid } from './metre';
 import type { Role } from './parts';
-import {
-  fitRhythm,
-  sungStresses,
-  type Feel,
-  type RhythmRequest,
-} from './rhythm';
+import { fitRhythm } from './rhythm';
+import { sungStresses, type Feel, type RhythmRequest } from './rhythmCosts';
 
-const CANDIDATES = 6;
-/** Verses tend to come in after the downbeat, and choruses on it. Shares of a phrase. */
-const ENTRIES: Record<Role, number[]> = {
-  verse: [0, 1 / 8, 1 / 8],
-  chorus: [0],
-  bridge: [0, 1 / 8, 1 / 4],
+/** Verses tend to come in after the downbeat and talk on; choruses start on it and dwell. Places are shares of a phrase. */
+const HABITS: Record<
+  Role,
+  { entries: number[]; landings: number[]; dwells: number }
+> = {
+  verse: {
+    entries: [0, 1 / 8, 1 / 8],
+    landings: [1 / 2, 5 / 8, 3 / 4],
+    dwells: 0.25,
+  },
+  chorus: { entries: [0], landings: [1 / 2, 1 / 2, 5 / 8], dwells: 0.75 },
+  bridge: { entries: [0, 1 / 8, 1 / 4], landings: [1 / 2, 3 / 4], dwells: 0.5 },
 };
 const HABIT_STRENGTH = 0.45;
-const ANTICIPATION_COSTS = { liked: -0.7, other: 0.7, foreign: 2.5 };
+const ANTICIPATION_COSTS = { liked: -1.1, other: 0.7, foreign: 2.5 };
 /** An anticipation further ahead of its beat than this is heard as a mistake. */
 const LONGEST_ANTICIPATION_SEC = 0.46;
 /** In a memorable rhythm about this share of notes differ in length from the one before. */
-const VARIETY = 0.5;
+const VARIETY = 0.55;
+const HASTY_NOTE_SEC = 0.2;
 
 function drawFeel(
-  metre: Metre,
+  { metre, manner, format }: Brief,
   { step }: Grid,
-  manner: MelodyManner,
   role: Role,
   random: Random,
 ): Feel {
@@ -36,7 +39,8 @@ function drawFeel(
     { length: metre.beatsPerBar / step },
     (_, index) => index * step,
   );
-  const lilts = metre.beatsPerBar === 3;
+  const lilts = metre.beatsPerBar === 3 || format === 'lullaby';
+  const { entries, landings, dwells } = HABITS[role];
   return {
     starts: places.map(
       place =>
@@ -54,45 +58,76 @@ function drawFeel(
       }
       const beforeStrongBeat = Math.ceil(place) % 2 === 0;
       return ANTICIPATION_COSTS[
-        random.chance(manner.syncopation * (beforeStrongBeat ? 1.4 : 0.7))
+        random.chance(manner.syncopation * (beforeStrongBeat ? 1.5 : 0.7))
           ? 'liked'
           : 'other'
       ];
     }),
-    entry: lilts ? 0 : random.pick(ENTRIES[role]),
+    entry: lilts ? 0 : random.pick(entries),
+    landing: random.pick(landings),
+    dwells: !lilts && random.chance(dwells),
+    lilts,
     pace: manner.pace,
   };
 }
 
-/** Tries several on the opening phrase, and keeps the one that is varied and as syncopated as the style. */
-export function chooseFeel(
-  metre: Metre,
-  grid: Grid,
-  manner: MelodyManner,
-  role: Role,
-  opening: RhythmRequest,
-  random: Random,
-): Feel {
-  const stresses = sungStresses(opening.accents);
-  const feels = Array.from({ length: CANDIDATES }, () =>
-    drawFeel(metre, grid, manner, role, random),
+/** How far a phrase's rhythm is from being varied, unhurried and as syncopated as the style. */
+function dullness(
+  { metre, manner }: Brief,
+  request: RhythmRequest,
+  onsets: number[],
+): number {
+  const stresses = sungStresses(request.accents);
+  const notes = onsets.map((beat, index) => ({
+    beat,
+    beats: (onsets[index + 1] ?? request.beats) - beat,
+  }));
+  const anticipated = notes
+    .filter((_, index) => stresses[index])
+    .map(note => Number(feltBeat(note) !== note.beat));
+  const changes = notes
+    .slice(1, -1)
+    .map(({ beats }, index) => Number(beats !== notes[index].beats));
+  const hasty = notes.map(({ beats }) =>
+    Number(toSeconds(metre, beats) < HASTY_NOTE_SEC),
   );
-  return cheapest(feels, feel => {
-    const notes = fitRhythm(metre, grid, feel, opening).map(
-      (beat, index, onsets) => ({
-        beat,
-        beats: (onsets[index + 1] ?? opening.beats) - beat,
-      }),
+  return (
+    Math.abs(mean(anticipated) - manner.syncopation) +
+    Math.abs(mean(changes) - VARIETY) +
+    mean(hasty)
+  );
+}
+
+/** Tries `count` feels on a section's opening phrases, and keeps the best. */
+export function* chooseFeel(
+  brief: Brief,
+  {
+    grid,
+    role,
+    phrases,
+  }: {
+    grid: Grid;
+    role: Role;
+    phrases: readonly Omit<RhythmRequest, 'model'>[];
+  },
+  count: number,
+  random: Random,
+): Work<Feel> {
+  const feels = Array.from({ length: count }, () =>
+    drawFeel(brief, grid, role, random),
+  );
+  const costs: number[] = [];
+  for (const feel of feels) {
+    costs.push(
+      mean(
+        phrases
+          .slice(0, 2)
+          .map(phrase =>
+            dullness(brief, phrase, fitRhythm(brief.metre, grid, feel, phrase)),
+          ),
+      ),
     );
-    const anticipated = notes
-      .filter((_, index) => stresses[index])
-      .map(note => Number(feltBeat(note) !== note.beat));
-    const changes = notes
-      .slice(1, -1)
-      .map(({ beats }, index) => Number(beats !== notes[index].beats));
-    return (
-      Math.abs(mean(anticipated) - manner.syncopation) +
-      Math.abs(mean(changes) - VARIETY)
-    );
-  });
+    yield;
+  }
+  return cheapest(feels, (_, index) => costs[index]);
 }

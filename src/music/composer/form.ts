@@ -1,7 +1,9 @@
 /** Plans the song's sections so that they fill its length exactly and every written line is sung, in order. */
+import { countSyllables } from '../lyrics/rhyme';
 import type { Work } from '../work';
 import { additionsFor, type Addition } from './additions';
-import type { Brief, Stanza } from './brief';
+import type { Brief } from './brief';
+import { withChorus, withHookPlaced } from './hook';
 import { PACINGS, type Pacing } from './layout';
 import { barSeconds, barsNear, type Metre } from './metre';
 import {
@@ -36,29 +38,8 @@ export function secondsFor(metre: Metre, parts: readonly Part[]): number {
   return Math.ceil(countBars(parts) * barSeconds(metre) + SHORTEST_RING_SEC);
 }
 
-/** The short formats have no time to work up to a chorus, so a stanza becomes one. */
-function withHook(brief: Brief): Brief {
-  const { format, stanzas } = brief;
-  const hook =
-    format === 'jingle15'
-      ? stanzas.at(-1)
-      : format === 'shortVideo'
-        ? stanzas[0]
-        : undefined;
-  if (stanzas.some(({ kind }) => kind === 'chorus')) {
-    return brief;
-  }
-  return {
-    ...brief,
-    stanzas: stanzas.map((stanza): Stanza =>
-      stanza === hook ? { ...stanza, kind: 'chorus' } : stanza,
-    ),
-  };
-}
-
 /** The words once through, after the shortest intro. */
-export function draftForm(written: Brief, pacing: Pacing): Draft {
-  const brief = withHook(written);
+export function draftForm(brief: Brief, pacing: Pacing): Draft {
   const makePart = createPartMaker(brief, pacing);
   const hasIntro = pacing.packing === 'regular';
   const sung = brief.stanzas.map((stanza, index) =>
@@ -83,20 +64,29 @@ function fits(metre: Metre, parts: Part[], seconds: number): boolean {
   return bars <= barsWithin(metre, seconds) + Number(closesItself);
 }
 
-/** The most comfortable draft that the length holds, if any does. */
+/** The most comfortable draft that the length holds, if any does. The hook gives up its place before a word goes unsung. */
 export function* fitDraft(
-  brief: Brief,
+  written: Brief,
   seconds: number,
 ): Work<Draft | undefined> {
-  const introFits = barSeconds(brief.metre) <= seconds * MOST_INTRO_SHARE;
-  for (const pacing of PACINGS.filter(
-    ({ packing }) => introFits || packing !== 'regular',
-  )) {
-    const draft = draftForm(brief, pacing);
-    if (fits(brief.metre, draft.parts, seconds)) {
-      return draft;
+  const { metre, stanzas } = written;
+  const syllables = countSyllables(
+    stanzas.flatMap(({ lyrics }) => lyrics.flatMap(({ words }) => words)),
+  );
+  const introFits = barSeconds(metre) <= seconds * MOST_INTRO_SHARE;
+  const pacings = PACINGS.filter(
+    ({ packing, rate }) =>
+      syllables <= rate * seconds && (introFits || packing !== 'regular'),
+  );
+  const plain = withChorus(written);
+  for (const brief of new Set([withHookPlaced(plain), plain])) {
+    for (const pacing of pacings) {
+      const draft = draftForm(brief, pacing);
+      if (fits(metre, draft.parts, seconds)) {
+        return draft;
+      }
+      yield;
     }
-    yield;
   }
   return undefined;
 }

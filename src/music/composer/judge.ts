@@ -12,15 +12,15 @@ export type Aim = {
 };
 
 /** Shares of all moves, and of all five-note shapes, in popular songs. */
-const REAL_SONGS = { steps: 0.48, repeats: 0.2, recurring: 0.5 };
+const REAL_SONGS = { steps: 0.48, repeats: 0.2, recurring: 0.55 };
 const LEAP_SEMITONES = 5;
 const SHAPE_MOVES = 4;
 const HOOK_PITCHES = 4;
 
 const WEIGHTS = {
-  harmony: 5,
+  harmony: 4,
   moves: 5,
-  recurrence: 3,
+  recurrence: 5,
   centre: 0.55,
   span: 0.25,
   awkward: 14,
@@ -34,7 +34,7 @@ export function movesOf(pitches: readonly number[]): number[] {
 }
 
 /** The share of five-note shapes that are heard more than once, at any pitch. */
-function recurringShare(moves: readonly number[]): number {
+export function recurringShare(moves: readonly number[]): number {
   const counts = new Map<string, number>();
   const shapes = moves
     .slice(SHAPE_MOVES - 1)

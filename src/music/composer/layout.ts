@@ -40,6 +40,8 @@ export const PACINGS: readonly Pacing[] = [
 const PHRASE_BARS = [0.5, 1, 2, 4, 8];
 const PHRASE_SEC = { min: 1.6, max: 10.5 };
 const MOST_SYLLABLES = 15;
+/** A song made from a sentence has so few lines that it cuts them into short phrases, to make a stanza. */
+const SENTENCE = { lines: 2, mostSyllables: 9 };
 /** What a phrase would like for its held last note and its rest. */
 const LINE_END_SEC = 1.6;
 /** Too little room is this many times worse than too much. */
@@ -47,12 +49,23 @@ const RUSH_WEIGHT = 2.5;
 const SPLIT_COST = 0.15;
 const FIRST_NOTE_SEC = 0.4;
 
-function capacity({ metre }: Brief, pacing: Pacing, beats: number): number {
+const isHurried = (pacing: Pacing): boolean =>
+  pacing.packing !== 'regular' || pacing.hurry > 1;
+
+function capacity(
+  { metre, stanzas }: Brief,
+  pacing: Pacing,
+  beats: number,
+): number {
   const { step, tail } = gridFor(metre, pacing.shortestNoteSec);
   const gap = Math.max(step, toBeats(metre, 1 / pacing.rate));
-  const hurried = pacing.packing !== 'regular' || pacing.hurry > 1;
+  const hurried = isHurried(pacing);
+  const lingers =
+    !hurried &&
+    stanzas.length === 1 &&
+    stanzas[0].lyrics.length <= SENTENCE.lines;
   return Math.min(
-    MOST_SYLLABLES,
+    lingers ? SENTENCE.mostSyllables : MOST_SYLLABLES,
     1 + Math.floor((beats - tail * (hurried ? 1 : 2)) / gap),
   );
 }
@@ -63,7 +76,7 @@ export function choosePhraseBeats(
   pacing: Pacing,
   lyrics: Lyric[],
 ): number {
-  const { metre, style } = brief;
+  const { metre, manner } = brief;
   const hurry = pacing.packing === 'regular' ? pacing.hurry : 1;
   const counts = lyrics
     .map(({ words }) => countSyllables(words))
@@ -74,7 +87,7 @@ export function choosePhraseBeats(
       counts.map(count => {
         const pieces = Math.ceil(count / most);
         const wanted =
-          ((count / pieces - 1) / style.melody.pace + LINE_END_SEC) / hurry;
+          ((count / pieces - 1) / manner.pace + LINE_END_SEC) / hurry;
         const excess = Math.log(toSeconds(metre, beats) / wanted);
         return (
           pieces * excess ** 2 * (excess < 0 ? RUSH_WEIGHT : 1) +
@@ -102,13 +115,14 @@ type Setting = {
   opensSong: boolean;
   /** The featured word should end a phrase, where it can be held. */
   holdsName: boolean;
+  closes: boolean;
 };
 
 export function layOut(
   brief: Brief,
   pacing: Pacing,
   lyrics: Lyric[],
-  { phraseBeats, opensSong, holdsName }: Setting,
+  { phraseBeats, opensSong, holdsName, closes }: Setting,
 ): Layout {
   const { metre } = brief;
   const { beatsPerBar } = metre;
@@ -130,6 +144,8 @@ export function layOut(
     ? undefined
     : named[0];
 
+  const mostBeforeRest = 1 + (phraseBeats / 2 + grid.pickup) / gap;
+
   const phrases: Phrase[] = [];
   let beat = opensSong
     ? roundUp(toBeats(metre, FIRST_NOTE_SEC) + grid.pickup, unit)
@@ -150,5 +166,11 @@ export function layOut(
       beat += beats;
     }
   });
+  // A cadence with too many syllables to come to rest takes twice the bars.
+  const last = phrases.at(-1)!;
+  if (closes && !isHurried(pacing) && last.cues.length > mostBeforeRest) {
+    beat += last.beats;
+    last.beats *= 2;
+  }
   return { phrases, bars: Math.ceil(beat / beatsPerBar), grid };
 }

@@ -29,10 +29,20 @@ export type Search = {
 
 const MOST_CANDIDATES = 80;
 /** The cost of each degree away from an outline. */
-const LOYALTY = { state: 0.2, answer: 0.4, repeat: 0.55, known: 1 };
+const LOYALTY = { state: 0.2, answer: 0.5, repeat: 0.7, known: 1 };
 /** How far above the tune's centre the peak lies, as a share of its span. */
 const PEAK_HEIGHT = 0.55;
 const PEAK_APPROACH_NOTES = 2;
+const PEAK_PHRASES = 2;
+const PEAK_WEIGHT = 0.3;
+const PEAK_COSTS = {
+  perSemitone: 0.5,
+  weak: 4,
+  short: 2,
+  unprepared: 1,
+  leadingNote: 3,
+  chance: 2.5,
+};
 const CADENCE_NOTES = 3;
 
 const isTonic = ({ degree }: Option): boolean =>
@@ -78,54 +88,53 @@ function fitCadence(
   return fitPitches([...options.slice(0, last), [tonic]], approach, loyalty);
 }
 
-type Peak = { phrase: number; note: number; option: Option };
+type Peak = { phrase: number; note: number; option: Option; cost: number };
 
-/** The peak is a long, stressed note of the chord, in the section's second half but before its cadence. */
-function choosePeak(
+/** A peak is a long, stressed note of the chord, late in the section but before its cadence. */
+function listPeaks(
   frames: readonly Frame[],
-  { centre, span }: Aim,
-  random: Random,
-): Peak | undefined {
-  const phrase = Math.max(
-    0,
-    frames.length -
-      (frames.at(-1)!.strokes.length > 2 * CADENCE_NOTES
-        ? random.pick([1, 2, 2])
-        : 2),
-  );
-  const { strokes, options } = frames[phrase];
-  const usable = Math.max(
-    0,
-    strokes.length - (phrase === frames.length - 1 ? CADENCE_NOTES : 0),
-  );
-  const peaks = options
-    .slice(0, usable)
-    .flatMap((choices, note) =>
+  { aim: { centre, span }, tessitura }: Search,
+): Peak[] {
+  return frames.flatMap(({ strokes, options }, phrase) => {
+    const fromEnd = frames.length - phrase;
+    const usable =
+      fromEnd > PEAK_PHRASES
+        ? []
+        : fromEnd === 1
+          ? options.slice(0, -CADENCE_NOTES)
+          : options;
+    const shortest = Math.min(...strokes.map(({ beats }) => beats));
+    return usable.flatMap((choices, note) =>
       choices
         .filter(
           ({ inChord, pitch, degree }) =>
             inChord && degree > 0 && pitch > centre + 2,
         )
-        .map(option => ({ phrase, note, option })),
+        .map(option => ({
+          phrase,
+          note,
+          option,
+          cost:
+            Math.abs(option.pitch - centre - span * PEAK_HEIGHT) *
+              PEAK_COSTS.perSemitone +
+            option.cost +
+            (modulo(option.pitch + 1 - tessitura.home, 12)
+              ? 0
+              : PEAK_COSTS.leadingNote) +
+            (option.stressed ? 0 : PEAK_COSTS.weak) +
+            (strokes[note].beats > shortest ? 0 : PEAK_COSTS.short) +
+            (note > 0 ? 0 : PEAK_COSTS.unprepared),
+        })),
     );
-  return cheapest(
-    peaks,
-    ({ note, option }) =>
-      Math.abs(option.pitch - centre - span * PEAK_HEIGHT) / 2 +
-      option.cost +
-      (strokes[note].stressed ? 0 : 3) -
-      Math.min(1.5, strokes[note].beats) +
-      random.between(0, 2),
-  );
+  });
 }
 
 function* drawCandidate(
   frames: readonly Frame[],
-  search: Search,
+  { scheme, aim, tessitura, closes }: Search,
+  peak: Peak | undefined,
   random: Random,
 ): Work<Option[][]> {
-  const { scheme, aim, tessitura, peaks, closes } = search;
-  const peak = peaks ? choosePeak(frames, aim, random) : undefined;
   const centre = degreeOf(tessitura, aim.centre);
   const tune: Option[][] = [];
   for (const [index, frame] of frames.entries()) {
@@ -173,14 +182,19 @@ export function* searchTune(
   random: Random,
 ): Work<Option[][]> {
   const notes = frames.flatMap(({ strokes }) => strokes).length;
+  const peaks = search.peaks ? listPeaks(frames, search) : [];
   let best = { tune: [] as Option[][], cost: Infinity };
   for (
     let left = clamp(search.effort / notes, 1, MOST_CANDIDATES);
     left > 0;
     left--
   ) {
-    const tune = yield* drawCandidate(frames, search, random);
-    const cost = judgeTune(tune, search.aim);
+    const peak = cheapest(
+      peaks,
+      each => each.cost + random.between(0, PEAK_COSTS.chance),
+    );
+    const tune = yield* drawCandidate(frames, search, peak, random);
+    const cost = judgeTune(tune, search.aim) + PEAK_WEIGHT * (peak?.cost ?? 0);
     best = cost < best.cost ? { tune, cost } : best;
   }
   return best.tune;

@@ -70,7 +70,7 @@ export function inventOutline(
 
 /** The motif over another rhythm: each onset takes the degree that was sung nearest to it, and the ends meet. */
 export function bendMotif(motif: Motif, onsets: readonly number[]): number[] {
-  if (onsets.length === motif.onsets.length) {
+  if (onsets.length === motif.onsets.length && onsets[0] === motif.onsets[0]) {
     return [...motif.degrees];
   }
   const lateness = motif.onsets.at(-1)! - onsets.at(-1)!;

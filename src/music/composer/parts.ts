@@ -51,6 +51,7 @@ export function createPartMaker(brief: Brief, pacing: Pacing): PartMaker {
       phraseBeats: phraseBeats[role],
       opensSong,
       holdsName: holdsName(brief, kind),
+      closes: role === 'chorus' && kind !== 'intro',
     });
     return { kind, role, lyrics, ...layout };
   };

@@ -1,5 +1,6 @@
 /** Bends the outline of one phrase to its chords and the singer's range, by dynamic programming over scale degrees. */
 import type { Chord } from '../score/score';
+import type { MelodyManner } from '../styles/style';
 import { modulo, traceBack } from './arithmetic';
 import { chordAt } from './harmony';
 import { feltBeat, strengthAt, toSeconds, type Metre } from './metre';
@@ -19,13 +20,14 @@ export type Option = {
   degree: number;
   pitch: number;
   inChord: boolean;
+  stressed: boolean;
   cost: number;
 };
 
 export type Palette = {
   metre: Metre;
   tessitura: Tessitura;
-  pentatonic: number;
+  manner: MelodyManner;
 };
 
 const LONG_NOTE_SEC = 0.36;
@@ -33,8 +35,8 @@ const LONG_NOTE_SEC = 0.36;
 const COSTS = {
   /** For a note outside its chord. */
   lastNote: 6,
-  longNote: 2.4,
-  accentedNote: 0.9,
+  longNote: 1.5,
+  accentedNote: 0.6,
   passingNote: 0.1,
   /** Multiplies those when it lies a semitone above a note of the chord. */
   clash: 1.8,
@@ -44,7 +46,9 @@ const COSTS = {
   bentMove: 0.45,
   turnedMove: 0.4,
   leapFromDissonance: 1.2,
-  leapToDissonance: 0.5,
+  leapToDissonance: 0.4,
+  /** For each semitone beyond a step: height accents a syllable as much as the beat does. */
+  leapUpToWeakSyllable: 0.45,
 };
 
 /** The cost of a move of each number of semitones, up to an octave. */
@@ -53,7 +57,7 @@ const BEYOND_AN_OCTAVE = 12;
 
 /** Returns a function that lists the options within `range` for each note of a phrase over these chords. */
 export function optionsOver(
-  { metre, tessitura, pentatonic }: Palette,
+  { metre, tessitura, manner }: Palette,
   chords: readonly Chord[],
   { low, high }: Range,
 ): (phrase: readonly Stroke[]) => Option[][] {
@@ -102,8 +106,14 @@ export function optionsOver(
             (tones.includes(modulo(tone - 1, 12)) ? COSTS.clash : 1);
         const colour = PENTATONIC[tessitura.mode].includes(tone)
           ? 0
-          : COSTS.outsidePentatonic * pentatonic;
-        options.push({ degree, pitch, inChord, cost: harmony + colour });
+          : COSTS.outsidePentatonic * manner.pentatonic;
+        options.push({
+          degree,
+          pitch,
+          inChord,
+          stressed,
+          cost: harmony + colour,
+        });
       }
       return options;
     });
@@ -124,7 +134,7 @@ export function fitPitches(
     const before = options[index - 1];
     const next: number[] = [];
     const sources: number[] = [];
-    for (const { degree, pitch, inChord, cost } of options[index]) {
+    for (const { degree, pitch, inChord, stressed, cost } of options[index]) {
       let least = Infinity;
       let source = 0;
       for (let from = 0; from < before.length; from++) {
@@ -144,7 +154,10 @@ export function fitPitches(
         if (semitones > 2) {
           total +=
             (previous.inChord ? 0 : COSTS.leapFromDissonance) +
-            (inChord ? 0 : COSTS.leapToDissonance);
+            (inChord ? 0 : COSTS.leapToDissonance) +
+            (move > 0 && !stressed
+              ? COSTS.leapUpToWeakSyllable * (semitones - 2)
+              : 0);
         }
         if (total < least) {
           least = total;

@@ -149,13 +149,11 @@ export function playEnding(
       ? loopChords(metre, [[changes.tonic]], beats)
       : leadTo(metre, changes, quote(hook.chords, hook, beats), beats);
   const strokes = quote(hook.phrases.flat(), hook, beats);
-  const last = strokes
-    .slice(-1)
-    .map(stroke => ({
-      ...stroke,
-      beat: beats,
-      beats: Math.min(ring, metre.beatsPerBar),
-    }));
+  const last = strokes.slice(-1).map(stroke => ({
+    ...stroke,
+    beat: beats,
+    beats: Math.min(ring, metre.beatsPerBar),
+  }));
   const closing = { beat: beats, beats: ring, symbol: changes.tonic };
   return {
     tune: fitToChords(song, [...strokes, ...last], [...chords, closing], true),

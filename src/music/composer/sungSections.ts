@@ -4,6 +4,7 @@ import type { Line } from '../score/score';
 import type { Work } from '../work';
 import type { Phrase } from './layout';
 import type { Motif } from './motif';
+import { giveNameLongestNote, suspendEnding } from './ornaments';
 import { holdsName, type Role, type SungPart } from './parts';
 import {
   followTheme,
@@ -106,21 +107,6 @@ export function* setSungParts(
   return { settings, hook: themes.chorus ?? settings[0] };
 }
 
-/** Shortens whatever would outlast the name's longest note. */
-function giveNameLongestNote(lines: Line[], { lyrics, grid }: SungPart): void {
-  const named = lines.flatMap(({ notes }, index) =>
-    notes.filter(({ wordIndex }) => wordIndex === lyrics[index].featured),
-  );
-  const longest = Math.max(0, ...named.map(({ beats }) => beats));
-  for (const note of longest > grid.step
-    ? lines.flatMap(({ notes }) => notes)
-    : []) {
-    if (note.beats >= longest && !named.includes(note)) {
-      note.beats = Math.max(grid.step, longest - grid.step);
-    }
-  }
-}
-
 /** The part's lines with their notes, for a section that starts at `start`. */
 export function linesOf(
   song: Song,
@@ -128,25 +114,36 @@ export function linesOf(
   setting: Theme,
   start: number,
 ): Line[] {
-  const lines = part.lyrics.map(({ text, words }): Line => ({
+  const { kind, role, lyrics, phrases, grid } = part;
+  const lines = lyrics.map(({ text, words }): Line => ({
     text,
     words,
     notes: [],
   }));
-  part.phrases.forEach(({ lineIndex, cues }, index) => {
-    cues.forEach(({ wordIndex, syllableIndex }, at) => {
+  const random = createRandom(song.seed, 'melisma', role);
+  const peak = Math.max(
+    ...setting.phrases.flat().map(({ pitchMidi }) => pitchMidi),
+  );
+  phrases.forEach(({ lineIndex, cues }, index) => {
+    const notes = cues.map(({ wordIndex, syllableIndex }, at) => {
       const { beat, beats, pitchMidi } = setting.phrases[index][at];
-      lines[lineIndex].notes.push({
-        beat: start + beat,
-        beats,
-        pitchMidi,
-        wordIndex,
-        syllableIndex,
-      });
+      return { beat: start + beat, beats, pitchMidi, wordIndex, syllableIndex };
     });
+    const { stressed, featured } = cues.at(-1)!;
+    const falls =
+      random.chance(song.style.vocal.scoop) &&
+      stressed &&
+      !featured &&
+      notes.at(-2)?.pitchMidi !== peak;
+    lines[lineIndex].notes.push(
+      ...(falls ? suspendEnding(song.metre, notes) : notes),
+    );
   });
-  if (holdsName(song, part.kind)) {
-    giveNameLongestNote(lines, part);
-  }
-  return lines;
+  return holdsName(song, kind)
+    ? giveNameLongestNote(
+        lines,
+        lyrics.map(({ featured }) => featured),
+        grid.step,
+      )
+    : lines;
 }

@@ -11,7 +11,7 @@ import { feltBeat, type Grid } from './metre';
 import type { Motif } from './motif';
 import type { Role } from './parts';
 import { optionsOver, type Option, type Palette } from './pitches';
-import type { Feel } from './rhythm';
+import type { Feel } from './rhythmCosts';
 import { chooseScheme } from './scheme';
 import { timePhrases, type PhraseToTime, type Stroke } from './timing';
 
@@ -51,6 +51,8 @@ const REACH: Record<Role | 'lullaby', { below: number; above: number }> = {
   bridge: { below: 7, above: 6 },
   lullaby: { below: 6, above: 6 },
 };
+
+const EFFORT_PER_FEEL = 400;
 
 function* framePhrases(
   song: Song,
@@ -111,8 +113,8 @@ export function* inventTheme(
   effort: number,
   random: Random,
 ): Work<Theme> {
-  const { metre, style, tessitura, format } = song;
-  const { role, grid, beats, closes } = strain;
+  const { tessitura, format } = song;
+  const { role, beats, closes } = strain;
   const scheme = chooseScheme(
     strain.phrases.map(({ accents }) => accents.length),
     random,
@@ -121,15 +123,12 @@ export function* inventTheme(
     ...phrase,
     model: scheme[index].of,
   }));
-  const feel = chooseFeel(
-    metre,
-    grid,
-    style.melody,
-    role,
-    { ...phrases[0], model: undefined },
+  const feel = yield* chooseFeel(
+    song,
+    strain,
+    Math.ceil(effort / EFFORT_PER_FEEL),
     random,
   );
-  yield;
   const { frames, chords } = yield* framePhrases(
     song,
     { ...strain, phrases },

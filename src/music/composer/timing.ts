@@ -5,7 +5,8 @@ import type { Work } from '../work';
 import { clamp, roundUp } from './arithmetic';
 import { beatsNear, toBeats, type Grid, type Metre } from './metre';
 import type { Accent } from './phrases';
-import { fitRhythm, sungStresses, type Feel } from './rhythm';
+import { fitRhythm } from './rhythm';
+import { sungStresses, type Feel } from './rhythmCosts';
 
 /** A note before it has a pitch. */
 export type Stroke = Omit<Note, 'pitchMidi'> & { stressed: boolean };

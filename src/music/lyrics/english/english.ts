@@ -9,8 +9,9 @@ import { phonesOf, spellOut } from './wordPhones';
 
 const LONGEST_WORD = 64;
 
-/** The emoji that are built on a digit or a letter. */
-const WORDLIKE_EMOJI = /[\d#]\ufe0f?\u20e3|\u2139/g;
+/** The emoji and smileys that are built on a digit or a letter. */
+const WORDLIKE_EMOJI =
+  /[\d#]\ufe0f?\u20e3|\u2139|<3+(?!\d)|(?:^|\s)[:;]-?[dp](?=\s|$)/gi;
 const APOSTROPHES = /[’‘ʼ`´′]/g;
 const INVISIBLE = /[\p{M}\u00ad\u200b-\u200d\u2060]/gu;
 
@@ -59,7 +60,7 @@ function readWord(text: string, token: string, from: number): Word {
   if (sounds.length === 0) {
     throw new Problem('music.unsingableWord', { word: text });
   }
-  const letters = divideLetters(text, sounds.length);
+  const letters = divideLetters(text, sounds);
   return {
     text,
     from,
@@ -80,9 +81,11 @@ export const english: Pronouncer = {
     const words = [...tidy.matchAll(TOKEN)].map(({ 0: token, index }) => {
       const to = index! + token.length;
       const dropsItsG = /in$/i.test(token) && tidy[to] === "'";
+      const tellsTime =
+        /^am$/i.test(token) && /\d$/.test(tidy.slice(0, index).trimEnd());
       return readWord(
         line.slice(index, to),
-        dropsItsG ? `${token}'` : token,
+        dropsItsG ? `${token}'` : tellsTime ? 'a.m' : token,
         index!,
       );
     });

@@ -26,7 +26,7 @@ const CONSONANTS: Rule[] = [
 
 // prettier-ignore
 const OPEN_VOWELS: Rule[] = [
-  [/^a(i|e|y(?![aeiou]))/, 'AY'], [/^a[uo]/, 'AW'], [/^a+/, 'AA'], [/^ee/, 'IY'],
+  [/^a(i|e|y(?![aeiou]))/, 'AY'], [/^a[uo]/, 'AW'], [/^a+/, 'AA'], [/^ee/, 'IY'], [/^ew/, 'UW'],
   [/^e(i|y(?![aeiou]))/, 'EY'], [/^e(?=[aou])/, 'EY'], [/^e/, 'EH'], [/^o[ou]/, 'UW'],
   [/^oi/, 'OY'], [/^o(?=r)/, 'AO'], [/^o/, 'OW'], [/^u+/, 'UW'], [/^(i+|y)/, 'IY'],
 ];
@@ -76,7 +76,12 @@ export function soundOut(word: string): Phones {
       : 3;
   const strong = Math.max(0, unmarked.length - fromEnd);
   unmarked.forEach((at, index) => {
-    const stress = index === strong ? 1 : (index - strong) % 2 === 0 ? 2 : 0;
+    const stress =
+      index === strong
+        ? 1
+        : (index - strong) % 2 === 0 && !(open && index > strong)
+          ? 2
+          : 0;
     const reduced = stress === 0 && ['AA', 'AE', 'EH'].includes(phones[at]);
     phones[at] = (reduced ? 'AH' : phones[at]) + stress;
   });

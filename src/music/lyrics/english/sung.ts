@@ -5,7 +5,7 @@ import type { Phones } from './arpabet';
 const ENTRIES = `
 every EH1 V R IY0, everything EH1 V R IY0 TH IH2 NG, different D IH1 F R AH0 N T,
 difference D IH1 F R AH0 N S, favorite F EY1 V R IH0 T, family F AE1 M L IY0,
-camera K AE1 M R AH0, interesting IH1 N T R AH0 S T IH0 NG, our AW1 R, ours AW1 R Z,
+favourite F EY1 V R IH0 T, camera K AE1 M R AH0, interesting IH1 N T R AH0 S T IH0 NG, our AW1 R, ours AW1 R Z,
 hour AW1 R, hours AW1 R Z, and AE1 N D, was W AH1 Z, the DH AH0, n AH0 N, em AH0 M,
 live L IH1 V, wind W IH1 N D, tear T IH1 R, tears T IH1 R Z, read R IY1 D, lead L IY1 D,
 bass B EY1 S, record R EH1 K ER0 D, perfect P ER1 F IH0 K T, cause K AH1 Z, cuz K AH1 Z,

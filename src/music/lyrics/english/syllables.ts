@@ -87,26 +87,34 @@ function vowelRuns(
   return runs.slice(0, count);
 }
 
-/** `count` pieces that join up to `text`. Where there are fewer letters than syllables, as in "7", the last are empty. */
-export function divideLetters(text: string, count: number): string[] {
+/** A piece of `text` for each sound. Where there are fewer letters than syllables, as in "7", the last are empty. */
+export function divideLetters(
+  text: string,
+  sounds: readonly Sound[],
+): string[] {
+  const count = sounds.length;
   if (count === 1) {
     return [text];
   }
   const glyphs = text.match(/\P{M}\p{M}*/gu)!;
   const letters = glyphs
     .map(glyph => glyph.normalize('NFKD').toLowerCase()[0])
-    .join('');
+    .join('')
+    // Respelled as they sound, letter for letter.
+    .replace(/qu/g, 'qw')
+    .replace(/([^aeiouyl])le(?=[sd]?$)/, '$1ul');
   const runs = vowelRuns(letters, count);
   const cuts = Array.from({ length: count }, (_, index) => {
     if (index === 0 || runs.length < count) {
       return Math.max(index, Math.round((index * glyphs.length) / count));
     }
     const between = letters.slice(runs[index - 1][1], runs[index][0]);
-    const [carried] = /([cstpw]h|[bcfgp][lr]|[dt]r|[^e])?$/.exec(between)!;
-    const staysBehind =
-      /(ck|x|gh|ng)$/.test(between) ||
-      (letters.slice(runs[index][0]) === 'ing' && !/(.)\1$/.test(between));
-    return runs[index][0] - (staysBehind ? 0 : carried.length);
+    const consonants =
+      between.replace(/.*(e|ck|x|gh)/, '').match(/[cstpw]h|qw|./g) ?? [];
+    const carried = sounds[index].onset.replace(/(.)[jw]/, '$1').length;
+    return (
+      runs[index][0] - (carried && consonants.slice(-carried).join('').length)
+    );
   });
   return cuts.map((cut, index) => glyphs.slice(cut, cuts[index + 1]).join(''));
 }
