@@ -3,6 +3,7 @@ import { Command, CommanderError } from 'commander';
 import { describeError } from '../../src/i18n';
 import { Problem } from '../../src/problem';
 import { addMake } from './make';
+import { addReadPhoto } from './readPhoto';
 import { addStyles } from './styles';
 
 const program = new Command('linnet')
@@ -10,7 +11,7 @@ const program = new Command('linnet')
   .showSuggestionAfterError(false)
   .exitOverride();
 
-for (const add of [addMake, addStyles]) {
+for (const add of [addMake, addReadPhoto, addStyles]) {
   add(program);
 }
 

@@ -7,16 +7,17 @@ import { openEngine } from '../../desktop/engine';
 import { openFiles } from '../../desktop/files';
 import { openImages } from '../../desktop/images';
 import { openLanguageModel } from '../../desktop/languageModel/languageModel';
+import { openRecognition } from '../../desktop/recognition/recognition';
 import type { Database } from '../../src/platform/database';
 import type { Images, Picture } from '../../src/platform/images';
-import type { LanguageModel } from '../../src/platform/languageModel';
 import { BEHAVIOURS, scriptedLanguageModel } from '../standIns/languageModel';
+import { FINDINGS, fixedRecognition } from '../standIns/recognition';
 
-function chooseLanguageModel(): LanguageModel {
-  const behaviour = BEHAVIOURS.find(
-    name => process.env.LINNET_LANGUAGE_MODEL === `stand-in:${name}`,
-  );
-  return behaviour ? scriptedLanguageModel(behaviour) : openLanguageModel();
+function standInNamedBy<Name extends string>(
+  setting: string,
+  names: readonly Name[],
+): Name | undefined {
+  return names.find(name => process.env[setting] === `stand-in:${name}`);
 }
 
 function withoutAttach(database: Database): Database {
@@ -51,11 +52,16 @@ export function openAdapters(
   home: string,
   uploads: string,
 ): Record<string, object> {
+  const behaviour = standInNamedBy('LINNET_LANGUAGE_MODEL', BEHAVIOURS);
+  const findings = standInNamedBy('LINNET_RECOGNITION', FINDINGS);
   return {
     database: withoutAttach(openDatabase(home)),
     engine: openEngine(home),
     files: openFiles(home),
     images: keepingUploads(openImages(home), uploads),
-    languageModel: chooseLanguageModel(),
+    languageModel: behaviour
+      ? scriptedLanguageModel(behaviour)
+      : openLanguageModel(),
+    recognition: findings ? fixedRecognition(findings) : openRecognition(home),
   };
 }
