@@ -2,6 +2,7 @@
 import { Problem } from '../../problem';
 import type { Quality } from '../score/proposal';
 import type { Score } from '../score/score';
+import { secondsAt } from '../score/time';
 import type { Band, Player } from '../styles/band';
 import { findStyle } from '../styles/catalogue';
 import type { Work } from '../work';
@@ -102,8 +103,8 @@ export function* arrange(score: Score, quality: Quality): Work<Arrangement> {
   }
   return {
     seed: score.seed,
-    beatSec: 60 / score.tempo,
-    beatsPerBar: score.beatsPerBar,
+    barSec: secondsAt(score, score.beatsPerBar),
+    beatSec: secondsAt(score, 1) * chart.stretch,
     roomSec: band.roomSec,
     parts: parts.filter(part => part.notes.length > 0),
   };

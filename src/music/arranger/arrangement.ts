@@ -11,8 +11,9 @@ export type Part = BandPart & {
 
 export type Arrangement = {
   seed: number;
+  barSec: number;
+  /** The beat as the band feels it, which in half or double time is not the Score's. */
   beatSec: number;
-  beatsPerBar: number;
   /** The room's decay time. */
   roomSec: number;
   parts: Part[];

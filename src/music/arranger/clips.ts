@@ -15,12 +15,11 @@ const rounded = (value: number): number => Math.round(value * 1e4) / 1e4;
 /** Bars in which no note starts have no clip. */
 export function cutIntoClips({
   seed,
+  barSec,
   beatSec,
-  beatsPerBar,
   roomSec,
   parts,
 }: Arrangement): Placed<BandClip>[] {
-  const barSec = beatSec * beatsPerBar;
   const clipSec = Math.round(CLIP_SEC / barSec) * barSec;
   const clips: Placed<BandClip>[] = [];
 

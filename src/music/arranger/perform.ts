@@ -7,11 +7,11 @@ import type { Chart, Stroke } from './chart';
 import { foldInto } from './pitches';
 import type { Phrase } from './plan';
 
-/** The velocity of a plain stroke. */
+/** The velocity of a plain stroke. The few who play a breakdown have to carry it. */
 const VELOCITIES: Record<Energy, number> = {
-  0: 0.6,
-  1: 0.64,
-  2: 0.68,
+  0: 0.7,
+  1: 0.66,
+  2: 0.69,
   3: 0.75,
   4: 0.8,
 };

@@ -1,4 +1,5 @@
 /** The song's rise and fall: cuts it into phrases, and gives each its energy and its way out. */
+import type { SectionKind } from '../score/proposal';
 import type { Score, Section } from '../score/score';
 import type { Energy } from '../styles/band';
 
@@ -31,6 +32,20 @@ const LATER_VERSES_ALONE: readonly Arc[] = [
   [2, 3],
 ];
 
+const CHORUSES: readonly Arc[] = [
+  [3, 3],
+  [3, 3],
+  [3, 3],
+  [0, 3],
+];
+/** Instrumental passages in the body of the song: back into the groove, a solo, a breakdown. */
+const INTERLUDES: readonly Arc[] = [
+  [2, 2],
+  [3, 3],
+  [2, 2],
+  [0, 2],
+];
+
 export type Phrase = {
   beat: number;
   end: number;
@@ -48,6 +63,12 @@ export type Phrase = {
 type Draft = Pick<Phrase, 'beat' | 'end' | 'energy' | 'take'> & {
   opensSection: boolean;
 };
+
+function roleOf({ kind, lines }: Section): SectionKind | 'interlude' {
+  return lines.length > 0 || kind === 'intro' || kind === 'outro'
+    ? kind
+    : 'interlude';
+}
 
 /** The last sung chorus, or failing that the last sung section. */
 function peakOf(sections: readonly Section[]): Section | undefined {
@@ -74,7 +95,7 @@ function arcOf(
         ? [LIFTED, PEAK]
         : [2, LIFTED];
   }
-  switch (section.kind) {
+  switch (roleOf(section)) {
     case 'intro':
       return density >= LIVELY_DENSITY ? [2, 2] : [0, 1];
     case 'verse': {
@@ -82,13 +103,14 @@ function arcOf(
       return turn === 0 ? [1, 1] : later[(turn - 1) % later.length];
     }
     case 'chorus':
-      if (peak && section.beat > peak.beat) {
-        return [PEAK, PEAK];
-      }
-      // Every third chorus before the last starts stripped down.
-      return turn % 3 === 2 ? [0, LIFTED] : [LIFTED, LIFTED];
+      // When a well-known chorus is sung twice at the end, the first is stripped down.
+      return turn > 1 && section.beat + section.beats === peak?.beat
+        ? [1, 2]
+        : CHORUSES[turn % CHORUSES.length];
     case 'bridge':
       return [0, 2];
+    case 'interlude':
+      return INTERLUDES[turn % INTERLUDES.length];
     case 'outro':
       return density >= LIVELY_DENSITY ? [LIFTED, LIFTED] : [2, 1];
   }
@@ -99,13 +121,9 @@ function draftPhrases(score: Score, stretch: number, density: number): Draft[] {
   const peak = peakOf(sections);
   const phraseBeats = PHRASE_BARS * beatsPerBar * stretch;
   return sections.flatMap((section, index) => {
-    // An instrumental verse before the first sung one does not use up the quiet start.
-    const firstSung = sections.findIndex(
-      ({ kind, lines }) => kind === section.kind && lines.length > 0,
-    );
     const turn = sections
-      .slice(Math.max(firstSung, 0), index)
-      .filter(({ kind }) => kind === section.kind).length;
+      .slice(0, index)
+      .filter(before => roleOf(before) === roleOf(section)).length;
     const [first, second] = arcOf(section, turn, peak, density);
     const count = Math.max(1, Math.round(section.beats / phraseBeats));
     return Array.from({ length: count }, (_, place) => ({
@@ -118,7 +136,7 @@ function draftPhrases(score: Score, stretch: number, density: number): Draft[] {
           ? first
           : second,
       take: turn + Math.floor(place / PHRASES_PER_TAKE),
-      opensSection: place === 0,
+      opensSection: place === 0 && (section.kind !== 'outro' || turn === 0),
     }));
   });
 }

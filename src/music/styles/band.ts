@@ -70,7 +70,13 @@ type Patterned = {
 /** The MIDI pitch that a part stays near. */
 type Pitched = { centre: number };
 
-export type Drummer = { role: 'drums'; plays: ByEnergy<Groove>; fills?: Fills };
+export type Drummer = {
+  role: 'drums';
+  plays: ByEnergy<Groove>;
+  fills?: Fills;
+  /** Rebalances the kit, by striking some drums harder or softer. */
+  trimDb?: Partial<Record<Drum, number>>;
+};
 
 /** Strikes play the root; `3`, `5` and `8` those degrees; `a` approaches the next chord. */
 export type Bassist = { role: 'bass' } & Patterned & Pitched;

@@ -14,8 +14,8 @@ import { stopOf } from '../steps';
 const REACH_SEC = 1.4;
 /** Its notes take the division of the beat that is nearest to this. */
 const NOTE_SEC = 0.22;
-/** The share of rests that the sparsest mood answers; the densest answers all. */
-const LEAST_CHANCE = 0.55;
+/** The share of rests that are answered, in the sparsest mood and the densest. */
+const CHANCE = { min: 0.5, max: 0.8 };
 const FADE_PER_NOTE = 0.04;
 
 /** Rungs on the chord's tones. Any opening of one is a figure too, for when the singer comes back early. */
@@ -54,7 +54,7 @@ function answer(
   const start = Math.ceil(rest.from / step) * step;
   const limit = rest.from + REACH_SEC / beatSec;
   const random = createRandom(score.seed, 'answer', start);
-  if (!random.chance(LEAST_CHANCE + (1 - LEAST_CHANCE) * density)) {
+  if (!random.chance(CHANCE.min + (CHANCE.max - CHANCE.min) * density)) {
     return [];
   }
   return random

@@ -8,18 +8,37 @@ import {
 } from '../../styles/band';
 import type { Chart, Playing, Stroke } from '../chart';
 import type { Phrase } from '../plan';
-import { layOut, patternFor, readSteps, stepOf, stopOf } from '../steps';
-import { strike } from './comping';
+import {
+  layOut,
+  patternFor,
+  readSteps,
+  stepOf,
+  stopOf,
+  type Step,
+} from '../steps';
+
+/** Loudness follows the square of velocity. */
+const DB_PER_DECADE_OF_FORCE = 40;
+
+function hit(
+  { trimDb }: Drummer,
+  drum: Drum,
+  { beat, beats, force }: Step,
+): Stroke {
+  const trim = 10 ** ((trimDb?.[drum] ?? 0) / DB_PER_DECADE_OF_FORCE);
+  return { beat, beats, pitchMidi: DRUM_KEYS[drum], force: force * trim };
+}
 
 function beatOut(
   chart: Chart,
+  player: Drummer,
   groove: Groove,
   from: number,
   to: number,
 ): Stroke[] {
   return Object.entries(groove).flatMap(([drum, written]) =>
-    layOut(chart, written, from, to).flatMap(step =>
-      strike(step, [DRUM_KEYS[drum as Drum]]),
+    layOut(chart, written, from, to).map(step =>
+      hit(player, drum as Drum, step),
     ),
   );
 }
@@ -47,16 +66,13 @@ export function playDrums(chart: Chart, player: Drummer): Playing {
   return phrase => {
     const { beat, end } = phrase;
     const groove = patternFor(chart, player.plays, phrase);
+    const downbeat = stepOf('X', beat, Math.min(chart.stretch, end - beat));
     const landing =
-      groove && phrase.lands
-        ? (player.fills?.landing ?? []).map(drum => DRUM_KEYS[drum])
+      groove && phrase.lands && player.fills
+        ? player.fills.landing.map(drum => hit(player, drum, downbeat))
         : [];
-    const landed = strike(
-      stepOf('X', beat, Math.min(chart.stretch, end - beat)),
-      landing,
-    );
     if (phrase.isEnding) {
-      return landed;
+      return landing;
     }
     const fill = fillFor(chart, player, phrase, groove !== undefined);
     const fillBeats = Math.max(
@@ -67,18 +83,20 @@ export function playDrums(chart: Chart, player: Drummer): Playing {
     const played = [
       ...beatOut(
         chart,
+        player,
         groove ?? {},
         beat,
         Math.min(fillStart, stopOf(chart, phrase)),
       ),
-      ...beatOut(chart, fill, fillStart, end),
+      ...beatOut(chart, player, fill, fillStart, end).filter(
+        stroke => stroke.beat >= beat,
+      ),
     ];
+    const landed = landing.map(stroke => stroke.pitchMidi);
     return [
-      ...landed,
+      ...landing,
       ...played.filter(
-        stroke =>
-          stroke.beat > beat ||
-          (stroke.beat === beat && !landing.includes(stroke.pitchMidi)),
+        stroke => stroke.beat > beat || !landed.includes(stroke.pitchMidi),
       ),
     ];
   };

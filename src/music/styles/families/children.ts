@@ -28,7 +28,7 @@ export const CHILDREN: readonly Style[] = [
         {
           role: 'keys',
           sound: SOUNDS.musicBox,
-          channel: { gainDb: -6, pan: 0.3 },
+          channel: { gainDb: -3.5, pan: 0.3 },
           voicing: 'triad',
           centre: 77,
           touch: 'ring',
@@ -43,7 +43,7 @@ export const CHILDREN: readonly Style[] = [
           role: 'bass',
           name: 'Harp, left hand',
           sound: SOUNDS.harp,
-          channel: { gainDb: -2, pan: -0.15 },
+          channel: { gainDb: -5, pan: -0.15 },
           centre: 46,
           touch: 'ring',
           plays: { 0: 'x - -', 1: 'x 5 8', 3: 'X5 8 5' },
@@ -57,7 +57,7 @@ export const CHILDREN: readonly Style[] = [
         {
           role: 'tune',
           sound: SOUNDS.flute,
-          channel: { gainDb: -3 },
+          channel: { gainDb: -2 },
           centre: 73,
         },
       ],
@@ -79,7 +79,7 @@ export const CHILDREN: readonly Style[] = [
         {
           role: 'answers',
           sound: SOUNDS.glockenspiel,
-          channel: { gainDb: -10, pan: -0.4 },
+          channel: { gainDb: -8, pan: -0.4 },
           centre: 84,
         },
       ],

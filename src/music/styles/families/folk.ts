@@ -36,21 +36,21 @@ export const FOLK: readonly Style[] = [
         {
           role: 'guitar',
           sound: SOUNDS.steelGuitar,
-          channel: { gainDb: -4, pan: -0.3, highPassHz: 85 },
+          channel: { gainDb: -5, pan: -0.3, highPassHz: 85 },
           grip: 'open',
           touch: 'ring',
           plays: {
             0: 'B3 21 -2 3-',
             1: ['B- b2 B1 b2', 'B3 b1 B2 b3'],
             2: ['B ou b ou', 'B.2. b1.3 B.2. b.1.'],
-            3: 'X. xu .u xu',
+            3: ['X. xu .u xu', 'B. Xu b. Xu'],
             4: 'X.ou X.ou xuou X.ou',
           },
         },
         {
           role: 'bass',
           sound: SOUNDS.uprightBass,
-          channel: { gainDb: -2 },
+          channel: { gainDb: 0 },
           centre: 37,
           plays: {
             1: 'x - - .',
@@ -62,21 +62,21 @@ export const FOLK: readonly Style[] = [
         {
           role: 'drums',
           sound: KITS.brushes,
-          channel: { gainDb: -3 },
+          channel: { gainDb: -4 },
           plays: GROOVES.train,
           fills: FILLS.gentle,
         },
         {
           role: 'tune',
           sound: SOUNDS.harmonica,
-          channel: { gainDb: -2, pan: 0.1 },
+          channel: { gainDb: 2, pan: 0.1 },
           centre: 72,
         },
         {
           role: 'tune',
           sound: SOUNDS.steelGuitar,
           name: 'Guitar melody',
-          channel: { gainDb: 1, pan: 0.15 },
+          channel: { gainDb: 4, pan: 0.15 },
           centre: 68,
         },
       ],
@@ -98,7 +98,7 @@ export const FOLK: readonly Style[] = [
         {
           role: 'answers',
           sound: SOUNDS.nylonGuitar,
-          channel: { gainDb: -2, pan: 0.35 },
+          channel: { gainDb: 0, pan: 0.35 },
           centre: 69,
         },
         {

@@ -31,16 +31,18 @@ export const HIP_HOP: readonly Style[] = [
         {
           role: 'drums',
           sound: KITS.deepMachine,
-          channel: { gainDb: 0 },
+          channel: { gainDb: 1 },
           plays: GROOVES.trap,
           fills: FILLS.stutter,
+          trimDb: { kick: -4, clap: -2, snare: -4, hat: 2, openHat: 2 },
         },
         {
           role: 'bass',
           sound: SYNTHS.boomBass,
-          channel: { gainDb: 1 },
+          channel: { gainDb: 4 },
           centre: 33,
           plays: {
+            0: 'o - - -',
             1: 'X - - - | -. .x - -.',
             2: 'X- -- -. .x | -. X- -- -. | X- -- -. x- | -. .X -. x-',
             3: 'X- -- -. .x | -. X- -- 8. | X- -- -. x- | -. .X -. 85',
@@ -49,7 +51,7 @@ export const HIP_HOP: readonly Style[] = [
         {
           role: 'keys',
           sound: SYNTHS.bell,
-          channel: { gainDb: -7, pan: 0.25, echo: 0.2 },
+          channel: { gainDb: -5, pan: 0.25, echo: 0.2 },
           voicing: 'triad',
           centre: 72,
           touch: 'ring',
@@ -62,20 +64,20 @@ export const HIP_HOP: readonly Style[] = [
         {
           role: 'tune',
           sound: SOUNDS.flute,
-          channel: { gainDb: -2, echo: 0.3 },
+          channel: { gainDb: 3, echo: 0.3 },
           centre: 77,
         },
         {
           role: 'tune',
           sound: SYNTHS.softLead,
-          channel: { gainDb: -2 },
+          channel: { gainDb: 4 },
           centre: 72,
         },
       ],
       extras: [
         {
           ...PLAYERS.pad,
-          channel: { gainDb: -13, lowPassHz: 900 },
+          channel: { gainDb: -12, lowPassHz: 900 },
           centre: 58,
         },
         {
@@ -85,12 +87,12 @@ export const HIP_HOP: readonly Style[] = [
           voicing: 'open',
           centre: 60,
           touch: 'ring',
-          plays: { 2: 'x - - -', 4: 'X- -x -- x-' },
+          plays: { 2: 'x - - -', 4: 'x- -o -- o-' },
         },
         {
           role: 'answers',
           sound: SYNTHS.pluck,
-          channel: { gainDb: -6, pan: -0.45 },
+          channel: { gainDb: -2, pan: -0.45 },
           centre: 76,
         },
         PLAYERS.riser,

@@ -41,7 +41,7 @@ export const LATIN: readonly Style[] = [
         {
           role: 'bass',
           sound: SOUNDS.uprightBass,
-          channel: { gainDb: -1 },
+          channel: { gainDb: 0 },
           centre: 38,
           plays: {
             0: 'x - 5 -',
@@ -53,20 +53,21 @@ export const LATIN: readonly Style[] = [
         {
           role: 'drums',
           sound: KITS.brushes,
-          channel: { gainDb: -4 },
+          channel: { gainDb: -6.5 },
           plays: GROOVES.bossa,
           fills: FILLS.gentle,
+          trimDb: { ride: -4, rim: 1.5 },
         },
         {
           role: 'tune',
           sound: SOUNDS.flute,
-          channel: { gainDb: -1, pan: 0.1 },
+          channel: { gainDb: 3.5, pan: 0.1 },
           centre: 76,
         },
         {
           role: 'tune',
           sound: SOUNDS.piano,
-          channel: { gainDb: 1, pan: 0.1 },
+          channel: { gainDb: 4, pan: 0.1 },
           centre: 74,
         },
       ],
@@ -82,7 +83,7 @@ export const LATIN: readonly Style[] = [
         {
           role: 'keys',
           sound: SOUNDS.electricPiano,
-          channel: { gainDb: -11, pan: 0.5 },
+          channel: { gainDb: -9, pan: 0.5 },
           voicing: 'close',
           centre: 64,
           plays: { 2: 'o - - - | - - - .', 3: 'x- -- .o -- | -. o- -- -.' },
@@ -90,7 +91,7 @@ export const LATIN: readonly Style[] = [
         {
           role: 'answers',
           sound: SOUNDS.vibraphone,
-          channel: { gainDb: -5, pan: 0.4 },
+          channel: { gainDb: -2, pan: 0.4 },
           centre: 75,
         },
         { ...PLAYERS.handDrums, channel: { gainDb: -9, pan: 0.45 } },

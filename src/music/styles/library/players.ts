@@ -11,7 +11,7 @@ export const PLAYERS = {
   pad: {
     role: 'keys',
     sound: SYNTHS.warmPad,
-    channel: { gainDb: -13 },
+    channel: { gainDb: -11 },
     voicing: 'open',
     centre: 62,
     touch: 'tie',
@@ -20,7 +20,7 @@ export const PLAYERS = {
   lowStrings: {
     role: 'keys',
     sound: SOUNDS.slowStrings,
-    channel: { gainDb: -12, pan: 0.3 },
+    channel: { gainDb: -10, pan: 0.3 },
     voicing: 'open',
     centre: 60,
     touch: 'tie',
@@ -29,7 +29,7 @@ export const PLAYERS = {
   highStrings: {
     role: 'keys',
     sound: SOUNDS.strings,
-    channel: { gainDb: -12, pan: -0.4 },
+    channel: { gainDb: -11, pan: -0.4 },
     voicing: 'triad',
     centre: 76,
     touch: 'tie',
@@ -50,7 +50,7 @@ export const PLAYERS = {
   riser: {
     role: 'riser',
     sound: SYNTHS.riser,
-    channel: { gainDb: -14 },
+    channel: { gainDb: -8 },
     centre: 60,
   },
 } satisfies Record<string, Player>;
