@@ -35,8 +35,12 @@ export function CreateScreen({
   const brief = useMemo(() => briefOf(draft), [draft]);
   const writer = useWriter(brief.language);
   const mode = modeOf(draft, writer.availability === 'available');
-  const flow = useFlow(draft, mode, job =>
-    navigation.replace('Generating', { jobId: job.id }),
+  const flow = useFlow(
+    draft,
+    mode,
+    job =>
+      navigation.isFocused() &&
+      navigation.replace('Generating', { jobId: job.id }),
   );
   const unsaved = useUnsaved();
   const cramped = useCramped();

@@ -41,7 +41,10 @@ export function useFlow(
         return;
       }
       onStarted(await jobs.start(order));
-      discardDraft();
+      // Words typed while the job was starting are not in it, so they stay.
+      if (useDraft.getState() === draft) {
+        discardDraft();
+      }
     },
     onError: error =>
       setRefusal({

@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 import { Cover } from './Cover';
 import { CreateButton } from './CreateButton';
 import { Heart } from './Heart';
-import { useSongs } from './queries';
+import { useOpenJobs, useSongs } from './queries';
 import { Row } from './Row';
 import { styleName } from './styleName';
 import { DraftRow, JobRows } from './Unfinished';
@@ -61,9 +61,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   );
 }
 
-function NoSongs(): ReactElement {
+function NoSongs(): ReactElement | null {
   const { t } = useTranslation();
   const cramped = useCramped();
+  const oneIsComing = useOpenJobs().length > 0;
   const { isPending, error, refetch } = useSongs();
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
@@ -71,7 +72,7 @@ function NoSongs(): ReactElement {
   if (isPending) {
     return <LoadingState label={t('common.opening')} />;
   }
-  return (
+  return oneIsComing ? null : (
     <EmptyState
       drawing={!cramped && <LineDrawing name="linnet" />}
       message={t('library.empty')}

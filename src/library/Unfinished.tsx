@@ -2,13 +2,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { draftName, hasWords } from '../create/draft';
 import { discardDraft, useDraft } from '../create/draftStore';
-import { useServices } from '../navigation/servicesContext';
 import { Confirm } from '../ui/Confirm';
 import { percent } from '../ui/figures';
 import { IconButton } from '../ui/IconButton';
+import { useOpenJobs } from './queries';
 import { BlankCover, Row } from './Row';
 
 const JOB_ICONS = {
@@ -24,24 +23,18 @@ export function JobRows({
   onOpen(jobId: string): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { jobs } = useStore(useServices().jobs.store);
+  const jobs = useOpenJobs();
   return (
     <>
-      {Object.values(jobs).map(
-        ({ id, state, progress, order }) =>
-          state !== 'done' &&
-          state !== 'cancelled' && (
-            <Row
-              key={id}
-              picture={<BlankCover icon={JOB_ICONS[state]} />}
-              title={order.proposal.title}
-              details={[
-                t(`library.jobs.${state}`, { percent: percent(progress) }),
-              ]}
-              onPress={() => onOpen(id)}
-            />
-          ),
-      )}
+      {jobs.map(({ id, state, progress, order }) => (
+        <Row
+          key={id}
+          picture={<BlankCover icon={JOB_ICONS[state]} />}
+          title={order.proposal.title}
+          details={[t(`library.jobs.${state}`, { percent: percent(progress) })]}
+          onPress={() => onOpen(id)}
+        />
+      ))}
     </>
   );
 }

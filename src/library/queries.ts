@@ -4,7 +4,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../navigation/servicesContext';
-import type { Song, WholeSong } from '../storage/records';
+import type { Job, JobState, Song, WholeSong } from '../storage/records';
 
 const SONGS = ['songs'];
 
@@ -31,6 +31,15 @@ export function useSetHearted(
     mutationFn: hearted => library.setHearted(id, hearted),
     onSettled: () => client.invalidateQueries({ queryKey: SONGS }),
   });
+}
+
+type OpenJob = Job & { state: Exclude<JobState, 'done' | 'cancelled'> };
+
+export function useOpenJobs(): OpenJob[] {
+  const { jobs } = useStore(useServices().jobs.store);
+  return Object.values(jobs).filter(
+    (job): job is OpenJob => job.state !== 'done' && job.state !== 'cancelled',
+  );
 }
 
 /** Brings each song into the list as its job ends, whichever screen is open. */

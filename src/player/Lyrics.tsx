@@ -11,7 +11,7 @@ import { usePageStyle } from '../ui/page';
 import type { Scroller } from '../ui/ScrollBody';
 import { Text } from '../ui/Text';
 import { LyricLine } from './LyricLine';
-import { lineAt, wordAt } from './lyricSheet';
+import { lineAt, shareSung, wordAt } from './lyricSheet';
 import type { SheetLine } from './lyricSheet';
 import { usePlayer } from './playerStore';
 
@@ -36,16 +36,25 @@ export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
   const scroller = useRef<Scroller>(null);
   const places = useRef<{ y: number; height: number }[]>([]);
   const draggedAtMs = useRef(0);
+  const followedTo = useRef(0);
+
+  // A line that is taller than the page, as under the largest text, slides up as it is sung.
+  const through = usePlayer(state => shareSung(sheet, state.positionSec));
 
   useEffect(() => {
     if (Date.now() - draggedAtMs.current > HANDS_OFF_MS) {
-      const place = places.current[current];
-      const y = place
-        ? place.y - READING_HEIGHT * Math.max(0, height - place.height)
-        : 0;
-      scroller.current?.scrollTo({ y: Math.max(0, y), animated: !still });
+      const place = places.current[current] ?? { y: 0, height: 0 };
+      const spare = height - place.height;
+      const y = Math.max(
+        0,
+        place.y - spare * (spare < 0 ? through : READING_HEIGHT),
+      );
+      if (y !== followedTo.current) {
+        followedTo.current = y;
+        scroller.current?.scrollTo({ y, animated: !still });
+      }
     }
-  }, [current, height, still]);
+  }, [current, through, height, still]);
 
   return (
     <ScrollView

@@ -7,6 +7,8 @@ import { timeWords } from '../music/score/time';
 const LINGER_SEC = 0.35;
 /** A jump lands this long before a line's first note, to catch the breath and the consonant. */
 const LEAD_IN_SEC = 0.3;
+/** The lead-in shrinks to this when the line before is still being sung. */
+const LEAST_LEAD_IN_SEC = 0.08;
 /** Later than this into a line, "previous" goes to the start of the same line. */
 const RESTART_AFTER_SEC = 1.5;
 
@@ -51,15 +53,22 @@ function cut(score: Score, line: Line): Piece[] {
 }
 
 export function lyricSheet(score: Score): SheetLine[] {
+  let silentFromSec = 0;
   return score.sections.flatMap(section =>
     section.lines
       .filter(line => line.words.length > 0)
       .map((line, index) => {
         const pieces = cut(score, line);
+        const { startSec } = pieces[0];
+        const leadIn = Math.min(
+          LEAD_IN_SEC,
+          Math.max(LEAST_LEAD_IN_SEC, startSec - silentFromSec),
+        );
+        silentFromSec = pieces[pieces.length - 1].endSec;
         return {
           text: line.text,
           opens: index === 0 ? section.kind : undefined,
-          cueSec: Math.max(0, pieces[0].startSec - LEAD_IN_SEC),
+          cueSec: Math.max(0, startSec - leadIn),
           pieces,
         };
       }),
@@ -85,14 +94,23 @@ export function wordAt(
   sheet: SheetLine[],
   seconds: number,
 ): { line: number; word: number } | undefined {
-  const line = lastBegun(sheet, ({ pieces }) => pieces[0].startSec, seconds);
-  if (line < 0) {
-    return undefined;
-  }
-  const word = lastBegun(sheet[line].pieces, piece => piece.startSec, seconds);
-  return seconds < sheet[line].pieces[word].endSec + LINGER_SEC
+  const line = lineAt(sheet, seconds);
+  const pieces = sheet[line]?.pieces ?? [];
+  const word = lastBegun(pieces, piece => piece.startSec, seconds);
+  return word >= 0 && seconds < pieces[word].endSec + LINGER_SEC
     ? { line, word }
     : undefined;
+}
+
+/** From 0 at the current line's first word to 1 at its last. */
+export function shareSung(sheet: SheetLine[], seconds: number): number {
+  const pieces = sheet[lineAt(sheet, seconds)]?.pieces ?? [];
+  return (
+    Math.max(
+      0,
+      lastBegun(pieces, piece => piece.startSec, seconds),
+    ) / Math.max(1, pieces.length - 1)
+  );
 }
 
 export function previousCue(sheet: SheetLine[], seconds: number): number {

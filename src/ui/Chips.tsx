@@ -50,6 +50,7 @@ export function ChipGroup<T extends string>({
           </Touchable>
         );
       })}
+      <View style={styles.lastRowRest} />
     </View>
   );
 }
@@ -59,6 +60,8 @@ const TICK_WIDTH = SIZE.smallIcon + SPACE.xs;
 const useStyles = themedStyles(palette => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   chip: {
+    flexGrow: 1,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
@@ -71,4 +74,6 @@ const useStyles = themedStyles(palette => ({
   },
   chosen: { paddingHorizontal: SPACE.sm, borderColor: palette.ink },
   label: { flexShrink: 1 },
+  // Full rows are justified, like text, and the last is not.
+  lastRowRest: { flexGrow: 100, marginLeft: -SPACE.sm },
 }));

@@ -1,12 +1,14 @@
 /** The app's icons: thin line art on a grid of 24. They are never spoken; their control is. */
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { SIZE, STROKE } from '../theme/measures';
 import { usePalette } from '../theme/palette';
 import type { Tone } from './Text';
 
 const GRID = 24;
+/** Icons grow with the text, as far as their targets hold them. */
+const MAX_SCALE = 1.5;
 
 const PATHS = {
   add: 'M12 5v14M5 12h14',
@@ -39,9 +41,11 @@ export function Icon({
   solid = false,
 }: Props): ReactElement {
   const color = usePalette()[tone];
+  const side =
+    size * Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_SCALE);
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox={`0 0 ${GRID} ${GRID}`}>
+      <Svg width={side} height={side} viewBox={`0 0 ${GRID} ${GRID}`}>
         <Path
           d={PATHS[name]}
           fill={solid ? color : 'none'}

@@ -11,14 +11,18 @@ import type { TypeName } from '../theme/type';
 export type InputProps = Omit<TextInputProps, 'style' | 'aria-label'> & {
   label: string;
   type?: TypeName;
+  /** One line of text that wraps when it is long. Return ends the typing. */
+  wraps?: boolean;
 };
 
 export function Input({
   label,
   type = 'body',
-  multiline,
+  multiline = false,
+  wraps = false,
   onFocus,
   onBlur,
+  onChangeText,
   ...rest
 }: InputProps): ReactElement {
   const styles = useStyles();
@@ -27,12 +31,17 @@ export function Input({
   return (
     <TextInput
       aria-label={label}
-      multiline={multiline}
+      multiline={multiline || wraps}
+      submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
+      returnKeyType={multiline ? 'default' : 'done'}
       // A tall box grows with its text, and the page does the scrolling.
-      scrollEnabled={!multiline}
+      scrollEnabled={!multiline && !wraps}
       maxFontSizeMultiplier={TYPE[type].maxScale}
       placeholderTextColor={palette.tertiary}
       cursorColor={palette.ink}
+      onChangeText={text =>
+        onChangeText?.(wraps ? text.replace(/[\r\n]+/g, ' ') : text)
+      }
       onFocus={event => {
         setFocused(true);
         onFocus?.(event);
@@ -56,13 +65,13 @@ const useStyles = themedStyles(palette => ({
   box: {
     minHeight: SIZE.target,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.sm + SPACE.xs,
     borderWidth: STROKE.outline,
     borderRadius: CORNER,
     borderColor: palette.tertiary,
     color: palette.ink,
   },
-  tall: { minHeight: 2 * SIZE.largeTarget, textAlignVertical: 'top' },
+  tall: { minHeight: 2 * SIZE.target, textAlignVertical: 'top' },
   focused: {
     borderColor: palette.ink,
     outlineColor: palette.ink,

@@ -22,6 +22,7 @@ export function ProgressBar({
   return (
     <View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

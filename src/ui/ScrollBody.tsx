@@ -85,5 +85,5 @@ export function ScrollBody({ pageKey, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  body: { gap: SPACE.lg, paddingBottom: SPACE.lg },
+  body: { gap: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
 });

@@ -78,6 +78,10 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.ink,
     backgroundColor: palette.paper,
   },
-  body: { gap: SPACE.md, paddingTop: SPACE.lg },
-  foot: { paddingVertical: SPACE.sm },
+  body: { gap: SPACE.md, paddingVertical: SPACE.lg },
+  foot: {
+    borderTopWidth: STROKE.hairline,
+    borderColor: palette.rule,
+    paddingVertical: SPACE.sm,
+  },
 }));

@@ -46,7 +46,7 @@ export function GeneratingScreen({
         />
       }
     >
-      <ScrollBody>
+      <ScrollBody pageKey={job.state}>
         <Heading above={styleName(styleId)} title={title} />
         <JobStatus job={job} />
         <MelodyDrawing score={job.score} progress={job.progress} />

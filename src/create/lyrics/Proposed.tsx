@@ -9,11 +9,12 @@ import { Notice } from '../../ui/Notice';
 import { Waiting } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import type { Stanza } from '../draft';
-import { useDraft } from '../draftStore';
+import { editDraft, useDraft } from '../draftStore';
 import { awaitsProposal, stanzasOf, toStanzas } from './stanzas';
 import type { Writer } from './useWriter';
 
 export function Proposed({ writer }: { writer: Writer }): ReactElement {
+  const { t } = useTranslation();
   const draft = useDraft();
   const { start } = writer;
   useLayoutEffect(() => {
@@ -27,6 +28,16 @@ export function Proposed({ writer }: { writer: Writer }): ReactElement {
   return (
     <>
       <ProposeButton writer={writer} />
+      {!draft.proposed && (
+        <Button
+          icon="pencil"
+          label={t('create.lyrics.writeMyself')}
+          onPress={() => {
+            writer.stop();
+            editDraft({ mode: 'steps' });
+          }}
+        />
+      )}
       <Stanzas stanzas={stanzasOf(draft, 'propose')} />
     </>
   );

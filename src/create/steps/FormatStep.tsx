@@ -24,10 +24,10 @@ export function FormatStep({ draft, brief }: StepProps): ReactElement {
         onChange={value => choose({ format: value })}
       />
       <Field
+        wraps
         label={t(`formats.${format}.question`)}
         hint={t('format.answerHint')}
         maxLength={MAX_SENTENCE_LENGTH}
-        returnKeyType="done"
         value={brief.answer}
         onChangeText={answer =>
           editDraft({ answers: { ...draft.answers, [format]: answer } })

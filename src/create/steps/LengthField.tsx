@@ -30,13 +30,10 @@ export function LengthField({
   return (
     <Field
       label={t('label')}
-      placeholder={
-        fittedSec ? t('fittedTo', { seconds: fittedSec }) : t('fitted')
-      }
+      placeholder={fittedSec ? String(fittedSec) : t('fitted')}
       hint={t('hint', { min, max })}
       error={errors.durationSec}
       inputMode="numeric"
-      returnKeyType="done"
       value={draft.typed.durationSec ?? ''}
       onChangeText={text => typeInto('durationSec', text)}
     />

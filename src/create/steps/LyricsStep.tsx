@@ -41,7 +41,9 @@ export function LyricsStep({
       {availability !== 'available' && mode === 'steps' && (
         <Notice kind="info" message={t(`noModel.${availability}`)} />
       )}
-      {errors.passages && <Notice kind="error" message={errors.passages} />}
+      {errors.passages && !writer.error && (
+        <Notice kind="error" message={errors.passages} />
+      )}
       {mode === 'propose' && <Proposed writer={writer} />}
       {mode === 'paste' && <PastedPoem />}
       {mode === 'steps' && <StanzaEditor mode="steps" />}

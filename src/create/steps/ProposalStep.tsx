@@ -47,10 +47,10 @@ export function ProposalStep({
   return (
     <>
       <Field
+        wraps
         type="heading"
         label={t('proposal.songTitle')}
         error={errors.title}
-        returnKeyType="done"
         placeholder={proposal.title}
         value={typed.title ?? proposal.title}
         onChangeText={text => typeInto('title', text)}
@@ -67,7 +67,6 @@ export function ProposalStep({
           hint={t('proposal.keyHint')}
           error={errors.key}
           autoCorrect={false}
-          returnKeyType="done"
           placeholder={proposal.key}
           value={typed.key ?? proposal.key}
           onChangeText={text => typeInto('key', text)}
@@ -77,7 +76,6 @@ export function ProposalStep({
           hint={t('proposal.tempoHint', TEMPO)}
           error={errors.tempo}
           inputMode="numeric"
-          returnKeyType="done"
           placeholder={String(proposal.tempo || '')}
           value={typed.tempo ?? String(proposal.tempo)}
           onChangeText={text => typeInto('tempo', text)}

@@ -27,10 +27,9 @@ export function StyleSearch({ styleId }: { styleId: string }): ReactElement {
       <Input
         role="searchbox"
         label={t('searchStyles')}
-        placeholder={t('searchStyles')}
+        placeholder={t('search')}
         autoCorrect={false}
         autoCapitalize="none"
-        returnKeyType="done"
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() =>

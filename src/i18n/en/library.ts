@@ -1,5 +1,5 @@
 export const library = {
-  empty: 'No songs yet. Hum, snap or type to begin.',
+  empty: 'No songs yet.\nHum, snap or type to begin.',
   create: 'Create',
   count_one: '{{count}} song',
   count_other: '{{count}} songs',
