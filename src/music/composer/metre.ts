@@ -50,7 +50,10 @@ export function gridFor(metre: Metre, shortestNoteSec: number): Grid {
   }
   return {
     step,
-    pickup: beatsNear(metre, PICKUP_SEC),
+    pickup: Math.min(
+      beatsNear(metre, PICKUP_SEC),
+      Math.floor(metre.beatsPerBar / 2),
+    ),
     tail: Math.max(2 * step, roundUp(toBeats(metre, SHORTEST_TAIL_SEC), step)),
   };
 }
