@@ -1,4 +1,5 @@
 /** What every player reads: the Score with its chords spelled out, its phrases and its feel. */
+import type { Format } from '../score/proposal';
 import type { Note, Score } from '../score/score';
 import { MOOD_MANNERS } from '../styles/moods';
 import type { Style } from '../styles/style';
@@ -7,6 +8,10 @@ import { planPhrases, type Phrase } from './plan';
 
 /** In triple time, a tempo this many times the style's fastest leaves room only for the beats. */
 const HURRIED = 1.5;
+/** The least density of a lively mood. */
+const LIVELY_DENSITY = 0.55;
+/** These have no time for a quiet start or finish. */
+const BRIEF_FORMATS: readonly Format[] = ['jingle15', 'shortVideo'];
 
 export type Chart = {
   score: Score;
@@ -38,13 +43,16 @@ function stretchFor(score: Score, { tempo }: Style): number {
 export function drawChart(score: Score, style: Style): Chart {
   const { density } = MOOD_MANNERS[score.mood];
   const stretch = stretchFor(score, style);
+  const isLively =
+    BRIEF_FORMATS.includes(score.format) ||
+    (density >= LIVELY_DENSITY && !style.band.isGentle);
   return {
     score,
     stretch,
     density,
     changes: readChanges(score.chords),
     scale: scaleOf(score.key),
-    phrases: planPhrases(score, stretch, density),
+    phrases: planPhrases(score, stretch, isLively),
     beatsOnly: score.tempo / stretch > style.tempo.max * HURRIED,
   };
 }

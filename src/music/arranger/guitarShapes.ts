@@ -1,4 +1,5 @@
 /** Finds the shape that a guitarist's hand would take for a chord, in standard tuning. */
+import { cheapest } from '../composer/arithmetic';
 import type { Grip } from '../styles/band';
 import type { Tones } from './changes';
 import { classOf, OCTAVE } from './pitches';
@@ -6,6 +7,7 @@ import { classOf, OCTAVE } from './pitches';
 /** The open strings' pitches, lowest first. */
 export const TUNING: readonly number[] = [40, 45, 50, 55, 59, 64];
 
+const FIFTH = 7;
 const FINGERS = 4;
 /** The most frets between the first finger and the last. */
 const REACH_FRETS = 3;
@@ -48,7 +50,7 @@ function costOf(shape: Shape, chord: Tones): number {
   const stopped = frets.filter(fret => fret > 0);
   const highest = Math.max(...frets);
   const isSpare = (tone: number): boolean =>
-    tone === chord.root || classOf(tone - chord.root) === 7;
+    tone === chord.root || classOf(tone - chord.root) === FIFTH;
   return (
     highest +
     (STRETCH_COST * (highest - Math.min(highest, ...stopped)) ** 2) / 2 +
@@ -108,7 +110,7 @@ function powerShape({ root, fifth }: Tones): Shape {
   const [onSixth, onFifth] = TUNING.map(open => classOf(root - open));
   const lowString = onSixth <= onFifth ? 0 : 1;
   const low = TUNING[lowString] + Math.min(onSixth, onFifth);
-  const pitches = [low, low + (classOf(fifth - root) || 7), low + OCTAVE];
+  const pitches = [low, low + (classOf(fifth - root) || FIFTH), low + OCTAVE];
   return {
     lowString,
     frets: pitches.map((pitch, index) => pitch - TUNING[lowString + index]),
@@ -124,6 +126,5 @@ export function shapeFor(chord: Tones, grip: Grip): Shape {
     grip === 'open'
       ? [0, 1, 2].flatMap(string => shapesFrom(string, [chord.bass], chord, 0))
       : shapesFrom(2, chord.classes, chord, HIGH_FRET);
-  const costs = shapes.map(shape => costOf(shape, chord));
-  return shapes[costs.indexOf(Math.min(...costs))];
+  return cheapest(shapes, shape => costOf(shape, chord));
 }

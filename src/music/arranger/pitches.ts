@@ -1,9 +1,10 @@
 /** Moving between pitch classes and MIDI pitches. */
+import { modulo } from '../composer/arithmetic';
 
 export const OCTAVE = 12;
 
 export function classOf(pitch: number): number {
-  return ((pitch % OCTAVE) + OCTAVE) % OCTAVE;
+  return modulo(pitch, OCTAVE);
 }
 
 /** `pitch` in the octave that is nearest to `target`. */
@@ -37,8 +38,4 @@ export function climb(pitches: readonly number[], rung: number): number {
 /** One of each pitch class, rising from `floor`. */
 export function stackFrom(classes: readonly number[], floor: number): number[] {
   return classes.map(tone => atOrAbove(tone, floor)).sort((a, b) => a - b);
-}
-
-export function meanOf(pitches: readonly number[]): number {
-  return pitches.reduce((sum, pitch) => sum + pitch, 0) / pitches.length;
 }

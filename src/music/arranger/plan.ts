@@ -6,8 +6,6 @@ import type { Energy } from '../styles/band';
 const PHRASE_BARS = 4;
 /** Players keep a pattern for this many phrases, and the drummer marks the turn. */
 const PHRASES_PER_TAKE = 2;
-/** A mood at least this dense opens with the groove already going. */
-const LIVELY_DENSITY = 0.55;
 /** The last chord is let go this long before the song ends, so that the room can fall quiet. */
 const RING_OUT_SEC = 1.2;
 const LONGEST_LAST_CHORD_SEC = 5;
@@ -38,12 +36,12 @@ const CHORUSES: readonly Arc[] = [
   [3, 3],
   [0, 3],
 ];
-/** Instrumental passages in the body of the song: back into the groove, a solo, a breakdown. */
+/** Instrumental passages in the body of the song: back into the groove, a solo, a solo that builds. */
 const INTERLUDES: readonly Arc[] = [
   [2, 2],
   [3, 3],
   [2, 2],
-  [0, 2],
+  [1, 3],
 ];
 
 export type Phrase = {
@@ -85,7 +83,7 @@ function arcOf(
   section: Section,
   turn: number,
   peak: Section | undefined,
-  density: number,
+  isLively: boolean,
 ): Arc {
   if (section === peak) {
     // A peak that nothing has led up to does its own building.
@@ -97,7 +95,7 @@ function arcOf(
   }
   switch (roleOf(section)) {
     case 'intro':
-      return density >= LIVELY_DENSITY ? [2, 2] : [0, 1];
+      return isLively ? [2, 2] : [0, 1];
     case 'verse': {
       const later = peak?.kind === 'chorus' ? LATER_VERSES : LATER_VERSES_ALONE;
       return turn === 0 ? [1, 1] : later[(turn - 1) % later.length];
@@ -112,19 +110,25 @@ function arcOf(
     case 'interlude':
       return INTERLUDES[turn % INTERLUDES.length];
     case 'outro':
-      return density >= LIVELY_DENSITY ? [LIFTED, LIFTED] : [2, 1];
+      return isLively ? [LIFTED, LIFTED] : [2, 1];
   }
 }
 
-function draftPhrases(score: Score, stretch: number, density: number): Draft[] {
-  const { sections, beatsPerBar } = score;
+function draftPhrases(
+  score: Score,
+  stretch: number,
+  isLively: boolean,
+): Draft[] {
+  const { sections, beatsPerBar, format } = score;
   const peak = peakOf(sections);
   const phraseBeats = PHRASE_BARS * beatsPerBar * stretch;
   return sections.flatMap((section, index) => {
     const turn = sections
       .slice(0, index)
       .filter(before => roleOf(before) === roleOf(section)).length;
-    const [first, second] = arcOf(section, turn, peak, density);
+    const [first, second] = arcOf(section, turn, peak, isLively).map(energy =>
+      energy === PEAK && format === 'lullaby' ? LIFTED : energy,
+    );
     const count = Math.max(1, Math.round(section.beats / phraseBeats));
     return Array.from({ length: count }, (_, place) => ({
       beat: section.beat + place * phraseBeats,
@@ -145,7 +149,7 @@ function exitOf(phrase: Draft, next: Draft | undefined): Phrase['exit'] {
   if (!next) {
     return phrase.energy >= LIFTED ? 'bigFill' : 'smallFill';
   }
-  if (next.energy === PEAK && phrase.energy < LIFTED) {
+  if (next.energy === PEAK && phrase.energy < LIFTED && phrase.beat > 0) {
     return 'break';
   }
   if (
@@ -179,14 +183,14 @@ function endingOf(score: Score, beat: number, energy: Energy): Phrase {
   };
 }
 
-/** `stretch` is the length of the band's beat in the Score's beats. */
+/** `stretch` is the length of the band's beat in the Score's beats. A lively song opens with its groove already going. */
 export function planPhrases(
   score: Score,
   stretch: number,
-  density: number,
+  isLively: boolean,
 ): Phrase[] {
   const lastChord = score.chords[score.chords.length - 1].beat;
-  const drafts = draftPhrases(score, stretch, density).filter(
+  const drafts = draftPhrases(score, stretch, isLively).filter(
     ({ beat }) => beat < lastChord,
   );
   const phrases = drafts.map((draft, index): Phrase => {

@@ -1,7 +1,8 @@
 /** Voice leading: each chord takes the inversion that moves the hand least. */
+import { cheapest, mean, sum } from '../composer/arithmetic';
 import type { Voicing } from '../styles/band';
 import type { Tones } from './changes';
-import { classOf, climb, meanOf, OCTAVE, stackFrom } from './pitches';
+import { classOf, climb, OCTAVE, stackFrom } from './pitches';
 
 const VOICES: Record<Voicing, number> = { triad: 3, close: 4, open: 4 };
 
@@ -42,25 +43,16 @@ export function leadVoices(
 ): number[] {
   const voices = VOICES[voicing];
   const tones = stackFrom(chord.classes.slice(0, voices), centre - OCTAVE);
-  let best = { pitches: tones, cost: Infinity };
-  for (let lowest = 0; lowest < 2 * tones.length; lowest++) {
-    const close = Array.from({ length: voices }, (_, voice) =>
-      climb(tones, lowest + voice),
-    );
-    const pitches = voicing === 'open' ? spread(close) : close;
-    const cost =
-      previous.reduce(
-        (moved, pitch, voice) => moved + Math.abs(pitches[voice] - pitch),
-        0,
-      ) +
-      OFF_CENTRE_COST * Math.abs(meanOf(pitches) - centre) ** 1.5 +
-      spacingCost(pitches) +
-      (tones.length < voices && classOf(close[0]) === chord.third
-        ? DOUBLED_THIRD_COST
-        : 0);
-    if (cost < best.cost) {
-      best = { pitches, cost };
-    }
-  }
-  return best.pitches;
+  const inversions = Array.from({ length: 2 * tones.length }, (_, lowest) =>
+    Array.from({ length: voices }, (__, voice) => climb(tones, lowest + voice)),
+  );
+  return cheapest(
+    voicing === 'open' ? inversions.map(spread) : inversions,
+    pitches =>
+      sum(previous.map((pitch, voice) => Math.abs(pitches[voice] - pitch))) +
+      OFF_CENTRE_COST * Math.abs(mean(pitches) - centre) ** 1.5 +
+      DOUBLED_THIRD_COST *
+        pitches.filter(pitch => classOf(pitch) === chord.third).length +
+      spacingCost(pitches),
+  );
 }

@@ -111,6 +111,8 @@ export type Band = {
   roomSec: number;
   /** Where the off-sixteenth falls within its eighth, when not halfway. */
   lilt?: number;
+  /** Whether it opens and closes quietly even in a lively mood. */
+  isGentle?: boolean;
   /** The small band, which every quality has. Whoever plays the tune belongs here. */
   core: readonly Player[];
   /** The rest, most wanted first: a sparse mood saves the later ones for the song's peak. */

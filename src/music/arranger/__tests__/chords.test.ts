@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { mean } from '../../composer/arithmetic';
 import { tonesOf } from '../changes';
 import { pitchesOf, shapeFor } from '../guitarShapes';
-import { classOf, meanOf } from '../pitches';
+import { classOf } from '../pitches';
 import { leadVoices } from '../voicing';
 
 const ROOTS = 'C Db D Eb E F F# G Ab A Bb B'.split(' ');
@@ -89,7 +90,7 @@ test('led voices spell their chord and never wander from their register', () => 
             expect.arrayContaining(hand.map(classOf)),
           );
           expect(hand.map(classOf)).toContain(chord.third);
-          expect(Math.abs(meanOf(hand) - centre)).toBeLessThan(8);
+          expect(Math.abs(mean(hand) - centre)).toBeLessThan(8);
         }
       },
     ),

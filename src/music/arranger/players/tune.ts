@@ -1,8 +1,9 @@
 /** The lead instruments, which take the melody where nobody sings. */
+import { mean } from '../../composer/arithmetic';
 import type { Section } from '../../score/score';
 import type { Band, Player, Soloist, Sound } from '../../styles/band';
 import type { Chart, Playing, Stroke } from '../chart';
-import { meanOf, nearest, OCTAVE } from '../pitches';
+import { nearest, OCTAVE } from '../pitches';
 
 /** A soloist leans on higher notes, and eases off between the beats. */
 const FORCE = 1.1;
@@ -16,7 +17,7 @@ function shiftFor(
   centre: number,
   [low, high]: Sound['range'],
 ): number {
-  const shift = nearest(0, centre - meanOf(pitches));
+  const shift = nearest(0, centre - mean(pitches));
   if (Math.max(...pitches) + shift > high) {
     return shift - OCTAVE;
   }

@@ -59,13 +59,13 @@ export const CARIBBEAN: readonly Style[] = [
         {
           role: 'tune',
           sound: SOUNDS.brass,
-          channel: { gainDb: 5, echo: 0.2 },
+          channel: { gainDb: 3.5, echo: 0.2 },
           centre: 68,
         },
         {
           role: 'tune',
           sound: SOUNDS.harmonica,
-          channel: { gainDb: 2.5, echo: 0.4 },
+          channel: { gainDb: 1, echo: 0.4 },
           centre: 72,
         },
       ],

@@ -24,6 +24,7 @@ export const CHILDREN: readonly Style[] = [
     },
     band: {
       roomSec: 2.3,
+      isGentle: true,
       core: [
         {
           role: 'keys',
@@ -44,20 +45,20 @@ export const CHILDREN: readonly Style[] = [
           name: 'Harp, left hand',
           sound: SOUNDS.harp,
           channel: { gainDb: -5, pan: -0.15 },
-          centre: 46,
+          centre: 44,
           touch: 'ring',
           plays: { 0: 'x - -', 1: 'x 5 8', 3: 'X5 8 5' },
         },
         {
           role: 'tune',
           sound: SOUNDS.celesta,
-          channel: { gainDb: 0, pan: -0.1 },
+          channel: { gainDb: -2.5, pan: -0.1 },
           centre: 77,
         },
         {
           role: 'tune',
           sound: SOUNDS.flute,
-          channel: { gainDb: -2 },
+          channel: { gainDb: -4.5 },
           centre: 73,
         },
       ],

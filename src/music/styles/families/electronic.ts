@@ -72,13 +72,13 @@ export const ELECTRONIC: readonly Style[] = [
         {
           role: 'tune',
           sound: SYNTHS.brightLead,
-          channel: { gainDb: 4, pump: 0.3 },
+          channel: { gainDb: 2.5, pump: 0.3 },
           centre: 74,
         },
         {
           role: 'tune',
           sound: SOUNDS.piano,
-          channel: { gainDb: 4.5, echo: 0.3, pump: 0.2 },
+          channel: { gainDb: 3, echo: 0.3, pump: 0.2 },
           centre: 75,
         },
       ],

@@ -32,6 +32,7 @@ export const FOLK: readonly Style[] = [
     },
     band: {
       roomSec: 1.3,
+      isGentle: true,
       core: [
         {
           role: 'guitar',
@@ -69,14 +70,14 @@ export const FOLK: readonly Style[] = [
         {
           role: 'tune',
           sound: SOUNDS.harmonica,
-          channel: { gainDb: 2, pan: 0.1 },
+          channel: { gainDb: 0.5, pan: 0.1 },
           centre: 72,
         },
         {
           role: 'tune',
           sound: SOUNDS.steelGuitar,
           name: 'Guitar melody',
-          channel: { gainDb: 4, pan: 0.15 },
+          channel: { gainDb: 2.5, pan: 0.15 },
           centre: 68,
         },
       ],

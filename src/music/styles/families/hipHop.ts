@@ -64,13 +64,13 @@ export const HIP_HOP: readonly Style[] = [
         {
           role: 'tune',
           sound: SOUNDS.flute,
-          channel: { gainDb: 3, echo: 0.3 },
+          channel: { gainDb: 1.5, echo: 0.3 },
           centre: 77,
         },
         {
           role: 'tune',
           sound: SYNTHS.softLead,
-          channel: { gainDb: 4 },
+          channel: { gainDb: 2.5 },
           centre: 72,
         },
       ],

@@ -61,13 +61,13 @@ export const LATIN: readonly Style[] = [
         {
           role: 'tune',
           sound: SOUNDS.flute,
-          channel: { gainDb: 3.5, pan: 0.1 },
+          channel: { gainDb: 1, pan: 0.1 },
           centre: 76,
         },
         {
           role: 'tune',
           sound: SOUNDS.piano,
-          channel: { gainDb: 4, pan: 0.1 },
+          channel: { gainDb: 1.5, pan: 0.1 },
           centre: 74,
         },
       ],

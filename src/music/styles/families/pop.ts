@@ -34,12 +34,13 @@ export const POP: readonly Style[] = [
           channel: { gainDb: -1 },
           plays: GROOVES.pop,
           fills: FILLS.toms,
+          trimDb: { kick: 2.5, rim: 2, hat: -1.5, openHat: -2 },
         },
         {
           role: 'bass',
           sound: SOUNDS.fingeredBass,
-          channel: { gainDb: 1 },
-          centre: 36,
+          channel: { gainDb: 2 },
+          centre: 35,
           plays: {
             0: 'o - - -',
             1: 'X- -x -- -.',
@@ -66,14 +67,14 @@ export const POP: readonly Style[] = [
         {
           role: 'tune',
           sound: SYNTHS.softLead,
-          channel: { gainDb: 4 },
+          channel: { gainDb: 2.5 },
           centre: 74,
         },
         {
           role: 'tune',
           sound: SOUNDS.piano,
           name: 'Piano melody',
-          channel: { gainDb: 4.5, echo: 0.2 },
+          channel: { gainDb: 3, echo: 0.2 },
           centre: 76,
         },
       ],
@@ -129,6 +130,7 @@ export const POP: readonly Style[] = [
     },
     band: {
       roomSec: 2.2,
+      isGentle: true,
       core: [
         {
           role: 'keys',
@@ -165,13 +167,13 @@ export const POP: readonly Style[] = [
           role: 'tune',
           name: 'Piano melody',
           sound: SOUNDS.piano,
-          channel: { gainDb: 3, reverb: 0.4 },
+          channel: { gainDb: 1.5, reverb: 0.4 },
           centre: 77,
         },
         {
           role: 'tune',
           sound: SOUNDS.cello,
-          channel: { gainDb: 4 },
+          channel: { gainDb: 2.5 },
           centre: 60,
         },
       ],

@@ -33,7 +33,7 @@ export const ROCK: readonly Style[] = [
           channel: { gainDb: -1.5 },
           plays: GROOVES.rock,
           fills: FILLS.toms,
-          trimDb: { ride: -2, snare: 1 },
+          trimDb: { ride: -3, openHat: -1.5, crash: -1.5, snare: 1 },
         },
         {
           role: 'bass',
@@ -50,7 +50,7 @@ export const ROCK: readonly Style[] = [
         {
           role: 'guitar',
           sound: SOUNDS.drivenGuitar,
-          channel: { gainDb: -4.5, pan: -0.6 },
+          channel: { gainDb: -4.5, pan: -0.6, lowPassHz: 3600 },
           grip: 'power',
           plays: {
             0: 'x - - -',
@@ -64,14 +64,14 @@ export const ROCK: readonly Style[] = [
           role: 'tune',
           name: 'Lead guitar',
           sound: SOUNDS.drivenGuitar,
-          channel: { gainDb: 4, pan: 0.1, reverb: 0.3, echo: 0.25 },
+          channel: { gainDb: 2.5, pan: 0.1, reverb: 0.3, echo: 0.25 },
           centre: 71,
         },
         {
           role: 'tune',
           sound: SOUNDS.rockOrgan,
           name: 'Organ melody',
-          channel: { gainDb: 4.5 },
+          channel: { gainDb: 3 },
           centre: 74,
         },
       ],
@@ -79,7 +79,7 @@ export const ROCK: readonly Style[] = [
         {
           role: 'guitar',
           sound: SOUNDS.distortedGuitar,
-          channel: { gainDb: -6.5, pan: 0.75 },
+          channel: { gainDb: -6.5, pan: 0.75, lowPassHz: 3600 },
           grip: 'power',
           plays: { 3: 'X- -X -- -- | X- -X -- x-', 4: 'X- xX -x X-' },
         },
