@@ -12,6 +12,22 @@ constexpr float kEvenness = 0.9f, kMostEveningDb = 12;
 /** A consonant is lifted by at most this share of its distance below the vowels. */
 constexpr float kMostLiftShare = 0.4f;
 
+/** A hum this near to the vowels' level is voice, and so is a dying sound that is mostly hum. */
+constexpr float kHumTopHz = 450, kLoudHumDb = 14, kMostlyHumDb = 6;
+constexpr int kFadeFrames = 5;
+constexpr float kFadeDbPerFrame = -5;
+
+/** The teacher's voicing stops early and ends in creak, which would be sung as a rumble. */
+void extendVoicing(Chant& chant, const Landmarks& marks) {
+  const Curve humDb = chant.levelDb(100, kHumTopHz);
+  for (int frame = 1; frame < chant.frames(); ++frame) {
+    const bool dying = chant.voiced[frame - 1] > 0 &&
+                       humDb[frame] > marks.levelDb[frame] - kMostlyHumDb &&
+                       marks.belowVowelsDb(frame) < kSilenceDb;
+    if (dying || humDb[frame] > marks.vowelDb[frame] - kLoudHumDb) chant.voiced[frame] = 1;
+  }
+}
+
 void markVowels(Chant& chant, const Landmarks& marks) {
   for (const auto& [first, hold, last] : marks.vowels) {
     std::fill(&chant.vowel[first + 1], &chant.vowel[last], 1.0f);
@@ -44,7 +60,9 @@ Curve gainsDb(const Chant& chant, const Phrase& phrase, const Landmarks& marks) 
         std::clamp(kEvenness * (usualDb - marks.vowelDb[frame]), -kMostEveningDb, kMostEveningDb);
     const float lift = std::clamp<float>(kMostLiftShare * marks.belowVowelsDb(frame), 0,
                                          phrase.tokens[chant.tokenAt(frame)].gainDb);
-    gains[frame] = kVowelDb - usualDb + evening + lift;
+    const float fade =
+        kFadeDbPerFrame * std::clamp(frame + kFadeFrames - marks.end, 0, kFadeFrames);
+    gains[frame] = kVowelDb - usualDb + evening + lift + fade;
   }
   return smooth(gains, kGainSmoothingSec / kChantFrameSec);
 }
@@ -53,6 +71,7 @@ Curve gainsDb(const Chant& chant, const Phrase& phrase, const Landmarks& marks) 
 
 void articulate(Chant& chant, const Phrase& phrase, const Landmarks& marks) {
   markVowels(chant, marks);
+  extendVoicing(chant, marks);
   iron(chant);
   const Curve gains = gainsDb(chant, phrase, marks);
   for (int frame = 0; frame < chant.frames(); ++frame) {

@@ -13,7 +13,6 @@ using dsp::Biquad;
 
 constexpr double kHighPassHz = 80;
 constexpr double kPresenceHz = 2900, kPresenceQ = 0.6;
-constexpr double kAirHz = 11000, kAirDb = 2;
 constexpr double kSibilanceHz = 5000;
 
 /** Levels are measured in blocks and smoothed both ways in time, so a gain is never late. */
@@ -24,7 +23,7 @@ struct Compressor {
   double smoothingSec;
 };
 constexpr Compressor kDeEsser{kVowelDb - 7, 3, 8, 0.004};
-constexpr Compressor kLeveller{kVowelDb + 1, 2, 8, 0.04};
+constexpr Compressor kLeveller{kVowelDb + 2, 2, 8, 0.06};
 /** The room and the echo step back while there are words, and bloom in the rests. */
 constexpr Compressor kReverbDucker{kVowelDb - 14, 2, 4, 0.05};
 constexpr Compressor kEchoDucker{kVowelDb - 20, 4, 11, 0.05};
@@ -78,12 +77,12 @@ void addReturn(const Samples& voices, float level, const Compressor& ducker, Ste
 }  // namespace
 
 void polish(std::span<float> take, double presenceDb) {
-  Biquad highPass = Biquad::highPass(kHighPassHz), air = Biquad::highShelf(kAirHz, kAirDb);
+  Biquad highPass = Biquad::highPass(kHighPassHz);
   Biquad presence = Biquad::peak(kPresenceHz, kPresenceQ, presenceDb);
   Biquad sibilant = Biquad::highPass(kSibilanceHz);
   Samples sibilance(take.size());
   for (size_t i = 0; i < take.size(); ++i) {
-    take[i] = air(presence(highPass(take[i])));
+    take[i] = presence(highPass(take[i]));
     sibilance[i] = sibilant(take[i]);
   }
   applyGains(gainsOf(kDeEsser, sibilance), take);

@@ -6,7 +6,7 @@
 
 namespace linnet::voice {
 
-/** High-pass, presence, air, de-essing and compression. */
+/** High-pass, presence, de-essing and compression. */
 void polish(std::span<float> take, double presenceDb);
 
 /** Adds a take to the stage at its singer's level, side and delay. */

@@ -12,7 +12,7 @@ constexpr double kGlideSec = 0.019, kOvershootSec = 0.045, kOvershootShare = 0.2
 constexpr double kLongestScoopSec = 0.15, kScoopShare = 0.22;
 constexpr double kLongestVibratoDelaySec = 0.28, kLeastVibratoDelaySec = 0.12;
 constexpr double kVibratoDelayShare = 0.18, kVibratoGrowthPerDelay = 1.7;
-constexpr double kTremoloDbPerSemitone = 1.4, kFormantsPerSemitone = 0.008;
+constexpr double kTremoloDbPerSemitone = 1.8, kFormantsPerSemitone = 0.008;
 constexpr double kEffortSmoothingSec = 0.025;
 /** A swell over the length of its note, and the fall at the end of a phrase. */
 constexpr Point kSwell[] = {{0, -0.4}, {0.15, -0.5}, {0.55, 0.45}, {0.75, 0.3}, {1, -0.4}};
@@ -26,7 +26,7 @@ struct Drift {
 
   double at(uint32_t seed, double sec) const { return reach * wander(seed + stream, sec * perSec); }
 };
-constexpr Drift kSlowSemitones{1, 2.5, 0.08}, kQuickSemitones{2, 22, 0.045};
+constexpr Drift kSlowSemitones{1, 4, 0.11}, kQuickSemitones{2, 22, 0.06};
 constexpr Drift kSlowDb{3, 3.5, 0.7}, kQuickDb{4, 30, 0.3};
 constexpr Drift kVibratoRateShare{5, 2, 0.08}, kVibratoDepthShare{6, 2.5, 0.25};
 constexpr Drift kFormantShare{7, 2, 0.009}, kHeldFrames{8, 4, 1.4};

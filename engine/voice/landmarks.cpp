@@ -1,6 +1,7 @@
 #include "voice/landmarks.h"
 
 #include <cmath>
+#include <stdexcept>
 
 namespace linnet::voice {
 namespace {
@@ -38,6 +39,8 @@ VowelFrames findVowel(const Chant& chant, const Curve& sonority, const SungVowel
   for (int frame = hold + 1; frame < end - 1 - kHoldMarginFrames; ++frame) {
     if (merit(frame) > merit(hold)) hold = frame;
   }
+  if (hold + kHoldMarginFrames + 2 >= chant.frames())
+    throw std::invalid_argument("A phrase has more vowels than its tokens spell");
   int first = hold - 1, last = hold + 1;
   const double earliest = std::max<double>(start - kEarlyStartFrames, previous);
   while (first - 1 > earliest && sonority[first - 1] > sonority[hold] - kRiseDb) --first;
@@ -62,6 +65,12 @@ Landmarks findLandmarks(const Chant& chant, const Phrase& phrase) {
   for (int frame = 0; frame < chant.frames(); ++frame)
     marks.vowelDb.push_back(along(heldDb, frame));
 
+  if (const auto& shadow = phrase.shadow) {
+    const SungVowel unsung{shadow->fromToken, shadow->toToken, false, 0, 0};
+    const VowelFrames found = findVowel(chant, sonority, unsung, marks.vowels.back().last);
+    marks.end =
+        std::min<int>(found.last, found.first + std::lround(shadow->soundsSec / kChantFrameSec));
+  }
   const auto silent = [&](int frame) { return marks.belowVowelsDb(frame) > kSilenceDb; };
   while (marks.start + 1 < marks.vowels.front().first && silent(marks.start + 1)) ++marks.start;
   while (marks.end - 1 > marks.vowels.back().last && silent(marks.end - 1)) --marks.end;

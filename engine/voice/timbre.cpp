@@ -5,12 +5,12 @@ namespace {
 
 /** The share of noise in a sung vowel, in dB by frequency, from the clearest tone to the
  * breathiest. */
-constexpr Point kClearDb[] = {{0, -36}, {1000, -27}, {3000, -20}, {6000, -12}, {12000, -2}};
-constexpr Point kBreathyDb[] = {{0, -29}, {1000, -19}, {3000, -11}, {6000, -5}, {12000, 0}};
+constexpr Point kClearDb[] = {{0, -35}, {1000, -25}, {3000, -20}, {6000, -12}, {12000, -2}};
+constexpr Point kBreathyDb[] = {{0, -28}, {1000, -18}, {3000, -11}, {6000, -5}, {12000, 0}};
 /** What each dB of effort adds to the level, by frequency: a stronger voice rings near 3 kHz. */
 constexpr Point kBrightening[] = {{300, 0.8}, {1200, 1.2}, {3000, 1.8}, {4500, 1.5}, {9000, 1}};
 /** The teacher has nothing above 12 kHz, so the noise is continued from just below that. */
-constexpr float kAirFromHz = 10800, kAirDbPerKilohertz = -3;
+constexpr float kAirFromHz = 10000, kAirDbPerKilohertz = -3.5f;
 constexpr float kPulsing = 0.6f;
 /** Above the pitch of speech, a harmonic gathers the power around it, or formants would fall
  * between harmonics. */

@@ -41,6 +41,12 @@ Phrase readPhrase(const Json& json) {
     latest.endSec = seconds(vowel["endSec"], latest.startSec + kShortestSec);
     return latest;
   });
+  if (json.has("shadow")) {
+    const Json& shadow = json["shadow"];
+    const int fromToken = shadow["fromToken"].integer(latest.toToken, lastToken);
+    phrase.shadow = {fromToken, shadow["toToken"].integer(fromToken + 2, lastToken),
+                     shadow["soundsSec"].number(0, 0.1)};
+  }
   phrase.latestSec = seconds(json["latestSec"], latest.endSec);
   return phrase;
 }

@@ -1,6 +1,7 @@
 // One sung line, checked and typed. src/music/singer/vocalClip.ts explains each field.
 #pragma once
 
+#include <optional>
 #include <string>
 #include <vector>
 
@@ -19,9 +20,15 @@ struct SungVowel {
   double startSec, endSec;
 };
 
+struct ShadowVowel {
+  int fromToken, toToken;
+  double soundsSec;
+};
+
 struct Phrase {
   std::vector<Token> tokens;
   std::vector<SungVowel> vowels;
+  std::optional<ShadowVowel> shadow;
   double earliestSec, latestSec;
 };
 

@@ -7,15 +7,25 @@ const CONSONANTS = [
   { symbols: 'szʃʒɕʂ', stretch: 1.15, gainDb: 1 },
   { symbols: 'fvθðhxçχɸβɣ', stretch: 1.25, gainDb: 6 },
   { symbols: 'mnŋɲɳɴ', stretch: 1.4, gainDb: 2 },
-  { symbols: 'wjlɹɥʎʁʋɻ', stretch: 1.4, gainDb: 2 },
+  { symbols: 'wjlɹɥʎʁʋɻ', stretch: 1.4, gainDb: 4 },
   { symbols: 'ptkbdɡʈɖcɟq', stretch: 1.05, gainDb: 6 },
   { symbols: 'ʧʤʦʣʨʥ', stretch: 1.05, gainDb: 2 },
+];
+/** Speakers swallow a closing stop, where singers release it, a voiced one with a trace of a vowel. */
+const RELEASES = [
+  { symbols: 'ptk', soundsSec: 0 },
+  { symbols: 'bdɡ', soundsSec: 0.025 },
 ];
 const DIPHTHONGS = /^[WIAOY]/;
 
 export const PHRASE_START: readonly Token[] = [{ symbol: '$' }];
 export const PHRASE_END: readonly Token[] = [{ symbol: '!' }, { symbol: '$' }];
-export const WORD_BREAK: Token = { symbol: ' ' };
+export const SHADOW_VOWEL: readonly Token[] = [
+  { symbol: 'ˈ' },
+  { symbol: 'ɪ' },
+];
+/** The consonants on either side spread into a break. */
+export const WORD_BREAK: Token = { symbol: ' ', gainDb: 3 };
 
 export type Spelling = {
   onset: Token[];
@@ -29,6 +39,11 @@ function consonant(symbol: string): Token {
   return kind
     ? { symbol, stretch: kind.stretch, gainDb: kind.gainDb }
     : { symbol };
+}
+
+/** How much of a shadow vowel follows a phrase's last sound, if it takes one. */
+export function shadowSecAfter({ symbol }: Token): number | undefined {
+  return RELEASES.find(({ symbols }) => symbols.includes(symbol))?.soundsSec;
 }
 
 /** The voices learnt every vowel with a stress mark before it. */

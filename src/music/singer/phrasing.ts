@@ -1,7 +1,14 @@
 /** Puts a line on its clip's clock and cuts it into phrases, each sung on one breath. */
 import type { Line, SungNote, Syllable } from '../score/score';
 import { secondsAt, type Pulse } from '../score/time';
-import { PHRASE_END, PHRASE_START, spell, WORD_BREAK } from './diction';
+import {
+  PHRASE_END,
+  PHRASE_START,
+  SHADOW_VOWEL,
+  shadowSecAfter,
+  spell,
+  WORD_BREAK,
+} from './diction';
 import type { Breath, Phrase, SungVowel } from './vocalClip';
 
 /** Shorter rests are sung through, which leaves their time to the consonants. */
@@ -85,9 +92,19 @@ function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
     tokens.push(...onset, ...vowel, ...coda);
     vowels.push({ fromToken, toToken, glides, startSec, endSec });
   });
+  const soundsSec = shadowSecAfter(tokens[tokens.length - 1]);
+  const shadow =
+    soundsSec === undefined
+      ? undefined
+      : {
+          fromToken: tokens.length,
+          toToken: tokens.length + SHADOW_VOWEL.length,
+          soundsSec,
+        };
   return {
-    tokens: [...tokens, ...PHRASE_END],
+    tokens: [...tokens, ...(shadow ? SHADOW_VOWEL : []), ...PHRASE_END],
     vowels,
+    shadow,
     earliestSec,
     latestSec: releaseOf(notes[notes.length - 1]),
   };

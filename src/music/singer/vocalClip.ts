@@ -14,10 +14,18 @@ export type SungVowel = {
   endSec: number;
 };
 
+/** A vowel that is read only so that a closing stop is released into it. The phrase fades out `soundsSec` after its start. */
+export type ShadowVowel = {
+  fromToken: number;
+  toToken: number;
+  soundsSec: number;
+};
+
 /** Words that the network reads in one pass. Phrases are in order and never overlap. */
 export type Phrase = {
   tokens: Token[];
   vowels: SungVowel[];
+  shadow?: ShadowVowel;
   /** The opening and closing consonants stay within these. */
   earliestSec: number;
   latestSec: number;
