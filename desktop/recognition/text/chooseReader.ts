@@ -1,6 +1,7 @@
 /** Finds a page's script, language and way up, by letting each recogniser in turn try its longest lines. */
 import type { Language } from '../../../src/music/score/proposal';
 import { sum } from '../../../src/photo/page/geometry';
+import { LATIN_LANGUAGES } from '../../../src/photo/page/language';
 import type { Line } from './ink';
 import type { Reading } from './reading';
 import type { TesseractModel } from './tesseractReader';
@@ -9,13 +10,14 @@ export type Reader = TesseractModel | 'paddle';
 export type Read = (lines: Line[], reader: Reader) => Promise<Reading[]>;
 export type Choice = { reader: Reader; upsideDown: boolean };
 
-/** English stands for all the Latin languages here. */
-export const SCRIPT_READERS: Reader[] = ['en', 'paddle', 'ja', 'ko', 'hi'];
+/** English stands for all the Latin languages here. The others follow by how quickly they load. */
+const SCRIPT_READERS: Reader[] = ['en', 'hi', 'ko', 'paddle', 'ja'];
 /** No wrong recogniser is this sure, so the search ends. */
-const CONVINCING = 0.72;
-const CONVINCING_PADDLE = 0.88;
-/** A level page is taken to be upright when it reads this well. */
-const PLAUSIBLE = 0.5;
+export const CONVINCING = 0.8;
+/** PaddleOCR also reads the Chinese characters in Japanese. */
+const CONVINCING_PADDLE = 0.92;
+/** Nonsense seldom scores this; below it, the page is taken for upright handwriting. */
+const PLAUSIBLE = 0.56;
 
 export async function chooseReader(
   sample: (upsideDown: boolean) => Line[],
@@ -41,25 +43,42 @@ export async function chooseReader(
         ]
       : [held(false), held(true)];
 
-  let best = { choice: rounds[0][0], confidence: 0 };
+  let best: { attempt: Choice; confidence: number } | undefined;
   for (const round of rounds) {
-    for (const choice of round) {
-      const readings = await read(sample(choice.upsideDown), choice.reader);
-      const confidence =
-        sum(readings.map(reading => reading.confidence)) / readings.length;
+    for (const attempt of round) {
+      const scores = (
+        await read(sample(attempt.upsideDown), attempt.reader)
+      ).map(reading => reading.confidence);
+      const confidence = sum(scores) / scores.length;
       if (
         confidence >=
-          (choice.reader === 'paddle' ? CONVINCING_PADDLE : CONVINCING) &&
-        confidence > best.confidence
+        (attempt.reader === 'paddle' ? CONVINCING_PADDLE : CONVINCING)
       ) {
-        return choice;
+        return attempt;
       }
-      best = confidence > best.confidence ? { choice, confidence } : best;
+
+      if (confidence > (best?.confidence ?? PLAUSIBLE)) {
+        best = { attempt, confidence };
+      }
     }
-    if (best.confidence >= PLAUSIBLE) {
-      break;
+    if (best) {
+      return best.attempt;
     }
-    best.confidence = PLAUSIBLE;
   }
-  return best.choice;
+  // PaddleOCR makes something of handwriting the right way up, and nothing of it upside down.
+  const legibility = async (upsideDown: boolean): Promise<number> =>
+    sum(
+      (await read(sample(upsideDown), 'paddle')).map(
+        ({ text, confidence }) => text.length * confidence,
+      ),
+    );
+  const upsideDown =
+    (await legibility(true)) > 1 + 2 * (await legibility(false));
+  return { reader: readers[0], upsideDown };
+}
+
+export function isLatin(
+  name?: Reader | Language,
+): name is 'en' | 'es' | 'fr' | 'de' | 'it' | 'pt' {
+  return LATIN_LANGUAGES.some(language => language === name);
 }

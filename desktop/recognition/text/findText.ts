@@ -21,7 +21,10 @@ export async function findText(
   if (strips.length === 0) {
     return [];
   }
-  const grey = { ...size, data: await photo.greyscale().raw().toBuffer() };
+  const grey = {
+    ...size,
+    data: new Uint8ClampedArray(await photo.greyscale().raw().toBuffer()),
+  };
   const tesseract = await openTesseract();
   try {
     return await readStrips(grey, strips, tesseract, language);

@@ -2,7 +2,7 @@
 import type { Size } from '../../../src/platform/images';
 import type { Point } from '../../../src/platform/recognition';
 
-export type Grey = Size & { data: Uint8Array | Uint8ClampedArray };
+export type Grey = Size & { data: Uint8ClampedArray };
 
 export const WHITE = 255;
 
@@ -18,6 +18,29 @@ export function paint(
     }
   }
   return { width, height, data };
+}
+
+export function crop(image: Grey, { left, top, right, bottom }: Bounds): Grey {
+  const [width, height] = [right - left, bottom - top];
+  const data = new Uint8ClampedArray(width * height);
+  for (let y = 0; y < height; y++) {
+    const start = (top + y) * image.width + left;
+    data.set(image.data.subarray(start, start + width), y * width);
+  }
+  return { width, height, data };
+}
+
+/** The shade that `share` of these pictures' pixels are darker than. */
+export function shadeQuantile(images: Grey[], share: number): number {
+  const counts = new Uint32Array(WHITE + 1);
+  let remaining = 0;
+  for (const { data } of images) {
+    remaining += share * data.length;
+    for (let index = 0; index < data.length; index++) {
+      counts[data[index]]++;
+    }
+  }
+  return counts.findIndex(count => (remaining -= count) < 0);
 }
 
 /** The shade between pixels, whose centres lie at halves. The border continues outwards. */

@@ -3,10 +3,12 @@ import type { Point } from '../../../src/platform/recognition';
 import {
   type Bounds,
   boundsOf,
+  crop,
   findBlobs,
   type Grey,
   paint,
   shadeAt,
+  shadeQuantile,
   WHITE,
 } from './grey';
 import { cutOut, narrowed, type Strip } from './strip';
@@ -48,19 +50,33 @@ export function liftLine(photo: Grey, strip: Strip): Line {
     },
     LINE_PX + 2 * REACH_ACROSS_PX,
   );
-  const plain = withinReach(wide);
+  const found = {
+    left: REACH_ALONG_PX,
+    top: REACH_ACROSS_PX,
+    right: wide.width - REACH_ALONG_PX,
+    bottom: wide.height - REACH_ACROSS_PX,
+  };
   const flat = flattened(
-    isLightOnDark(plain)
+    isLightOnDark(wide, found)
       ? { ...wide, data: wide.data.map(shade => WHITE - shade) }
       : wide,
+    found,
   );
   const ink = ownInk(flat);
   if (ink.length === 0) {
-    return { plain, clean: withinReach(flat), strip };
+    return { plain: crop(wide, found), clean: crop(flat, found), strip };
   }
   const bounds = boundsOf(ink);
   return {
-    plain,
+    plain: crop(wide, {
+      left: Math.max(0, Math.min(found.left, bounds.left - PADDING_PX)),
+      top: Math.min(found.top, bounds.top),
+      right: Math.min(
+        wide.width,
+        Math.max(found.right, bounds.right + PADDING_PX),
+      ),
+      bottom: Math.max(found.bottom, bounds.bottom),
+    }),
     clean: isolated(flat, ink, bounds),
     strip: narrowed(strip, {
       left: (bounds.left - wide.width / 2) * step,
@@ -71,60 +87,48 @@ export function liftLine(photo: Grey, strip: Strip): Line {
   };
 }
 
-function withinReach({ width, data }: Grey): Grey {
-  return paint(
-    Math.max(1, width - 2 * REACH_ALONG_PX),
-    LINE_PX,
-    (x, y) => data[(y + REACH_ACROSS_PX) * width + x + REACH_ALONG_PX],
-  );
-}
-
-function quantile(shades: Grey['data'], share: number): number {
-  return shades.slice().sort()[Math.floor(share * shades.length)];
-}
-
-/** The top and bottom rows are mostly ground, and the ink pulls the middle rows its own way. */
-function isLightOnDark({ width, height, data }: Grey): boolean {
-  const rim = paint(width, 2, (x, y) => data[y * (height - 1) * width + x]);
-  const middle = data.subarray(data.length / 4, (3 * data.length) / 4);
+/** The rows just above and below are mostly ground, and the ink pulls the line's own shades its way. */
+function isLightOnDark(wide: Grey, line: Bounds): boolean {
+  const rim = [
+    crop(wide, { ...line, top: line.top - PADDING_PX, bottom: line.top }),
+    crop(wide, { ...line, top: line.bottom, bottom: line.bottom + PADDING_PX }),
+  ];
+  const middle = [crop(wide, line)];
   return (
-    quantile(middle, 0.1) + quantile(middle, 0.9) > 2 * quantile(rim.data, 0.5)
+    shadeQuantile(middle, INK_QUANTILE) +
+      shadeQuantile(middle, 1 - INK_QUANTILE) >
+    2 * shadeQuantile(rim, 0.5)
   );
 }
 
 /** Divides by the paper's own brightness, block by block, then stretches the ink to black. */
-function flattened(wide: Grey): Grey {
-  const line = withinReach(wide);
-  const blocks = Math.ceil(line.width / LINE_PX);
-  const blockPx = Math.floor(line.width / blocks);
-  const paper = paint(blocks, 1, block =>
-    quantile(
-      paint(
-        blockPx,
-        LINE_PX / 2,
-        (x, y) => line.data[2 * y * line.width + block * blockPx + x],
-      ).data,
+function flattened(wide: Grey, line: Bounds): Grey {
+  const blocks = Math.ceil((line.right - line.left) / LINE_PX);
+  const blockPx = Math.floor((line.right - line.left) / blocks);
+  const paper = paint(blocks, 1, block => {
+    const left = line.left + block * blockPx;
+    return shadeQuantile(
+      [crop(wide, { ...line, left, right: left + blockPx })],
       PAPER_QUANTILE,
-    ),
-  );
-  const light = paint(wide.width, 1, x =>
-    Math.max(1, shadeAt(paper, (x - REACH_ALONG_PX) / blockPx, 0)),
-  );
-  const even = paint(
-    wide.width,
-    wide.height,
-    (x, y) => (WHITE * wide.data[y * wide.width + x]) / light.data[x],
-  );
+    );
+  });
+  const data = wide.data.slice();
+  for (let x = 0; x < wide.width; x++) {
+    const gain =
+      WHITE / Math.max(1, shadeAt(paper, (x - line.left) / blockPx, 0));
+    for (let index = x; index < data.length; index += wide.width) {
+      data[index] *= gain;
+    }
+  }
+  const flat = { ...wide, data };
   const black = Math.min(
     WHITE - 1,
-    quantile(withinReach(even).data, INK_QUANTILE),
+    shadeQuantile([crop(flat, line)], INK_QUANTILE),
   );
-  return paint(
-    wide.width,
-    wide.height,
-    (x, y) =>
-      (WHITE * (even.data[y * wide.width + x] - black)) / (WHITE - black),
-  );
+  for (let index = 0; index < data.length; index++) {
+    data[index] = (WHITE * (data[index] - black)) / (WHITE - black);
+  }
+  return flat;
 }
 
 function ownInk(flat: Grey): Point[] {
@@ -153,13 +157,14 @@ function ownInk(flat: Grey): Point[] {
     REACH_ALONG_PX + BODY_PX,
     flat.width - REACH_ALONG_PX - BODY_PX,
   ];
-  return blobs.flatMap(({ pixels, left, right }) => {
+  const own = blobs.filter(({ left, right }) => {
     if (left > to + PUNCTUATION_GAP_PX || right < from - PUNCTUATION_GAP_PX) {
-      return [];
+      return false;
     }
     [from, to] = [Math.min(from, left), Math.max(to, right)];
-    return pixels;
+    return true;
   });
+  return ([] as Point[]).concat(...own.map(blob => blob.pixels));
 }
 
 /** The ink with its soft edges, alone on white. */

@@ -11,7 +11,7 @@ const MIN_WIDTH_PX = 96;
 /** The network rates nonsense at 0.8; raised to this power, its confidences compare with Tesseract's. */
 const CONFIDENCE_POWER = 3;
 /** It passes over letters that it doesn't know, so a text that fills less of its line than this is incomplete. */
-const FULL_COVERAGE = 0.75;
+const FULL_COVERAGE = { chinese: 0.95, latin: 0.5 };
 
 let alphabet: string[] | undefined;
 
@@ -58,9 +58,11 @@ export async function readWithPaddle(line: Grey): Promise<Reading> {
   }
   const reading = asReading(letters);
   const coverage = widthInEms(reading.text) / (line.width / line.height);
+  const full =
+    FULL_COVERAGE[/\p{Script=Han}/u.test(reading.text) ? 'chinese' : 'latin'];
   return {
     ...reading,
-    confidence: reading.confidence * Math.min(1, coverage / FULL_COVERAGE),
+    confidence: reading.confidence * Math.min(1, coverage / full),
   };
 }
 

@@ -1,22 +1,18 @@
 /** Reads every line with the page's recogniser, and gets a second opinion on the lines that it is unsure of. */
 import type { Language } from '../../../src/music/score/proposal';
-import { languageOf, LATIN_LANGUAGES } from '../../../src/photo/page/language';
+import { languageOf } from '../../../src/photo/page/language';
 import type { TextBox } from '../../../src/platform/recognition';
-import { chooseReader, type Read, type Reader } from './chooseReader';
+import { chooseReader, isLatin, type Read, type Reader } from './chooseReader';
 import type { Grey } from './grey';
 import { liftLine, type Line } from './ink';
 import { readWithPaddle } from './paddleReader';
 import type { Reading } from './reading';
-import { reconcile } from './reconcile';
+import { withSecondOpinions } from './secondOpinions';
 import { cornersOf, type Strip, turned } from './strip';
 import type { Tesseract } from './tesseractReader';
 
 const SCRIPT_SAMPLE_LINES = 2;
 const LANGUAGE_SAMPLE_LINES = 5;
-const SURE_WORD = 0.7;
-const MAX_SECOND_OPINIONS = 8;
-const UNREAD = 0.5;
-const MAX_UNREAD_RETRIES = 40;
 
 export async function readStrips(
   photo: Grey,
@@ -43,23 +39,8 @@ export async function readStrips(
     language,
   );
   const lines = firstLines(strips.length, choice.upsideDown);
-  let { reader } = choice;
-  if (isLatin(reader) && reader !== language) {
-    // The guess from a few lines is checked against the whole page.
-    for (const sample of [lines.slice(0, LANGUAGE_SAMPLE_LINES), lines]) {
-      const found = languageOf(
-        (await read(sample, reader)).map(reading => reading.text).join(' '),
-      );
-      reader = isLatin(found) ? found : reader;
-    }
-  }
-  const readings = await read(lines, reader);
-  if (reader !== 'paddle') {
-    for (const index of unsureLines(readings)) {
-      const [second] = await read([lines[index]], 'paddle');
-      readings[index] = reconcile(readings[index], second);
-    }
-  }
+  const reader = await settleLanguage(lines, choice.reader, read, language);
+  const readings = await withSecondOpinions(lines, reader, read);
   return readings
     .map((reading, index) => ({
       ...reading,
@@ -68,25 +49,35 @@ export async function readStrips(
     .filter(box => box.text);
 }
 
-function isLatin(name?: Reader | Language): name is Reader & Language {
-  return LATIN_LANGUAGES.some(language => language === name);
-}
-
-function unsureLines(readings: Reading[]): number[] {
-  return readings
-    .map(({ confidence, words }, index) => ({
-      index,
-      confidence,
-      weakest: Math.min(confidence, ...words.map(word => word.confidence)),
-    }))
-    .filter(line => line.weakest < SURE_WORD)
-    .sort((a, b) => a.weakest - b.weakest)
-    .filter(
-      (line, rank) =>
-        rank <
-        (line.confidence < UNREAD ? MAX_UNREAD_RETRIES : MAX_SECOND_OPINIONS),
-    )
-    .map(line => line.index);
+/** Only a language's own model has its accents. The guess from a few lines is checked against the whole page. */
+async function settleLanguage(
+  lines: Line[],
+  scriptReader: Reader,
+  read: Read,
+  given?: Language,
+): Promise<Reader> {
+  const guess = async (
+    count: number,
+    by: Reader,
+  ): Promise<Language | undefined> =>
+    languageOf(
+      (await read(lines.slice(0, count), by))
+        .map(reading => reading.text)
+        .join(' '),
+    );
+  const first = await guess(SCRIPT_SAMPLE_LINES, scriptReader);
+  if (!isLatin(scriptReader) && (scriptReader !== 'paddle' || first === 'zh')) {
+    return scriptReader;
+  }
+  if (isLatin(given)) {
+    return given;
+  }
+  let reader: Reader = 'en';
+  for (const count of [LANGUAGE_SAMPLE_LINES, lines.length]) {
+    const found = await guess(count, reader);
+    reader = isLatin(found) ? found : reader;
+  }
+  return reader;
 }
 
 /** No recogniser reads a line twice. */

@@ -3,7 +3,8 @@ import { distance } from 'fastest-levenshtein';
 import { overallConfidence, type Reading } from './reading';
 
 /** Below this Tesseract has lost the line, as it does on handwriting. */
-const LOST = 0.55;
+const LOST = 0.65;
+const LOST_WEIGHT = 0.6;
 /** By how much PaddleOCR must be the surer to overrule it. */
 const MARGIN = 0.1;
 const MAX_CHANGED_SHARE = 0.5;
@@ -11,7 +12,7 @@ const MAX_CHANGED_SHARE = 0.5;
 export function reconcile(tesseract: Reading, paddle: Reading): Reading {
   const agreed = bare(tesseract.text) === bare(paddle.text);
   if (tesseract.confidence < LOST && !agreed) {
-    return paddle.confidence > tesseract.confidence + MARGIN
+    return paddle.confidence > LOST_WEIGHT * tesseract.confidence
       ? paddle
       : tesseract;
   }

@@ -1,6 +1,7 @@
 /** A strip is where one line of writing lies on the photo. Cutting it out gives the line straight and level. */
 import type { Point, TextBox } from '../../../src/platform/recognition';
-import { type Bounds, type Grey, paint, shadeAt } from './grey';
+import { rotated } from '../../../src/photo/page/geometry';
+import { type Bounds, type Grey, shadeAt } from './grey';
 
 /** In the photo's pixels. */
 export type Strip = {
@@ -49,19 +50,26 @@ export function cutOut(photo: Grey, strip: Strip, heightPx: number): Grey {
   const widthPx = Math.max(1, Math.round(strip.length / step));
   const samples = Math.min(MAX_SAMPLES_PER_SIDE, Math.max(1, Math.round(step)));
   const locate = locator(strip);
-  return paint(widthPx, heightPx, (column, row) => {
-    let sum = 0;
-    for (let i = 0.5; i < samples; i++) {
-      for (let j = 0.5; j < samples; j++) {
-        const { x, y } = locate(
-          (column + i / samples - widthPx / 2) * step,
-          (row + j / samples - heightPx / 2) * step,
-        );
-        sum += shadeAt(photo, x, y);
-      }
+  const down = rotated({ x: 0, y: step / samples }, strip.angle);
+  const sums = new Float32Array(widthPx * heightPx);
+  for (let column = 0; column < widthPx * samples; column++) {
+    const top = locate(
+      ((column + 0.5) / samples - widthPx / 2) * step,
+      (0.5 / samples - heightPx / 2) * step,
+    );
+    for (let row = 0; row < heightPx * samples; row++) {
+      sums[
+        Math.floor(row / samples) * widthPx + Math.floor(column / samples)
+      ] +=
+        shadeAt(photo, top.x + row * down.x, top.y + row * down.y) /
+        (samples * samples);
     }
-    return sum / samples ** 2;
-  });
+  }
+  return {
+    width: widthPx,
+    height: heightPx,
+    data: new Uint8ClampedArray(sums),
+  };
 }
 
 function locator({

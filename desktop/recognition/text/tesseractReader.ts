@@ -22,6 +22,9 @@ const DATA_NAMES = {
 };
 export type TesseractModel = Exclude<Language, 'zh'> | 'jaVertical';
 
+/** The Italian data names a word list that it doesn't hold, and would complain on standard error. */
+const NO_USER_WORDS = 'user_words_suffix \n';
+
 export type Tesseract = {
   /** One call at a time. */
   read(lines: Grey[], model: TesseractModel): Promise<Reading[]>;
@@ -46,11 +49,16 @@ export async function openTesseract(): Promise<Tesseract> {
       unpacked.add(name);
     }
     await worker?.reinitialize(name);
-    worker ??= await createWorker(name, OEM.LSTM_ONLY, {
-      langPath: folder,
-      gzip: false,
-      cacheMethod: 'none',
-    });
+    worker ??= await createWorker(
+      name,
+      OEM.LSTM_ONLY,
+      {
+        langPath: folder,
+        gzip: false,
+        cacheMethod: 'none',
+      },
+      NO_USER_WORDS,
+    );
     loaded = name;
     await worker.setParameters({
       tessedit_pageseg_mode: PSM.RAW_LINE,

@@ -34,12 +34,16 @@ export type Headings = { rows: Run[]; title?: Run };
 export function findHeadings(blocks: Run[][]): Headings {
   const verse = blocks.map(block => [...block]);
   const type = describeType(blocks.flat());
+  const head: Run[] = [];
   const canSpare = (rows: Run[]): boolean => {
     const rest = verse.flat().filter(row => !rows.includes(row));
     return (
       rest.length >= MIN_VERSE_ROWS &&
       letterCount(textOf(rest)) >=
-        MIN_VERSE_TO_HEADING * letterCount(textOf(rows))
+        MIN_VERSE_TO_HEADING *
+          letterCount(
+            textOf([...head.filter(row => type.size(row) > LARGER), ...rows]),
+          )
     );
   };
 
@@ -51,7 +55,7 @@ export function findHeadings(blocks: Run[][]): Headings {
   ) {
     foot.push(...verse.splice(-1)[0]);
   }
-  const head: Run[] = [];
+
   while (verse.length > 1 && canSpare(verse[0]) && isHead(verse, head, type)) {
     head.push(...verse.splice(0, 1)[0]);
   }

@@ -1,5 +1,5 @@
 /** Which of the ten languages a text is in: by its script, and among the Latin ones by its words. */
-import { detectAll } from 'tinyld/light';
+import { detect } from 'tinyld/light';
 import type { Language } from '../../music/score/proposal';
 
 export const LATIN_LANGUAGES: Language[] = ['en', 'es', 'fr', 'de', 'it', 'pt'];
@@ -15,6 +15,8 @@ const LETTERS_PER_SYLLABLE = 2.5;
 /** Japanese has at least this share of kana; less is a misread Chinese character. */
 const MIN_KANA_SHARE = 0.12;
 
+const WORDS_PER_VOTE = 8;
+
 export function languageOf(text: string): Language | undefined {
   const [script, letters] = lettersByScript(text).sort(
     (a, b) => b[1] - a[1],
@@ -25,8 +27,20 @@ export function languageOf(text: string): Language | undefined {
   if (script !== 'latin') {
     return script;
   }
-  const [best] = detectAll(text, { only: LATIN_LANGUAGES });
-  return LATIN_LANGUAGES.find(language => language === best?.lang);
+  return voteAmongLatin(text.split(/\s+/));
+}
+
+/** One odd spelling sways the detector, so each few words get a vote of their own. */
+function voteAmongLatin(words: string[]): Language | undefined {
+  const votes: string[] = [];
+  for (let start = 0; start < words.length; start += WORDS_PER_VOTE) {
+    const phrase = words.slice(start, start + WORDS_PER_VOTE);
+    const vote = detect(phrase.join(' '), { only: LATIN_LANGUAGES });
+    votes.push(...phrase.map(() => vote));
+  }
+  const count = (language: Language): number =>
+    votes.filter(vote => vote === language).length;
+  return LATIN_LANGUAGES.filter(count).sort((a, b) => count(b) - count(a))[0];
 }
 
 /** How much is written, in Latin letters or their worth in another script. */

@@ -3,7 +3,7 @@ import type { Point, TextBox } from '../../platform/recognition';
 import { median, rotated, sum, trend, weightedMedian } from './geometry';
 import { widthInEms } from './lettering';
 import type { Run } from './run';
-import { wordingOf } from './wording';
+import { mendOpeningCapitals, wordingOf } from './wording';
 
 const MAX_SKEW_RADIANS = (25 * Math.PI) / 180;
 /** Only lines this many heights long show their direction well. */
@@ -56,7 +56,7 @@ export function level(boxes: TextBox[]): { runs: Run[]; askew: Run[] } {
     };
   };
   return {
-    runs: aligned.map(asRun),
+    runs: mendOpeningCapitals(aligned.map(asRun)),
     askew: turned
       .filter(item => Math.abs(item.angle) > MAX_SKEW_RADIANS)
       .map(asRun),

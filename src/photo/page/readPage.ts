@@ -6,12 +6,12 @@ import { readColumns } from './columns';
 import { findHeadings } from './headings';
 import { languageOf } from './language';
 import { level } from './level';
-import { type Run, textOf, type TextRange, typical } from './run';
+import { type Run, textOf, type TextRange } from './run';
 import { joinColumns, splitAtGaps } from './stanzas';
 import {
   findMarginalia,
+  findNeverSung,
   findStrayBlocks,
-  isNeverSung,
   isWorthSinging,
 } from './strays';
 import { joinTurnovers } from './turnovers';
@@ -58,9 +58,9 @@ export function pageText(lines: FoundLine[]): string {
 }
 
 function findVerse(columns: Run[][]): { stanzas: Run[][]; title?: string } {
-  const confidence = typical(columns.flat(), 'confidence');
+  const neverSung = findNeverSung(columns.flat());
   const blocksByColumn = columns.map(column => {
-    const rows = column.filter(row => !isNeverSung(row, confidence));
+    const rows = without(column, neverSung);
     return splitAtGaps(without(rows, findMarginalia(rows)));
   });
   const blocks = blocksByColumn.flat();

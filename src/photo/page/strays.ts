@@ -1,6 +1,6 @@
 /** Writing that is no part of any verse: numbers, addresses, watermarks, misread scenery and signs in the background. */
 import type { Size } from '../../platform/images';
-import { weightedMedian } from './geometry';
+import { sum, weightedMedian } from './geometry';
 import { letterCount } from './language';
 import { type Run, textOf, typical } from './run';
 
@@ -21,25 +21,44 @@ const NEVER_SUNG = [
 
 const MIN_CONFIDENCE = 0.2;
 /** A scrap this short must be read well, and about as well as the page, to be believed. */
-const SCRAP_LETTERS = 5;
+const SCRAP_LETTERS = 3;
 const SCRAP_CONFIDENCE_SHARE = 0.65;
+/** Writing that is barely legible, and this small beside what reads well, is fine print. */
+const FINE_PRINT_SHARE = 0.6;
+const LEGIBLE = 0.6;
 /** Type this many times larger or smaller than the verse belongs to something else. */
 const FOREIGN_SIZE_RATIO = 1.7;
 const FAR_BELOW_EM = 9;
 const FAR_ASIDE_EM = 3;
 const NEAR_EM = 1;
-/** A column with less than this share of the largest one's letters is the edge of another page, or a sign. */
+/** A lone row with less than this share of the largest block's letters is not the main text. */
 const MINOR_SHARE = 0.25;
 const MIN_LETTERS_IN_A_VERSE_ROW = 10;
 
 /** Fewer letters than a card's shortest greeting. */
 const MIN_LETTERS = 7;
-const MIN_PAGE_CONFIDENCE = 0.35;
+const MIN_PAGE_CONFIDENCE = 0.4;
 /** With fewer letters than this, writing must span a good share of the photo to be what was photographed. */
 const VERSE_LETTERS = 50;
-const MIN_GREETING_SPAN = 0.22;
+const MIN_GREETING_SPAN = 0.3;
+/** Small writing wholly within this share of the top or the bottom is a stamp or a caption. */
+const EDGE_SHARE = 0.12;
 
-export function isNeverSung(
+/** The rows that can be ruled out by their own text. */
+export function findNeverSung(rows: Run[]): Run[] {
+  const pageConfidence = typical(rows, 'confidence');
+  const clearEm = typical(
+    rows.filter(row => row.confidence >= LEGIBLE),
+    'em',
+  );
+  const isFinePrint = (row: Run): boolean =>
+    row.confidence < LEGIBLE && row.em < FINE_PRINT_SHARE * clearEm;
+  return rows.filter(
+    row => isFinePrint(row) || isNeverSung(row, pageConfidence),
+  );
+}
+
+function isNeverSung(
   { text, confidence }: Run,
   pageConfidence: number,
 ): boolean {
@@ -103,15 +122,22 @@ export function isWorthSinging(lines: Run[], photo: Size): boolean {
   const text = textOf(lines);
   const letters = letterCount(text);
   const isPhrase = /\S\S \S\S|\S \S+ \S|[\u3041-\ud7a3]/.test(text);
-  const span =
-    Math.max(...lines.map(line => line.right - line.left)) /
-    Math.min(photo.width, photo.height);
+  const widths = lines
+    .map(line => line.right - line.left)
+    .sort((a, b) => b - a);
+  const span = sum(widths.slice(0, 2)) / Math.min(photo.width, photo.height);
+  const isStamp = lines
+    .flatMap(line => line.outlines.flat())
+    .every(
+      ({ y }) => Math.min(y, photo.height - y) < EDGE_SHARE * photo.height,
+    );
   const isVerse =
     letters >=
     Math.max(VERSE_LETTERS, MIN_LETTERS_IN_A_VERSE_ROW * lines.length);
   return (
     letters >= MIN_LETTERS &&
     isPhrase &&
+    !isStamp &&
     typical(lines, 'confidence') >= MIN_PAGE_CONFIDENCE &&
     (isVerse || span >= MIN_GREETING_SPAN)
   );
