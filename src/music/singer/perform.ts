@@ -49,8 +49,10 @@ function performLine(
   const seed = deriveSeed(
     score.seed,
     'line',
-    line.text,
-    ...notes.map(note => note.pitchMidi),
+    ...notes.map(
+      ({ syllable: { onset, vowel, coda }, pitchMidi }) =>
+        onset + vowel + coda + pitchMidi,
+    ),
   );
   const phrases = phrasesOf(notes);
   const lead = takeOf(notes, delivery, seed);

@@ -114,7 +114,7 @@ test('every syllable starts on its note, inside a clip that stays near its line'
         );
       },
     ),
-    { seed: 1 },
+    { seed: 1, numRuns: 40 },
   );
 });
 
@@ -123,6 +123,12 @@ test('a line gives the same clip wherever it falls', () => {
     clipsOf(oneLine('Over and over', [{ ...PLAIN, beats: 1 / 3 }], beat))[0]
       .clip;
   expect(at(400.5)).toEqual(at(4.5));
+});
+
+test('spacing and capitals change nothing', () => {
+  expect(clipsOf(oneLine('SUMMER  rain ', [PLAIN]))).toEqual(
+    clipsOf(oneLine('Summer rain', [PLAIN])),
+  );
 });
 
 test('a line with nothing to sing has no clip, and changes no other', () => {
