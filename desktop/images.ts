@@ -1,15 +1,11 @@
 /** Pictures on a desktop, through sharp. It writes sRGB and no metadata unless asked to, so no copy carries a location. */
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import type { Sharp, SharpOptions } from 'sharp';
-import { checkPhotoBytes, checkPhotoSize } from '../src/photo/limits';
-import type { Drawing, Images, Size } from '../src/platform/images';
-import { Problem } from '../src/problem';
+import type { Sharp } from 'sharp';
+import type { Drawing, Images } from '../src/platform/images';
 import { resolveInside } from './files';
 
 const JPEG_QUALITY = 90;
-/** Not SVG, which sharp also reads: it can refer to other files. */
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 
 export function openImages(home: string): Images {
   async function read(file: string): Promise<Sharp> {
@@ -24,12 +20,11 @@ export function openImages(home: string): Images {
 
   return {
     async keep(sourceUri, file, maxPixels) {
-      const bytes = await readSource(sourceUri);
-      const { data, info } = await decodePhoto(bytes, maxPixels)
-        .then(photo => asJpeg(photo).toBuffer({ resolveWithObject: true }))
-        .catch(error => {
-          throw explainDecoding(error);
-        });
+      const { decodePhoto } = await import('./decodePhoto');
+      const photo = await decodePhoto(sourceUri, maxPixels);
+      const { data, info } = await asJpeg(photo).toBuffer({
+        resolveWithObject: true,
+      });
       await write(file, data);
       return { path: file, width: info.width, height: info.height };
     },
@@ -67,66 +62,9 @@ export function openImages(home: string): Images {
   };
 }
 
-async function open(
-  bytes: Uint8Array | Uint8ClampedArray,
-  options?: SharpOptions,
-): Promise<Sharp> {
+async function open(bytes: Buffer): Promise<Sharp> {
   const { default: sharp } = await import('sharp');
-  return sharp(bytes, options);
-}
-
-async function readSource(file: string): Promise<Buffer> {
-  const missing = (): never => {
-    throw new Problem('photo.missing', { name: file });
-  };
-  const stats = await fs.stat(file).catch(missing);
-  if (!stats.isFile()) {
-    throw new Problem('photo.notAPicture');
-  }
-  checkPhotoBytes(stats.size);
-  return fs.readFile(file).catch(missing);
-}
-
-/** The photo upright, opaque and within `maxPixels`. */
-async function decodePhoto(bytes: Buffer, maxPixels: number): Promise<Sharp> {
-  // Some phones write JPEGs that are whole and still draw warnings.
-  const image = await open(bytes, {
-    autoOrient: true,
-    failOn: 'error',
-    limitInputPixels: false,
-  });
-  const header = await image.metadata();
-  if (!PHOTO_FORMATS.includes(header.format)) {
-    throw new Problem('photo.notAPicture');
-  }
-  checkPhotoSize(header);
-  const photo = header.compression === 'hevc' ? await decodeHeic(bytes) : image;
-  return photo
-    .resize({ ...reduced(header.autoOrient, maxPixels), fit: 'fill' })
-    .flatten({ background: 'white' });
-}
-
-/** sharp reads a HEIC's header but lacks its codec. */
-async function decodeHeic(buffer: Buffer): Promise<Sharp> {
-  const { default: decode } = await import('heic-decode');
-  const { width, height, data } = await decode({ buffer });
-  return open(data, { raw: { width, height, channels: 4 } });
-}
-
-function explainDecoding(error: Error): Problem {
-  if (error instanceof Problem) {
-    return error;
-  }
-  const unknown = /unsupported image format|is empty/.test(error.message);
-  return new Problem(unknown ? 'photo.notAPicture' : 'photo.damaged');
-}
-
-function reduced({ width, height }: Size, maxPixels: number): Size {
-  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
-  return {
-    width: Math.max(1, Math.floor(width * scale)),
-    height: Math.max(1, Math.floor(height * scale)),
-  };
+  return sharp(bytes);
 }
 
 function asJpeg(image: Sharp): Sharp {

@@ -11,7 +11,6 @@ export const MIN_PHOTO_SIDE_PX = 16;
 
 /** Enough for the small print of a book page. */
 export const KEPT_PHOTO_PIXELS = 4 * MEGA;
-export const COVER_SIDE_PX = 1024;
 
 /** Call before reading the file. */
 export function checkPhotoBytes(bytes: number): void {
@@ -34,4 +33,13 @@ export function checkPhotoSize({ width, height }: Size): void {
   if (Math.min(width, height) < MIN_PHOTO_SIDE_PX) {
     throw new Problem('photo.tooSmall', { limit: MIN_PHOTO_SIDE_PX });
   }
+}
+
+/** The same shape within `maxPixels`. A smaller picture stays as it is. */
+export function reducedSize({ width, height }: Size, maxPixels: number): Size {
+  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
+  return {
+    width: Math.max(1, Math.floor(width * scale)),
+    height: Math.max(1, Math.floor(height * scale)),
+  };
 }

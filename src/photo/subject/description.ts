@@ -22,10 +22,12 @@ const PREAMBLE = new RegExp(
   'i',
 );
 const SENTENCE_END =
-  /(?:[.!?](?: |$)|[;:(]| [-–—] |,? (?:which|who|that (?:is|are|has|says|reads)|likely|possibly|specifically)\b).*/;
+  /(?:[.!?](?: |$)|[;:(]| [-–—] |,? (?:which|who|that (?:is|are|has|says|reads)|including|likely|possibly|specifically)\b).*/;
 const ABBREVIATION = /\b(St|Mt|Mr|Mrs|Dr)\./g;
-const STAGE_DIRECTION =
-  /(?:,? (?:with|and) (?:(?!with )\S+ ){1,5}| )in the (?:background|foreground|distance|cent(?:er|re)(?! of an? ))\b.*/;
+/** "With rocks in the background", "on a white background", "in the middle of the image". */
+const STAGE_DIRECTION = new RegExp(
+  `(?:,? (?:with|and(?= an? )) (?:(?!with )\\S+ ){1,5}(?=in )| )(?:in|on|at|against|with) (?:the|an?|this) (?:\\w+ of the |(?!the )\\S+ ){0,2}(?:background|foreground|distance|${PICTURE})\\b.*| in the (?:cent(?:er|re)|middle)$`,
+);
 const OPENING_WORD =
   /^(?:An?|The|Two|Three|Four|Some|Several|Many)\b|^\p{Lu}\p{Ll}+(?= \p{Ll})/u;
 
@@ -38,7 +40,7 @@ const SMALL_WORDS = wordSet(
 );
 /** Verbs that are left hanging without the words that followed them. */
 const HANGING_VERBS =
-  wordSet(`covered, filled, surrounded, topped, lined, decorated, dressed, located, placed, arranged, made,
+  wordSet(`covered, filled, surrounded, topped, lined, decorated, dressed, located, placed, arranged, made, written, printed,
   parked, docked, passing, going, moving, traveling, sitting, standing, laying, lying, looking, leaning, holding, wearing`);
 
 /** The subject that a reply names, or nothing if it names none. */
@@ -51,15 +53,16 @@ export function phraseFromDescription(reply: string): string | undefined {
     .replace(ABBREVIATION, '$1')
     .replace(SENTENCE_END, '')
     .replace(STAGE_DIRECTION, '')
-    .replace(/^a group of /i, '')
+    .replace(/^a (?:group|variety|set) of /i, '')
     .replace(/\b(street|beach|city) scene\b/, '$1');
   if (REFUSAL.test(sentence)) {
     return undefined;
   }
 
   const words = typedWords(sentence.replace(/…$/, ''));
-  const unfinished = sentence.endsWith('…') || words.length > MAX_SUBJECT_WORDS;
-  const phrase = (unfinished ? cutAtJoint(words) : words)
+  const usable = Math.min(MAX_SUBJECT_WORDS, countBeforeRepeat(words));
+  const unfinished = sentence.endsWith('…') || usable < words.length;
+  const phrase = (unfinished ? cutAtJoint(words, usable) : words)
     .join(' ')
     .replace(/[,-]+$/, '')
     .replace(OPENING_WORD, word => word.toLowerCase());
@@ -73,8 +76,14 @@ export function keyWords(phrase: string): string[] {
   );
 }
 
-function cutAtJoint(words: string[]): string[] {
-  const last = Math.min(words.length, MAX_SUBJECT_WORDS);
+/** A small model with no more to say repeats itself: "a living room in a room". */
+function countBeforeRepeat(words: string[]): number {
+  const keys = words.map(word => keyWords(word).join(' '));
+  const repeat = keys.findIndex((key, at) => key && keys.indexOf(key) < at);
+  return repeat < 0 ? words.length : repeat;
+}
+
+function cutAtJoint(words: string[], last: number): string[] {
   let end = last;
   while (end > 0 && !isJoint(words, end)) {
     end--;

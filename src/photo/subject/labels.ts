@@ -36,25 +36,26 @@ export function tellingLabels(labels: Scene['labels']): string[] {
 
 export function phrasesFromLabels(labels: Scene['labels']): string[] {
   const telling = tellingLabels(labels);
-  const [place, ...otherPlaces] = telling.filter(label => SETTINGS.has(label));
+  const time = telling.find(isTime);
+  const place = telling.find(label => SETTINGS.has(label) && !isTime(label));
   const thing = telling.find(
     label =>
       !SETTINGS.has(label) &&
       (!BROAD_LABELS.has(label) || FIGURES.includes(label)),
   );
   const names = telling.map(nameOf);
-  if (thing && place && !thing.includes(place)) {
-    return [`${nameOf(thing)} ${SETTINGS.get(place)}`, ...names];
-  }
-  const time = otherPlaces.find(isTime);
-  if (time && !isTime(place)) {
-    return [`${nameOf(place)} ${SETTINGS.get(time)}`, ...names];
-  }
-  return names;
+  // "A snowman in the snow" would say nothing new.
+  const newPlace = place && thing?.includes(place) ? undefined : place;
+  const [subject, setting] = [thing, newPlace, time].filter(
+    label => label !== undefined,
+  );
+  return setting
+    ? [`${nameOf(subject)} ${SETTINGS.get(setting)}`, ...names]
+    : names;
 }
 
 function isTime(label: string): boolean {
-  return /^(sunset|night)/.test(label);
+  return SETTINGS.has(label) && /^(sunset|night)/.test(label);
 }
 
 function weightOf(label: string): number {
@@ -71,6 +72,6 @@ function nameOf(label: string): string {
   return NAMES.get(label) ?? withArticle(label);
 }
 
-export function withArticle(noun: string): string {
+function withArticle(noun: string): string {
   return `${VOWEL_SOUND.test(noun.toLowerCase()) ? 'an' : 'a'} ${noun}`;
 }

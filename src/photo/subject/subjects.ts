@@ -4,32 +4,40 @@ import { keyWords, phraseFromDescription } from './description';
 import { phrasesFromLabels } from './labels';
 
 const MAX_SUBJECTS = 4;
-/** "A dog" or "a brown dog" gives a song little to go on. */
-const BARE_KEY_WORDS = 2;
+/** "A dog" or "a small brown dog" gives a song little to go on. */
+const BARE_KEY_WORDS = 3;
 
 export function findSubjects({ descriptions, labels }: Scene): string[] {
   const phrases = [
     ...descriptions.flatMap(reply => phraseFromDescription(reply) ?? []),
     ...phrasesFromLabels(labels),
   ];
-  if (phrases.length === 0) {
+  const meanings = phrases.map(phrase => keyWords(phrase).join(' '));
+  const distinct = phrases.filter(
+    (_, index) => meanings.indexOf(meanings[index]) === index,
+  );
+  if (distinct.length === 0) {
     return [];
   }
-  const ranked = [fullerForm(phrases[0], phrases), ...phrases];
-  const meanings = ranked.map(phrase => keyWords(phrase).join(' '));
-  return ranked
-    .filter((_, index) => meanings.indexOf(meanings[index]) === index)
-    .slice(0, MAX_SUBJECTS);
+  const best = fullerForm(distinct[0], distinct);
+  const others = distinct.filter(phrase => phrase !== best);
+  return [
+    best,
+    ...others.filter(phrase => !covers(best, phrase)),
+    ...others.filter(phrase => covers(best, phrase)),
+  ].slice(0, MAX_SUBJECTS);
 }
 
-/** A bare subject gives way to a phrase that agrees with it and says more. */
+/** A bare subject gives way to a phrase that agrees with it and goes on to say where or what it is doing. */
 function fullerForm(subject: string, phrases: string[]): string {
-  const wanted = keyWords(subject);
-  const saysMore = (phrase: string): boolean => {
-    const words = keyWords(phrase);
-    return (
-      words.length > wanted.length && wanted.every(word => words.includes(word))
-    );
-  };
-  return (wanted.length <= BARE_KEY_WORDS && phrases.find(saysMore)) || subject;
+  const words = keyWords(subject);
+  const goesOn = (phrase: string): boolean =>
+    covers(phrase, subject) && !words.includes(keyWords(phrase).slice(-1)[0]);
+  return (words.length <= BARE_KEY_WORDS && phrases.find(goesOn)) || subject;
+}
+
+/** Whether `phrase` says everything that `part` does. */
+function covers(phrase: string, part: string): boolean {
+  const words = keyWords(phrase);
+  return keyWords(part).every(word => words.includes(word));
 }
