@@ -1,14 +1,19 @@
 /** Runs a GGUF model with llama.cpp's prebuilt library. */
-import { availableParallelism, loadavg } from 'node:os';
+import { availableParallelism, cpus } from 'node:os';
+import { setTimeout as wait } from 'node:timers/promises';
 import type { LlamaModel, Token } from 'node-llama-cpp';
 import type { Question } from '../../src/platform/languageModel';
 
 const CONTEXT_TOKENS = 4096;
-const MOST_THREADS = Math.min(8, Math.ceil(availableParallelism() / 2));
+/** One core is left for the app. */
+const MOST_THREADS = Math.min(4, Math.max(1, availableParallelism() - 1));
+const IDLE_WATCH_MS = 80;
 /** A prompt is read in pieces of this size, so that an abort takes effect between them. */
 const READ_TOKENS = 32;
 /** A token is drawn only if it is at least this likely, relative to the likeliest. */
 const LEAST_RELATIVE_CHANCE = 0.05;
+
+const HEADING = /^\s*[#*[(]|:\s*$/;
 
 /** Answers one question at a time. */
 export type Writer = (
@@ -37,8 +42,12 @@ async function readChatFrame(model: LlamaModel): Promise<Token[][]> {
 }
 
 /** llama.cpp's threads wait on each other, so on a busy machine one is far quicker than several. */
-function spareThreads(): number {
-  const idleCores = Math.ceil(availableParallelism() - loadavg()[0]);
+async function spareThreads(): Promise<number> {
+  const idleMs = (): number =>
+    cpus().reduce((sum, { times }) => sum + times.idle, 0);
+  const before = idleMs();
+  await wait(IDLE_WATCH_MS);
+  const idleCores = Math.round((idleMs() - before) / IDLE_WATCH_MS);
   return Math.max(1, Math.min(MOST_THREADS, idleCores));
 }
 
@@ -46,7 +55,7 @@ function finishedLines(text: string): number {
   return text
     .split('\n')
     .slice(0, -1)
-    .filter(line => line.trim()).length;
+    .filter(line => line.trim() && !HEADING.test(line)).length;
 }
 
 export async function loadWriter(file: string): Promise<Writer> {
@@ -56,7 +65,7 @@ export async function loadWriter(file: string): Promise<Writer> {
     build: 'never',
     skipDownload: true,
     logLevel: LlamaLogLevel.disabled,
-    maxThreads: spareThreads(),
+    maxThreads: MOST_THREADS,
   });
   const model = await llama.loadModel({ modelPath: file });
   const [before, between, after] = await readChatFrame(model);
@@ -90,8 +99,9 @@ export async function loadWriter(file: string): Promise<Writer> {
       ...between,
       ...model.tokenize(question.prompt, false),
       ...after,
+      ...model.tokenize(question.answerSoFar ?? '', false),
     ];
-    llama.maxThreads = spareThreads();
+    llama.maxThreads = await spareThreads();
     await read(tokens.slice(0, -1), signal);
     const written: Token[] = [];
     let text = '';

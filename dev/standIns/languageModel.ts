@@ -24,22 +24,27 @@ const STANZAS = [
   'Count the rooftops, count the stars\nCount the lights of passing cars\nEvery one is shining through\nEvery one leads back to you',
   'Apples falling in the lane\nBicycles left in the rain\nNothing much and nothing new\nStill I’m glad I came with you',
 ];
+const SPARE_LINES = [
+  'And that is all I have to say',
+  'We’ll sing it all again next year',
+];
 const TITLES = ['Let In the Day', 'Paper Boats', 'The Long Road Into Town'];
-
-function writeWell({ prompt, seed }: Question): string {
-  const choices = prompt.endsWith('the title only.')
-    ? TITLES
-    : STANZAS.filter(
-        stanza => !stanza.split('\n').some(line => prompt.includes(line)),
-      );
-  return choices[seed % choices.length];
-}
 
 /** Each question is met with the next behaviour in the script, and the last one goes on. */
 export function scriptedLanguageModel(
   ...script: [Behaviour, ...Behaviour[]]
 ): LanguageModel {
   let asked = 0;
+  let stanzasWritten = 0;
+
+  function writeWell({ maxLines, answerSoFar, seed }: Question): string {
+    if (maxLines !== 1) {
+      return STANZAS[stanzasWritten++ % STANZAS.length];
+    }
+    const choices = answerSoFar === undefined ? TITLES : SPARE_LINES;
+    return choices[seed % choices.length];
+  }
+
   return {
     availability: async () =>
       script[0] === 'absent' ? 'unsupportedDevice' : 'available',

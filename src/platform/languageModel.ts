@@ -12,8 +12,13 @@ export type Availability =
 export type Question = {
   instructions: string;
   prompt: string;
+  /**
+   * How the answer starts; the model gives what follows. An adapter that can't start an answer
+   * puts this below the prompt.
+   */
+  answerSoFar?: string;
   maxTokens: number;
-  /** Only this many lines are wanted. An adapter that can stop early may do so. */
+  /** Only this many lines are wanted, headings aside. An adapter that can stop early may do so. */
   maxLines?: number;
   temperature: number;
   seed: number;

@@ -8,8 +8,8 @@ import type {
 import { Problem } from '../problem';
 
 const TRIES = 2;
-/** Long enough for a cold model to load and write a stanza. */
-const ANSWER_TIMEOUT_MS = 60_000;
+/** Long enough for a cold model on a busy machine to load and write a stanza. */
+const ANSWER_TIMEOUT_MS = 120_000;
 const BUSY_WAIT_MS = 1500;
 const LONGEST_BUSY_WAIT_MS = 15_000;
 

@@ -25,7 +25,8 @@ export type Brief = {
   title?: string;
 };
 
-const NEGATION_REACH_WORDS = 2;
+/** How far a word may stand from the cue whose meaning it changes. */
+const REACH_WORDS = 2;
 /** A mood that is named outright counts as this many hints. */
 const NAMED_MOOD_WEIGHT = 3;
 
@@ -51,7 +52,7 @@ function mentions(
     return (
       at >= 0 &&
       !words
-        .slice(Math.max(0, at - NEGATION_REACH_WORDS), at)
+        .slice(Math.max(0, at - REACH_WORDS), at)
         .some(word => cues.negations.includes(word))
     );
   });
@@ -121,8 +122,17 @@ export function suitedStyles({
 >): readonly string[] {
   const words = plainWords(sentence);
   const cues = cuesFor(language);
-  const named = STYLES.find(style => mentions(words, [style.name], cues));
-  const hinted = STYLES.find(style => mentions(words, style.keywords, cues));
+  const asksFor = (phrase: string): boolean => {
+    const after = findPhrase(words, phrase) + 1;
+    const isAboutMusic =
+      !cues.everydayWords.includes(phrase.toLowerCase()) ||
+      words
+        .slice(after, after + REACH_WORDS)
+        .some(word => cues.musicWords.includes(word));
+    return after > 0 && isAboutMusic && mentions(words, [phrase], cues);
+  };
+  const named = STYLES.find(style => asksFor(style.name));
+  const hinted = STYLES.find(style => style.keywords.some(asksFor));
   if (named) {
     return [named.id];
   }

@@ -9,7 +9,7 @@ const LABEL =
 /** "(8 syllables)", "[softly]" */
 const ASIDE = /\([^()]*\)|\[[^[\]]*\]/g;
 const NOT_LYRICS = [
-  /^#|:$|[{}[\]<>=|\\]|^(?:json|text|markdown)$/,
+  /^#|:$|[{}[\]<>=|\\]|^(?:json|text|markdown)$/i,
   /^(?:sure|certainly|of course|absolutely)[!.]/i,
   /^here(?:['’]s| is| are) .*\b(?:song|lines?|title|lullaby|jingle)\b/i,
   /\b(?:lyrics|syllables|stanza|(?:this|first|second) (?:verse|chorus)|let me know if|hope this helps)\b/i,
@@ -52,6 +52,5 @@ export function cleanLines(
   )
     .flatMap(({ lines }) => lines.map(tidy))
     .filter(isLyric)
-    .filter(isNew)
-    .map(line => line.replace(/[\s,;.—–-]+$/, ''));
+    .filter(isNew);
 }

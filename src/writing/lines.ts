@@ -2,31 +2,39 @@
 import type { Pronouncer } from '../music/lyrics/pronouncer';
 import { countSyllables, rhymes } from '../music/lyrics/rhyme';
 import { deriveSeed } from '../music/random';
+import type { Language } from '../music/score/proposal';
 import type { Word } from '../music/score/score';
 import type { Question } from '../platform/languageModel';
 import { Problem } from '../problem';
 import { askIfAble, type Asking } from './ask';
 import { cleanLines, isRefusal } from './clean';
-import { INSTRUCTIONS, lineTask } from './prompts';
+import { EXAMPLE, INSTRUCTIONS } from './prompts';
 
-const TEMPERATURE = 0.8;
+const TEMPERATURE = 0.7;
+/** A line that is longer than this is prose. */
+const PROSE_SYLLABLES = 20;
 const TOKENS_PER_LINE = 18;
-const OPTIONS_PER_QUESTION = 3;
+/** A line that is asked for again has to come out differently. */
+const RETRY_TEMPERATURE = 0.9;
 
 /** Everything that writing for one song needs. `song` comes from `describeSong`. */
 export type Desk = Asking & {
+  language: Language;
   pronouncer: Pronouncer;
   song: string;
   seed: number;
 };
 
 export type LineRequest = {
-  /** The stanza, and which of its lines to replace. */
-  lines: readonly string[];
-  index: number;
-  syllables: { min: number; max: number };
-  /** The line that it should rhyme with. */
-  partner?: string;
+  /** The task that the line's stanza answers. */
+  task: string;
+  /** The stanza's lines above it. */
+  above: readonly string[];
+  /** Lines that it must not repeat. */
+  known: readonly string[];
+  tries: number;
+  /** How far a line is from what is wanted, by our own count. The search stops at 0. */
+  missOf(line: string): number;
 };
 
 export function questionFor(
@@ -34,13 +42,12 @@ export function questionFor(
   task: string,
   lineCount: number,
 ): Question {
-  // One more leaves room for a heading or a preamble.
-  const maxLines = lineCount + 1;
   return {
     instructions: INSTRUCTIONS,
     prompt: `${song}\n\n${task}`,
-    maxLines,
-    maxTokens: maxLines * TOKENS_PER_LINE,
+    maxLines: lineCount,
+    // One more line leaves room for a heading or a preamble.
+    maxTokens: (lineCount + 1) * TOKENS_PER_LINE,
     temperature: TEMPERATURE,
     seed: deriveSeed(seed, task),
   };
@@ -62,6 +69,17 @@ export function syllablesIn(desk: Desk, line: string): number {
   return countSyllables(sungWords(desk, line));
 }
 
+export function singableLines(
+  desk: Desk,
+  answer: string,
+  known: readonly string[],
+): string[] {
+  return cleanLines(answer, [...known, ...EXAMPLE]).filter(line => {
+    const syllables = syllablesIn(desk, line);
+    return syllables > 0 && syllables <= PROSE_SYLLABLES;
+  });
+}
+
 /** A word doesn't rhyme with itself. */
 export function linesRhyme(desk: Desk, first: string, second: string): boolean {
   const [a, b] = [first, second].map(line => sungWords(desk, line).at(-1));
@@ -70,28 +88,26 @@ export function linesRhyme(desk: Desk, first: string, second: string): boolean {
   );
 }
 
-/** Other lines for one place in a stanza that fit by our own count, with those that rhyme first. There may be none. */
-export async function suggestLines(
+/** The best of a few tries at a stanza's next line, if the model gives any. */
+export async function suggestLine(
   desk: Desk,
-  { lines, index, syllables, partner = '' }: LineRequest,
-): Promise<string[]> {
-  const task = lineTask(
-    lines,
-    index,
-    OPTIONS_PER_QUESTION,
-    (syllables.min + syllables.max) / 2,
-    sungWords(desk, partner).at(-1)?.text,
-  );
-  const answer = await askIfAble(
-    desk,
-    questionFor(desk, task, OPTIONS_PER_QUESTION),
-  );
-  const rhyming = (line: string): number =>
-    Number(linesRhyme(desk, line, partner));
-  return (isRefusal(answer) ? [] : cleanLines(answer, lines))
-    .filter(line => {
-      const count = syllablesIn(desk, line);
-      return count >= syllables.min && count <= syllables.max;
-    })
-    .sort((a, b) => rhyming(b) - rhyming(a));
+  { task, above, known, tries, missOf }: LineRequest,
+): Promise<string | undefined> {
+  let best: { line?: string; miss: number } = { miss: Infinity };
+  for (let attempt = 0; attempt < tries && best.miss > 0; attempt++) {
+    const answer = await askIfAble(desk, {
+      ...questionFor(desk, task, 1),
+      answerSoFar: above.map(line => `${line}\n`).join(''),
+      temperature: RETRY_TEMPERATURE,
+      seed: deriveSeed(desk.seed, task, above.length, attempt),
+    });
+    if (!answer || isRefusal(answer)) {
+      break;
+    }
+    for (const line of singableLines(desk, answer, [...known, ...above])) {
+      const miss = missOf(line);
+      best = miss < best.miss ? { line, miss } : best;
+    }
+  }
+  return best.line;
 }

@@ -1,6 +1,6 @@
 /** Picks the name, the brand or the quoted line out of a sentence. */
 import type { Cues } from './cues/cues';
-import { capitalise, plainWords } from './words';
+import { capitalise, holdsPhrase, plainWords } from './words';
 
 const CAPITALISED = "\\p{Lu}[\\p{L}\\p{M}\\p{N}'’-]*";
 /** "Mia", "Anna and Tom", "Dr. Lee", "Joe’s Pizza". */
@@ -22,6 +22,9 @@ function endsWithAny(words: string[], phrases: readonly string[]): boolean {
 }
 
 function properNouns(sentence: string, cues: Cues): ProperNoun[] {
+  if (sentence === sentence.toUpperCase()) {
+    return [];
+  }
   // "A Lullaby For My Niece Mia" has only one name in it.
   const common = [
     ...cues.notNames,
@@ -46,6 +49,10 @@ function properNouns(sentence: string, cues: Cues): ProperNoun[] {
   });
 }
 
+function hasOccasion(sentence: string, cues: Cues): boolean {
+  return cues.occasions.some(occasion => holdsPhrase(sentence, occasion));
+}
+
 export function findQuoted(sentence: string): string {
   const match = QUOTED.exec(sentence);
   return (match?.[1] ?? match?.[2] ?? '').trim();
@@ -54,7 +61,7 @@ export function findQuoted(sentence: string): string {
 /** The relation that the song is for: "for my little niece", "Dad’s birthday". */
 export function findRelation(sentence: string, cues: Cues): string {
   const words = plainWords(sentence);
-  const isOccasion = words.some(word => cues.occasions.includes(word));
+  const isOccasion = hasOccasion(sentence, cues);
   const relations = [...cues.relations, ...cues.familiarNames];
   const isDedicated = (at: number): boolean =>
     words
@@ -68,31 +75,33 @@ export function findRelation(sentence: string, cues: Cues): string {
 }
 
 export function findName(sentence: string, cues: Cues): string {
-  const isOccasion = plainWords(sentence).some(word =>
-    cues.occasions.includes(word),
-  );
+  const words = plainWords(sentence);
+  const isOccasion = hasOccasion(sentence, cues);
   const relation = findRelation(sentence, cues);
   const leads = [
     ...cues.dedications,
     ...(relation ? [relation, ...cues.namings] : []),
   ];
-  const written = properNouns(sentence, cues)
-    .filter(
+  const withCapital = properNouns(sentence, cues)
+    .find(
       ({ text, before }) =>
         endsWithAny(before, leads) ||
         (isOccasion && POSSESSIVE_ONWARDS.test(text)),
     )
-    .map(({ text }) => text.replace(POSSESSIVE_ONWARDS, ''))
-    .find(name => !cues.notNames.includes(name.toLowerCase()));
-  if (written || !relation) {
-    return written ?? '';
-  }
-  const words = plainWords(sentence);
-  const [naming, name = ''] = words.slice(words.indexOf(relation) + 1);
-  if (cues.namings.includes(naming)) {
-    return capitalise(name);
-  }
-  return cues.familiarNames.includes(relation) ? capitalise(relation) : '';
+    ?.text.replace(POSSESSIVE_ONWARDS, '');
+  const namings = relation
+    ? cues.namings.map(naming => `${relation} ${naming}`)
+    : [];
+  const withoutCapital = words.find((word, at) => {
+    const before = words.slice(0, at);
+    return (
+      endsWithAny(before, namings) ||
+      (cues.firstNames.includes(word) &&
+        (isOccasion || endsWithAny(before, leads)))
+    );
+  });
+  const familiar = cues.familiarNames.includes(relation) ? relation : '';
+  return withCapital ?? capitalise(withoutCapital ?? familiar);
 }
 
 /** Unlike a person's name, a brand may be made of any words: "Happy Dog". */

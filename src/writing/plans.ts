@@ -6,7 +6,10 @@ export type Plan = {
   song: string;
   /** What the model is told that the format's answer is. */
   answerIs: string;
+  chorus: string;
   chorusLines: number;
+  /** What each verse is about. */
+  verses: readonly string[];
   /** The length of line to aim for. */
   syllables: number;
   /** Shortest first. */
@@ -15,6 +18,9 @@ export type Plan = {
   usualForm: SectionKind[];
   angles: readonly string[];
 };
+
+export const VERSE_LINES = 4;
+export const BRIDGE = { part: 'a quiet confession', lineCount: 2 };
 
 const KINDS: Record<string, SectionKind> = {
   V: 'verse',
@@ -27,6 +33,11 @@ const form = (letters: string): SectionKind[] =>
 const VERSE_FIRST = ['C', 'VC', 'VCVC', 'VCVCBC', 'VCVCBVC'].map(form);
 const HOOK_FIRST = ['C', 'CV', 'CVC', 'CVCVC', 'CVCVCBC'].map(form);
 
+const STORY_VERSES = [
+  'how it began',
+  'one thing that happened later',
+  'how it ends',
+];
 const STORY_ANGLES = [
   'tell it as it happens, right now',
   'look back on it years later',
@@ -42,6 +53,8 @@ export const PLANS: Record<Format, Plan> = {
   jingle15: {
     song: 'advertising jingle',
     answerIs: 'Brand and slogan',
+    chorus: 'a cheerful couplet about what they sell',
+    verses: [],
     chorusLines: 2,
     syllables: 7,
     forms: [form('C')],
@@ -50,13 +63,15 @@ export const PLANS: Record<Format, Plan> = {
       'invite the listener in',
       'open with a question',
       'say how good it feels',
-      'name a small problem and solve it',
+      'name two things that they offer',
       'make it part of every day',
     ],
   },
   shortVideo: {
     song: 'song for a short video',
     answerIs: 'On screen',
+    chorus: 'a catchy hook',
+    verses: STORY_VERSES,
     chorusLines: 4,
     syllables: 8,
     forms: HOOK_FIRST,
@@ -72,6 +87,8 @@ export const PLANS: Record<Format, Plan> = {
   striking: {
     song: 'anthem',
     answerIs: 'Its hook',
+    chorus: 'a chorus to shout along to',
+    verses: ['the hard times before', 'the day it changed'],
     chorusLines: 4,
     syllables: 8,
     forms: HOOK_FIRST,
@@ -81,6 +98,8 @@ export const PLANS: Record<Format, Plan> = {
   full: {
     song: 'song',
     answerIs: 'The story',
+    chorus: 'a catchy chorus',
+    verses: STORY_VERSES,
     chorusLines: 4,
     syllables: 8,
     forms: VERSE_FIRST,
@@ -90,6 +109,8 @@ export const PLANS: Record<Format, Plan> = {
   forSomeone: {
     song: 'song to someone, calling them "you"',
     answerIs: 'Their name',
+    chorus: 'a catchy chorus',
+    verses: ['your little habits', 'a day we shared', 'the years ahead'],
     chorusLines: 4,
     syllables: 8,
     forms: VERSE_FIRST,
@@ -106,6 +127,12 @@ export const PLANS: Record<Format, Plan> = {
   lullaby: {
     song: 'lullaby',
     answerIs: 'The child’s name',
+    chorus: 'a soothing chorus',
+    verses: [
+      'the evening outside',
+      'what you will dream',
+      'the morning to come',
+    ],
     chorusLines: 4,
     syllables: 8,
     forms: VERSE_FIRST,

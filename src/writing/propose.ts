@@ -12,7 +12,7 @@ import { cleanLines, isRefusal } from './clean';
 import { proposalFromLyrics, type Fixed } from './fromLyrics';
 import { givenWords } from './givenWords';
 import { questionFor, type Desk } from './lines';
-import { PLANS } from './plans';
+import { BRIDGE, PLANS, VERSE_LINES } from './plans';
 import { describeSong, titleTask } from './prompts';
 import { writeStanza } from './stanza';
 import { titleFromLine } from './title';
@@ -20,8 +20,6 @@ import { holdsPhrase, typedWords } from './words';
 
 /** What a stanza takes to sing, with its share of the bars in which nobody sings. */
 const STANZA_SEC = 20;
-const STANZA_LINES = 4;
-const BRIDGE_LINES = 2;
 const MOST_TITLE_WORDS = 6;
 
 export type ProposeOptions = {
@@ -57,12 +55,12 @@ function chooseForm({ format, durationSec }: Brief): SectionKind[] {
 }
 
 async function writeChorus(desk: Desk, brief: Brief): Promise<string[]> {
-  const { chorusLines, syllables } = PLANS[brief.format];
+  const { chorus, chorusLines, syllables } = PLANS[brief.format];
   const request = {
-    kind: 'chorus',
+    part: chorus,
     lineCount: chorusLines,
     syllables,
-    written: [],
+    known: [],
   } as const;
   const given = givenWords(brief);
   switch (brief.format) {
@@ -86,18 +84,24 @@ async function writeLyrics(
     kind: 'chorus',
     lines: await writeChorus(desk, brief),
   };
-  const written = [chorus];
+  const { verses, syllables } = PLANS[brief.format];
   const places = form.map(kind => (kind === 'chorus' ? [chorus] : []));
   onProgress?.([chorus]);
   for (const [at, kind] of form.entries()) {
     if (kind !== 'chorus') {
+      const versesBefore = form
+        .slice(0, at)
+        .filter(each => each === 'verse').length;
       const lines = await writeStanza(desk, {
-        kind,
-        lineCount: kind === 'bridge' ? BRIDGE_LINES : STANZA_LINES,
-        syllables: PLANS[brief.format].syllables,
-        written,
+        ...(kind === 'bridge'
+          ? BRIDGE
+          : {
+              part: `a verse about ${verses[versesBefore]}`,
+              lineCount: VERSE_LINES,
+            }),
+        syllables,
+        known: places.flat().flatMap(passage => passage.lines),
       });
-      written.push({ kind, lines });
       places[at] = [{ kind, lines }];
       onProgress?.(places.slice(0, at + 2).flat());
     }
@@ -110,8 +114,11 @@ async function writeTitle(
   brief: Brief,
   passages: Passage[],
 ): Promise<string> {
-  const chorus = passages.filter(({ kind }) => kind === 'chorus').slice(0, 1);
-  const answer = await askIfAble(desk, questionFor(desk, titleTask(chorus), 1));
+  const [chorus] = passages.filter(({ kind }) => kind === 'chorus');
+  const answer = await askIfAble(
+    desk,
+    questionFor(desk, titleTask(chorus.lines[0]), 1),
+  );
   const [title = ''] = isRefusal(answer) ? [] : cleanLines(answer);
   return typedWords(title).length <= MOST_TITLE_WORDS
     ? titleFromLine(title, brief.language)
@@ -173,7 +180,14 @@ export async function propose(
 
   const { angles } = PLANS[brief.format];
   const song = describeSong(brief, angles[seed % angles.length]);
-  const desk = { model, signal, pronouncer, song, seed };
+  const desk = {
+    model,
+    signal,
+    language: brief.language,
+    pronouncer,
+    song,
+    seed,
+  };
   let passages = await writeLyrics(desk, brief, onProgress);
   const title =
     brief.title?.trim() || (await writeTitle(desk, brief, passages));

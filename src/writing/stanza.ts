@@ -1,84 +1,93 @@
 /** Writes one stanza: a free draft, which reads best, and then repairs to the lines that miss. */
 import { askFor } from './ask';
-import { cleanLines, isRefusal } from './clean';
+import { isRefusal } from './clean';
+import { breakIntoLines } from './lineBreaks';
 import {
   linesRhyme,
   questionFor,
-  suggestLines,
+  singableLines,
+  suggestLine,
   syllablesIn,
   type Desk,
 } from './lines';
 import { stanzaTask, type StanzaRequest } from './prompts';
-import { holdsPhrase } from './words';
+import { holdsPhrase, trimPunctuation } from './words';
 
 /** How far a line may be from the syllable count that was asked for. */
 const SYLLABLE_LEEWAY = 4;
-/** A line that is longer than this is prose. */
-const PROSE_SYLLABLES = 20;
-const MOST_REPAIRS = 1;
+/** A missing rhyme is as bad as this many syllables beyond the leeway. */
+const RHYME_WORTH_SYLLABLES = 3;
+/** A line that is still longer than this is sung as two. */
+const BREATH_SYLLABLES = 14;
+const TRIES_PER_REPAIR = 3;
 
 function draft(desk: Desk, request: StanzaRequest): Promise<string[]> {
-  const { lineCount, written, opening } = request;
+  const { lineCount, known, opening } = request;
   const given = opening ? [opening] : [];
-  const known = [...given, ...written.flatMap(({ lines }) => lines)];
-  return askFor<string[]>(
-    desk,
-    questionFor(desk, stanzaTask(request), lineCount),
-    answer => {
-      if (isRefusal(answer)) {
-        return 'refused';
-      }
-      const singable = cleanLines(answer, known).filter(line => {
-        const syllables = syllablesIn(desk, line);
-        return syllables > 0 && syllables <= PROSE_SYLLABLES;
-      });
-      return singable.length >= lineCount / 2
-        ? [...given, ...singable].slice(0, lineCount)
-        : 'malformed';
-    },
-  );
+  const question = {
+    ...questionFor(desk, stanzaTask(request), lineCount - given.length),
+    answerSoFar: opening && `${opening}\n`,
+  };
+  return askFor<string[]>(desk, question, answer => {
+    if (isRefusal(answer)) {
+      return 'refused';
+    }
+    const lines = singableLines(desk, answer, [...given, ...known]);
+    return lines.length >= lineCount / 2
+      ? [...given, ...lines].slice(0, lineCount)
+      : 'malformed';
+  });
 }
 
-async function repair(
+/** Judges lines for one place. A rhyme that the place has must be kept, and the last line needs one. */
+function judgeFor(
   desk: Desk,
-  drafted: string[],
+  lines: string[],
+  index: number,
+  syllables: number,
+): (line: string) => number {
+  const others = lines.filter((_, at) => at !== index);
+  const hasRhyme = (line: string): boolean =>
+    others.some(other => linesRhyme(desk, line, other));
+  const needsRhyme = index === lines.length - 1 || hasRhyme(lines[index]);
+  return line =>
+    Math.max(
+      0,
+      Math.abs(syllablesIn(desk, line) - syllables) - SYLLABLE_LEEWAY,
+    ) + (needsRhyme && !hasRhyme(line) ? RHYME_WORTH_SYLLABLES : 0);
+}
+
+async function repairWorstLine(
+  desk: Desk,
+  lines: string[],
   request: StanzaRequest,
 ): Promise<string[]> {
-  const lines = [...drafted];
-  const last = lines.length - 1;
-  const syllables = {
-    min: request.syllables - SYLLABLE_LEEWAY,
-    max: request.syllables + SYLLABLE_LEEWAY,
-  };
-  const fits = (line: string): boolean =>
-    line === request.opening ||
-    Math.abs(syllablesIn(desk, line) - request.syllables) <= SYLLABLE_LEEWAY;
-  const partnerOf = (index: number): string | undefined =>
-    lines.find(line => linesRhyme(desk, line, lines[index]));
-
-  // The ear forgives much if the last line rhymes, so that one comes first.
-  const misses = lines
-    .map((_, index) => last - index)
-    .filter(
-      index =>
-        !fits(lines[index]) || (index === last && last > 0 && !partnerOf(last)),
-    );
-  for (const index of misses.slice(0, MOST_REPAIRS)) {
-    const inCouplets = last < 3 || linesRhyme(desk, lines[0], lines[1]);
-    const partner =
-      partnerOf(index) ??
-      (index === last ? lines[last - (inCouplets ? 1 : 2)] : undefined);
-    const [best] = await suggestLines(desk, {
-      lines,
-      index,
-      syllables,
-      partner,
-    });
-    if (best && (!partner || linesRhyme(desk, best, partner))) {
-      lines[index] = best;
-    }
+  const judges = lines.map((_, index) =>
+    judgeFor(desk, lines, index, request.syllables),
+  );
+  const misses = lines.map((line, index) =>
+    line === request.opening ? 0 : judges[index](line),
+  );
+  const worst = misses.lastIndexOf(Math.max(...misses));
+  if (misses[worst] === 0) {
+    return lines;
   }
-  return lines;
+  const other = await suggestLine(desk, {
+    task: stanzaTask(request),
+    above: lines.slice(0, worst),
+    known: [...request.known, ...lines],
+    tries: TRIES_PER_REPAIR,
+    missOf: judges[worst],
+  });
+  return other && judges[worst](other) < misses[worst]
+    ? lines.map((line, index) => (index === worst ? other : line))
+    : lines;
+}
+
+function inBreaths(desk: Desk, line: string): string[] {
+  return syllablesIn(desk, line) > BREATH_SYLLABLES
+    ? breakIntoLines(line, desk.language)
+    : [line];
 }
 
 /** A name that the model left out opens the shortest line, where it disturbs no rhyme. */
@@ -99,6 +108,15 @@ export async function writeStanza(
   desk: Desk,
   request: StanzaRequest,
 ): Promise<string[]> {
-  const lines = await repair(desk, await draft(desk, request), request);
+  const repaired = await repairWorstLine(
+    desk,
+    await draft(desk, request),
+    request,
+  );
+  const lines = repaired.flatMap(line =>
+    line === request.opening
+      ? line
+      : inBreaths(desk, line).map(trimPunctuation),
+  );
   return request.name ? withName(desk, lines, request.name) : lines;
 }

@@ -3,7 +3,13 @@ import { MAX_TITLE_LENGTH } from '../music/score/limits';
 import type { Language, Passage } from '../music/score/proposal';
 import { cuesFor } from './cues/cues';
 import { breakIntoLines } from './lineBreaks';
-import { capitalise, plainWords, typedWords, unquote } from './words';
+import {
+  capitalise,
+  plainWords,
+  trimPunctuation,
+  typedWords,
+  unquote,
+} from './words';
 
 export function titleFromLine(line: string, language: Language): string {
   const [opening = ''] = breakIntoLines(unquote(line), language);
@@ -16,9 +22,9 @@ export function titleFromLine(line: string, language: Language): string {
   ) {
     words.pop();
   }
-  return capitalise(words.join(' '))
-    .slice(0, MAX_TITLE_LENGTH)
-    .replace(/[\s,;:.…—–-]+$/, '');
+  return trimPunctuation(
+    capitalise(words.join(' ')).slice(0, MAX_TITLE_LENGTH),
+  );
 }
 
 /** The chorus's first line, or else the song's. */

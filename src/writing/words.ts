@@ -40,3 +40,8 @@ export function unquote(text: string): string {
     .replace(/^['‘](.*)['’]$/, '$1')
     .trim();
 }
+
+/** Lines and titles are printed without a closing comma or full stop. */
+export function trimPunctuation(text: string): string {
+  return text.replace(/[\s,;:.…—–-]+$/, '');
+}

@@ -50,7 +50,8 @@ function readHeading(line: string): Heading | undefined {
   // In square brackets, a heading may go on to say who sings: "[Verse 1: Anna]".
   const label = /^\[([^:\]]*):[^\]]*\]$/.exec(line.trim())?.[1] ?? line;
   const match = HEADING.exec(wordsKey(label.replace('×', 'x')));
-  return match
+  // "bridge," is the end of a sentence that was wrapped.
+  return match && !/^\s*\p{Ll}.*[,.;!?]\s*$/u.test(line)
     ? {
         kind: HEADING_KINDS[match[1]],
         times: Number(match[2] ?? match[3] ?? 1),
@@ -78,7 +79,7 @@ function readStanzas(rows: Row[]): Stanza[] {
     .slice(1)
     .reduce((least, row) => Math.min(least, row.gap), Infinity);
   const stanzas: Stanza[] = [];
-  let chorusWritten = false;
+  let chorusOpening: string | undefined;
   for (const { text, gap, heading } of rows) {
     if (heading) {
       stanzas.push({ heading, lines: [] });
@@ -86,12 +87,15 @@ function readStanzas(rows: Row[]): Stanza[] {
     }
     const open = stanzas.at(-1);
     const isChorus = open?.heading?.kind === 'chorus';
+    if (isChorus) {
+      chorusOpening ??= wordsKey(text);
+    }
     // A heading reaches over a gap to its lines, unless it only calls the chorus back.
     const awaitsLines =
-      open?.lines.length === 0 && !(isChorus && chorusWritten);
+      open?.lines.length === 0 &&
+      (!isChorus || wordsKey(text) === chorusOpening);
     if (open && (gap <= spacing || awaitsLines)) {
       open.lines.push(text);
-      chorusWritten ||= isChorus;
     } else {
       stanzas.push({ lines: [text] });
     }

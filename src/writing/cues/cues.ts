@@ -17,10 +17,15 @@ export type Cues = {
   relations: readonly string[];
   /** Relations that serve as a name. */
   familiarNames: readonly string[];
+  /** Common first names that are no other word, so they are known without a capital. */
+  firstNames: readonly string[];
   /** With a name or a relation, they make a song for someone. */
   occasions: readonly string[];
   /** Words with a capital that name nobody. */
   notNames: readonly string[];
+  /** Words that mean a style only just before one of the `musicWords`: "a house track", but not "our house". */
+  everydayWords: readonly string[];
+  musicWords: readonly string[];
   /** Small words that lean on the next one, so that no line or title ends on them. */
   leaningWords: readonly string[];
 };

@@ -77,15 +77,30 @@ export const ENGLISH: Cues = {
   familiarNames: list(
     'mum, mom, mummy, mommy, mama, dad, daddy, papa, grandma, granny, nana, grandpa, grandad, auntie',
   ),
+  firstNames:
+    list(`aaron, adam, ahmed, aisha, alex, ali, alice, amelia, amy, ana, andrew, anna, anne, ava,
+    ben, carlos, charlie, charlotte, chloe, chris, claire, dan, daniel, dave, david, elena, ella,
+    ellie, emily, emma, eric, ethan, eva, fatima, freya, george, hannah, harry, henry, isabella,
+    isla, jacob, jake, james, jane, jason, jen, jenny, jess, jessica, jim, joe, john, jose, josh,
+    juan, julia, kate, katie, kevin, laura, leo, liam, linda, lisa, liz, lucas, lucy, luis, luke,
+    luna, maria, mary, matt, maya, megan, mia, michael, mike, mohammed, nina, noah, nora, oliver,
+    olivia, omar, oscar, paul, pete, peter, priya, rachel, raj, rebecca, richard, robert, ryan,
+    sam, sara, sarah, sofia, sophia, sophie, steve, susan, theo, thomas, tim, tom, william, zoe`),
   occasions: list(
     'birthday, anniversary, wedding, graduation, retirement, valentine, congratulations, thank you, get well',
   ),
-  notNames:
-    list(`i, me, you, us, him, them, someone, everyone, happy, song, jingle, lullaby, birthday,
+  notNames: list(`i, it, he, she, we, that, let, today, tomorrow,
+    me, you, us, him, them, someone, everyone, happy, song, jingle, lullaby, birthday,
     monday, tuesday, wednesday, thursday, friday, saturday, sunday, mondays, fridays, sundays,
     january, february, march, july, september, october, november, december, spring, summer, autumn, winter,
     christmas, easter, halloween, thanksgiving, diwali, eid, hanukkah, valentine, new year, mother, father,
     tiktok, instagram, youtube`),
+  everydayWords:
+    list(`house, rock, trap, pop, folk, country, island, baby, sleep, nursery, club, band,
+    beat, radio, chart, lounge, slow, loud, dance, latin, strings, soul, metal, swing, garage, march`),
+  musicWords: list(
+    `song, track, tune, music, style, beat, vibe, number, ballad, anthem, jingle, lullaby, roll`,
+  ),
   leaningWords:
     list(`a, an, the, my, your, his, her, our, their, its, and, or, but, so, of, in, on, at, to,
     for, from, with, by, about, as, like, into, under, over, through, who, that, which, when, where,
