@@ -45,7 +45,7 @@ export const FOLK: readonly Style[] = [
             1: ['B- b2 B1 b2', 'B3 b1 B2 b3'],
             2: ['B ou b ou', 'B.2. b1.3 B.2. b.1.'],
             3: ['X. xu .u xu', 'B. Xu b. Xu'],
-            4: 'X.ou X.ou xuou X.ou',
+            4: 'X.oU .uX. xuoU .uXu',
           },
         },
         {

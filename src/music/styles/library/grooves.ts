@@ -74,7 +74,7 @@ export const GROOVES = {
   train: {
     2: { kick: 'x . x .', snare: 'oo xo oo xo', pedal: '. o . o' },
     3: { kick: 'X . X .', snare: 'o.o? X.oo o.o? X.oo', pedal: '. x . x' },
-    4: { kick: 'X x X x', snare: 'oooo X.oo oooo Xoxo', pedal: '. x . x' },
+    4: { kick: 'X . X .', snare: 'ooxo ooXo ooxo ooXx', pedal: '. x . x' },
   },
   bossa: {
     1: { kick: SURDO, rim: BOSSA_CLAVE, hat: 'oo oo oo oo' },
