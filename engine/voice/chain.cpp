@@ -12,7 +12,6 @@ namespace {
 using dsp::Biquad;
 
 constexpr double kHighPassHz = 80;
-constexpr double kPresenceHz = 2900, kPresenceQ = 0.6;
 constexpr double kSibilanceHz = 5000;
 
 /** Levels are measured in blocks and smoothed both ways in time, so a gain is never late. */
@@ -76,13 +75,12 @@ void addReturn(const Samples& voices, float level, const Compressor& ducker, Ste
 
 }  // namespace
 
-void polish(std::span<float> take, double presenceDb) {
+void polish(std::span<float> take) {
   Biquad highPass = Biquad::highPass(kHighPassHz);
-  Biquad presence = Biquad::peak(kPresenceHz, kPresenceQ, presenceDb);
   Biquad sibilant = Biquad::highPass(kSibilanceHz);
   Samples sibilance(take.size());
   for (size_t i = 0; i < take.size(); ++i) {
-    take[i] = presence(highPass(take[i]));
+    take[i] = highPass(take[i]);
     sibilance[i] = sibilant(take[i]);
   }
   applyGains(gainsOf(kDeEsser, sibilance), take);

@@ -9,6 +9,9 @@ constexpr Point kClearDb[] = {{0, -35}, {1000, -25}, {3000, -20}, {6000, -12}, {
 constexpr Point kBreathyDb[] = {{0, -28}, {1000, -18}, {3000, -11}, {6000, -5}, {12000, 0}};
 /** What each dB of effort adds to the level, by frequency: a stronger voice rings near 3 kHz. */
 constexpr Point kBrightening[] = {{300, 0.8}, {1200, 1.2}, {3000, 1.8}, {4500, 1.5}, {9000, 1}};
+/** What each dB of presence adds: it trades the fundamental for the formants that carry words. */
+constexpr Point kPresence[] = {{350, -0.2}, {900, 0.35},  {1800, 0.9},
+                               {3000, 1},   {4500, 0.55}, {7000, 0}};
 /** The teacher has nothing above 12 kHz, so the noise is continued from just below that. */
 constexpr float kAirFromHz = 10000, kAirDbPerKilohertz = -3.5f;
 constexpr float kPulsing = 0.6f;
@@ -23,6 +26,7 @@ Timbre::Timbre(const Part& part) : consonantsDb_(part.consonantsDb) {
   for (int band = 0; band < kBands; ++band) {
     const float hz = bandHz(band);
     breathDb_[band] = mix(along(kClearDb, hz), along(kBreathyDb, hz), part.breathiness);
+    presenceDb_[band] = part.presenceDb * along(kPresence, hz);
     brightening_[band] = along(kBrightening, hz);
     noisePlace_[band] = hz / kTopHz * (kNoiseBands + 1);
   }
@@ -47,7 +51,8 @@ Timbre::Spectrum Timbre::spectrumOf(const Chant& chant, const Moment& moment) co
 
   Spectrum spectrum;
   for (int band = 0; band < kBands; ++band) {
-    const float gainDb = consonantDb + voiced * moment.forceDb * brightening_[band];
+    const float gainDb =
+        presenceDb_[band] + consonantDb + voiced * moment.forceDb * brightening_[band];
     const float power = std::exp(2 * (read(chant.logAmplitude, band) + gainDb * kNepersPerDb));
     const float noiseDb = mix(between(spokenDb, noisePlace_[band]), breathDb_[band], vowel);
     const float toneShare = voiced * std::max(0.0f, 1 - std::exp(2 * kNepersPerDb * noiseDb));

@@ -28,9 +28,10 @@ class Timbre {
   static void setHarmonics(const Spectrum& spectrum, const Moment& moment, Sound& sound);
 
   float consonantsDb_;
-  /** By band: the share of noise in a vowel, the response to effort, and the place among the
-   * chant's noise bands. */
-  Bands breathDb_, brightening_, noisePlace_;
+  /** By band: a fixed lift, the share of noise in a vowel, and the response to effort. */
+  Bands presenceDb_, breathDb_, brightening_;
+  /** Each band's place among the chant's bands of noise. */
+  Bands noisePlace_;
   /** By bin of noise: the band that it follows, and its gain. */
   std::array<float, kNoiseBins> noiseBand_, airGain_;
 };

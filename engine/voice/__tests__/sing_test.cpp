@@ -5,6 +5,7 @@
 
 #include "core/clip_file.h"
 #include "dsp/biquad.h"
+#include "dsp/noise.h"
 #include "dsp/vectors.h"
 #include "voice/take.h"
 

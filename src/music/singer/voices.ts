@@ -14,7 +14,7 @@ export type Voice = {
   network: string;
   /** Scales the network's formants: below 1 is a larger singer. */
   formantScale: number;
-  /** The lift near 3 kHz that carries this voice over a band. */
+  /** The lift from 1 to 4 kHz that carries this voice over a band. */
   presenceDb: number;
 };
 
@@ -27,7 +27,7 @@ export const VOICES: readonly Voice[] = [
     range: { low: 55, high: 74 },
     network: 'en-wren',
     formantScale: 1,
-    presenceDb: 7,
+    presenceDb: 9.5,
   },
   {
     id: 'thrush',
@@ -37,7 +37,7 @@ export const VOICES: readonly Voice[] = [
     range: { low: 45, high: 64 },
     network: 'en-thrush',
     formantScale: 1,
-    presenceDb: 3,
+    presenceDb: 3.5,
   },
 ];
 
