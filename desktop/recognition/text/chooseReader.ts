@@ -14,6 +14,9 @@ export type Choice = { reader: Reader; upsideDown: boolean };
 const SCRIPT_READERS: Reader[] = ['en', 'hi', 'ko', 'paddle', 'ja'];
 /** No wrong recogniser is this sure, so the search ends. */
 export const CONVINCING = 0.8;
+/** Luck runs out sooner on lines this many heights long. */
+const LONG_ASPECT = 9;
+const CONVINCING_AT_LENGTH = 0.72;
 /** PaddleOCR also reads the Chinese characters in Japanese. */
 const CONVINCING_PADDLE = 0.92;
 /** Nonsense seldom scores this; below it, the page is taken for upright handwriting. */
@@ -24,9 +27,11 @@ export async function chooseReader(
   read: Read,
   language?: Language,
 ): Promise<Choice> {
-  const { angle } = sample(false)[0].strip;
+  const { angle, length, height } = sample(false)[0].strip;
+  const convincing =
+    length > LONG_ASPECT * height ? CONVINCING_AT_LENGTH : CONVINCING;
   const readers = [
-    ...new Set([
+    ...new Set<Reader>([
       language === 'zh' ? 'paddle' : (language ?? 'en'),
       ...SCRIPT_READERS,
     ]),
@@ -52,7 +57,7 @@ export async function chooseReader(
       const confidence = sum(scores) / scores.length;
       if (
         confidence >=
-        (attempt.reader === 'paddle' ? CONVINCING_PADDLE : CONVINCING)
+        (attempt.reader === 'paddle' ? CONVINCING_PADDLE : convincing)
       ) {
         return attempt;
       }
@@ -61,9 +66,12 @@ export async function chooseReader(
         best = { attempt, confidence };
       }
     }
-    if (best) {
-      return best.attempt;
+    if (best && best.confidence >= CONVINCING_AT_LENGTH) {
+      break;
     }
+  }
+  if (best) {
+    return best.attempt;
   }
   // PaddleOCR makes something of handwriting the right way up, and nothing of it upside down.
   const legibility = async (upsideDown: boolean): Promise<number> =>

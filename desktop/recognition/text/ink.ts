@@ -7,10 +7,9 @@ import {
   findBlobs,
   type Grey,
   paint,
-  shadeAt,
-  shadeQuantile,
   WHITE,
 } from './grey';
+import { evenlyLit } from './lighting';
 import { cutOut, narrowed, type Strip } from './strip';
 
 export type Line = {
@@ -34,9 +33,6 @@ const HALO_PX = 2;
 const PADDING_PX = 6;
 const MIN_BLOB_PIXELS = 5;
 
-/** Quantiles of shade that are taken for bare paper and for full ink. */
-const PAPER_QUANTILE = 0.75;
-const INK_QUANTILE = 0.03;
 const INK_BELOW = 165;
 
 export function liftLine(photo: Grey, strip: Strip): Line {
@@ -56,12 +52,7 @@ export function liftLine(photo: Grey, strip: Strip): Line {
     right: wide.width - REACH_ALONG_PX,
     bottom: wide.height - REACH_ACROSS_PX,
   };
-  const flat = flattened(
-    isLightOnDark(wide, found)
-      ? { ...wide, data: wide.data.map(shade => WHITE - shade) }
-      : wide,
-    found,
-  );
+  const flat = evenlyLit(wide, found);
   const ink = ownInk(flat);
   if (ink.length === 0) {
     return { plain: crop(wide, found), clean: crop(flat, found), strip };
@@ -85,50 +76,6 @@ export function liftLine(photo: Grey, strip: Strip): Line {
       bottom: (bounds.bottom - wide.height / 2) * step,
     }),
   };
-}
-
-/** The rows just above and below are mostly ground, and the ink pulls the line's own shades its way. */
-function isLightOnDark(wide: Grey, line: Bounds): boolean {
-  const rim = [
-    crop(wide, { ...line, top: line.top - PADDING_PX, bottom: line.top }),
-    crop(wide, { ...line, top: line.bottom, bottom: line.bottom + PADDING_PX }),
-  ];
-  const middle = [crop(wide, line)];
-  return (
-    shadeQuantile(middle, INK_QUANTILE) +
-      shadeQuantile(middle, 1 - INK_QUANTILE) >
-    2 * shadeQuantile(rim, 0.5)
-  );
-}
-
-/** Divides by the paper's own brightness, block by block, then stretches the ink to black. */
-function flattened(wide: Grey, line: Bounds): Grey {
-  const blocks = Math.ceil((line.right - line.left) / LINE_PX);
-  const blockPx = Math.floor((line.right - line.left) / blocks);
-  const paper = paint(blocks, 1, block => {
-    const left = line.left + block * blockPx;
-    return shadeQuantile(
-      [crop(wide, { ...line, left, right: left + blockPx })],
-      PAPER_QUANTILE,
-    );
-  });
-  const data = wide.data.slice();
-  for (let x = 0; x < wide.width; x++) {
-    const gain =
-      WHITE / Math.max(1, shadeAt(paper, (x - line.left) / blockPx, 0));
-    for (let index = x; index < data.length; index += wide.width) {
-      data[index] *= gain;
-    }
-  }
-  const flat = { ...wide, data };
-  const black = Math.min(
-    WHITE - 1,
-    shadeQuantile([crop(flat, line)], INK_QUANTILE),
-  );
-  for (let index = 0; index < data.length; index++) {
-    data[index] = (WHITE * (data[index] - black)) / (WHITE - black);
-  }
-  return flat;
 }
 
 function ownInk(flat: Grey): Point[] {

@@ -4,7 +4,8 @@ import { overallConfidence, type Reading } from './reading';
 
 /** Below this Tesseract has lost the line, as it does on handwriting. */
 const LOST = 0.65;
-const LOST_WEIGHT = 0.6;
+/** Its confidence then counts for only this much. */
+const LOST_WEIGHT = 0.3;
 /** By how much PaddleOCR must be the surer to overrule it. */
 const MARGIN = 0.1;
 const MAX_CHANGED_SHARE = 0.5;

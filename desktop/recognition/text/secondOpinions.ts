@@ -6,6 +6,9 @@ import { reconcile } from './reconcile';
 
 const SURE_WORD = 0.6;
 const UNREAD_LINE = 0.55;
+/** A short word of another script can pass for this many letters, at up to this confidence. */
+const FLUKE_LETTERS = 4;
+const FLUKE_BELOW = 0.88;
 /** Each retry costs as much as three lines of print. */
 const MAX_UNSURE_RETRIES = 6;
 const MAX_UNREAD_RETRIES = 40;
@@ -28,7 +31,8 @@ export async function withSecondOpinions(
       const { length, height } = lines[index].strip;
       if (second.confidence < NOTHING && length > MIN_WORD_ASPECT * height) {
         foreign.push(index);
-      } else if (isLatin(reader) || second.confidence >= CONVINCING) {
+      }
+      if (isLatin(reader) || second.confidence >= CONVINCING) {
         readings[index] = reconcile(readings[index], second);
       }
     }
@@ -48,10 +52,15 @@ export async function withSecondOpinions(
 /** Indices, the worst first. */
 function unsureLines(readings: Reading[]): number[] {
   return readings
-    .map(({ confidence, words }, index) => ({
+    .map(({ text, confidence, words }, index) => ({
       index,
       confidence,
-      weakest: Math.min(confidence, ...words.map(word => word.confidence)),
+      weakest: Math.min(
+        text.length <= FLUKE_LETTERS && confidence < FLUKE_BELOW
+          ? 0
+          : confidence,
+        ...words.map(word => word.confidence),
+      ),
     }))
     .filter(line => line.weakest < SURE_WORD)
     .sort((a, b) => a.weakest - b.weakest)

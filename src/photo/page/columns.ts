@@ -1,6 +1,5 @@
 /** Puts a page's runs in reading order: columns from left to right, each as rows from top to bottom. */
 import { median } from './geometry';
-import { letterCount } from './language';
 import { joined, middleOf, type Run, typical } from './run';
 
 const MIN_GUTTER_EM = 1.6;
@@ -83,7 +82,7 @@ function crosses(run: Run, x: number): boolean {
 }
 
 function isWordy(run: Run): boolean {
-  return letterCount(run.text) > 0;
+  return run.letters > 0;
 }
 
 function joinRows(runs: Run[]): Run[] {

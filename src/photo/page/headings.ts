@@ -1,8 +1,7 @@
 /** Tells the verse from what is printed around it: running heads, the title, the author and notes at the foot. */
 import { median } from './geometry';
-import { letterCount } from './language';
 import { endsInPause, endsSentence, inCapitals } from './lettering';
-import { middleOf, type Run, textOf, typical } from './run';
+import { lettersIn, middleOf, type Run, textOf, typical } from './run';
 
 /** Sizes of type, against the verse's. */
 const LARGER = 1.14;
@@ -12,6 +11,10 @@ const MUCH_SMALLER = 0.76;
 
 const MAX_HEADING_ROWS = 3;
 const MAX_HEADING_LETTERS = 60;
+/** Old books end a title with a full stop; anything longer that ends so is verse. */
+const MAX_WORDS_BEFORE_A_STOP = 4;
+const MAX_NAME_LETTERS = 10;
+const CURT_SHARE = 0.55;
 /** A heading needs this much verse under it; on a shorter card, every word is sung. */
 const MIN_VERSE_ROWS = 2;
 const MIN_VERSE_TO_HEADING = 1.5;
@@ -39,11 +42,9 @@ export function findHeadings(blocks: Run[][]): Headings {
     const rest = verse.flat().filter(row => !rows.includes(row));
     return (
       rest.length >= MIN_VERSE_ROWS &&
-      letterCount(textOf(rest)) >=
+      lettersIn(rest) >=
         MIN_VERSE_TO_HEADING *
-          letterCount(
-            textOf([...head.filter(row => type.size(row) > LARGER), ...rows]),
-          )
+          lettersIn([...head.filter(row => type.size(row) > LARGER), ...rows])
     );
   };
 
@@ -96,17 +97,27 @@ type Type = {
   size(row: Run): number;
   shouts(row: Run): boolean;
   standsOut(row: Run): boolean;
+  isName(row: Run): boolean;
+  /** Far shorter than a line of this verse, and with no stop. */
+  isCurt(row: Run): boolean;
 };
 
 function describeType(rows: Run[]): Type {
   const em = typical(rows, 'em');
+  const usualLetters = median(rows.map(row => row.letters));
   const mixedCase =
     rows.filter(row => inCapitals(row.text)).length < rows.length / 2;
   const size = (row: Run): number => row.em / em;
   const shouts = (row: Run): boolean => mixedCase && inCapitals(row.text);
+  // Verse in capitals, or of five Chinese characters a line, looks like names throughout.
+  const namesShow =
+    rows.filter(row => isName(row.text)).length <= rows.length / 2;
   return {
     size,
     shouts,
+    isCurt: row =>
+      row.letters < CURT_SHARE * usualLetters && !endsSentence(row.text),
+    isName: row => namesShow && isName(row.text),
     standsOut: row => size(row) > LARGER || size(row) < SMALLER || shouts(row),
   };
 }
@@ -117,10 +128,14 @@ function isHead([block, ...rest]: Run[][], above: Run[], type: Type): boolean {
   }
   const stanzaRows = median(rest.map(stanza => stanza.length));
   const marked = block.filter(
-    row => type.standsOut(row) || isCredit(row.text) || isName(row.text),
+    row => type.standsOut(row) || isCredit(row.text) || type.isName(row),
   );
   if (block.length > 1) {
-    const plain = block.length - marked.length;
+    const plain = block.filter(
+      row =>
+        !marked.includes(row) &&
+        !(stanzaRows > block.length && type.isCurt(row)),
+    ).length;
     return (
       plain === 0 ||
       (plain === 1 &&
@@ -129,13 +144,14 @@ function isHead([block, ...rest]: Run[][], above: Run[], type: Type): boolean {
     );
   }
   const titled = above.some(row => type.size(row) > LARGER);
+  const isSentence =
+    endsSentence(block[0].text) &&
+    block[0].text.split(' ').length > MAX_WORDS_BEFORE_A_STOP;
   return (
     marked.length > 0 ||
     (stanzaRows > 1 &&
-      !titled &&
-      !rest
-        .flat()
-        .some(row => row.text === block[0].text && endsSentence(row.text)))
+      !isSentence &&
+      (!titled || block[0].letters <= MAX_NAME_LETTERS))
   );
 }
 
@@ -161,8 +177,9 @@ function isFoot(blocks: Run[][], type: Type): boolean {
   const isNote = (row: Run): boolean =>
     isCredit(row.text) ||
     isSignature(row.text) ||
-    isName(row.text) ||
+    type.isName(row) ||
     YEAR.test(row.text) ||
+    (type.isCurt(row) && endsSentence(textOf(above))) ||
     (!endsSentence(row.text) &&
       (DASHED.test(row.text) ||
         type.standsOut(row) ||
@@ -186,8 +203,8 @@ function chooseTitle(head: Run[], type: Type): Run | undefined {
   return alike.filter(row => !isName(row.text)).at(-1) ?? alike[0];
 }
 
-function isLabel({ text }: Run): boolean {
-  return letterCount(text) <= MAX_HEADING_LETTERS && !endsInPause(text);
+function isLabel({ text, letters }: Run): boolean {
+  return letters <= MAX_HEADING_LETTERS && !endsInPause(text);
 }
 
 function isName(text: string): boolean {

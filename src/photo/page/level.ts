@@ -1,6 +1,7 @@
 /** Turns the page until its lines run level from left to right, undoing tilt, a quarter turn and lines that fan out. */
 import type { Point, TextBox } from '../../platform/recognition';
 import { median, rotated, sum, trend, weightedMedian } from './geometry';
+import { letterCount } from './language';
 import { widthInEms } from './lettering';
 import type { Run } from './run';
 import { mendOpeningCapitals, wordingOf } from './wording';
@@ -48,6 +49,7 @@ export function level(boxes: TextBox[]): { runs: Run[]; askew: Run[] } {
     return {
       ...wording,
       outlines: [box.corners],
+      letters: letterCount(wording.text),
       left: centre.x - length / 2,
       right: centre.x + length / 2,
       y: centre.y - slopeAt(centre.y) * (centre.x - middle),

@@ -1,8 +1,7 @@
 /** A run is some writing at a place on the levelled page: first a recogniser's box, then a row, then a whole line of verse. */
 import type { TextBox } from '../../platform/recognition';
-import { weightedMedian } from './geometry';
-import { letterCount } from './language';
-import { spaceBetween, widthInEms } from './lettering';
+import { sum, weightedMedian } from './geometry';
+import { spaceBetween } from './lettering';
 
 /** Offsets into a line's text, as `slice` takes them. */
 export type TextRange = { start: number; end: number };
@@ -16,6 +15,8 @@ export type Wording = {
 /** Lengths are in the photo's pixels. */
 export type Run = Wording & {
   outlines: TextBox['corners'][];
+  /** As `letterCount` counts them. */
+  letters: number;
   left: number;
   right: number;
   /** Of its middle. */
@@ -32,9 +33,7 @@ export function joined(
   between = spaceBetween(first.text, second.text),
 ): Run {
   const shift = first.text.length + between.length;
-  const share =
-    widthInEms(first.text) /
-    (widthInEms(first.text) + widthInEms(second.text) || 1);
+  const share = first.letters / (first.letters + second.letters || 1);
   const blend = (key: 'em' | 'confidence'): number =>
     first[key] * share + second[key] * (1 - share);
   return {
@@ -51,6 +50,7 @@ export function joined(
       })),
     ],
     outlines: [...first.outlines, ...second.outlines],
+    letters: first.letters + second.letters,
     right: Math.max(first.right, second.right),
     height: Math.max(first.height, second.height),
     em: blend('em'),
@@ -60,6 +60,10 @@ export function joined(
 
 export function middleOf({ left, right }: Run): number {
   return (left + right) / 2;
+}
+
+export function lettersIn(runs: Run[]): number {
+  return sum(runs.map(run => run.letters));
 }
 
 export function textOf(runs: Run[]): string {
@@ -72,6 +76,6 @@ export function typical(
   key: 'em' | 'height' | 'confidence',
 ): number {
   return weightedMedian(
-    runs.map(run => ({ value: run[key], weight: letterCount(run.text) })),
+    runs.map(run => ({ value: run[key], weight: run.letters })),
   );
 }

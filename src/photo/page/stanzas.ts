@@ -5,6 +5,8 @@ import { type Run, typical } from './run';
 
 /** A step from row to row that is this many times the usual one starts a stanza. */
 const STANZA_STEP = 1.3;
+/** Tall and hanging letters alone move a box by less than this. */
+const MIN_STANZA_GAP_EM = 0.42;
 /** The usual step is looked for among the smallest, since couplets have nearly as many gaps as steps. */
 const USUAL_STEP_QUANTILE = 0.25;
 const MIN_STEPS_FOR_PERSPECTIVE = 8;
@@ -19,18 +21,20 @@ export function splitAtGaps(rows: Run[]): Run[][] {
     steps.map(step => step.y),
     USUAL_STEP_QUANTILE,
   );
-  const plain = steps.filter(step => step.y < STANZA_STEP * tight);
+  const em = typical(rows, 'em');
+  const gapAbove = (step: number): number =>
+    Math.max(STANZA_STEP * step, step + MIN_STANZA_GAP_EM * em);
+  const plain = steps.filter(step => step.y < gapAbove(tight));
   const usual = median(plain.map(step => step.y));
   const usualAt =
     plain.length < MIN_STEPS_FOR_PERSPECTIVE ? () => usual : trend(plain);
-  const widest =
-    MAX_LEADING_EM * Math.max(typical(rows, 'em'), typical(rows, 'height'));
+  const widest = MAX_LEADING_EM * Math.max(em, typical(rows, 'height'));
 
   const blocks: Run[][] = [];
   rows.forEach((row, index) => {
     if (
       index === 0 ||
-      steps[index - 1].y > Math.min(widest, STANZA_STEP * usualAt(row.y))
+      steps[index - 1].y > Math.min(widest, gapAbove(usualAt(row.y)))
     ) {
       blocks.push([]);
     }

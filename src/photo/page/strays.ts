@@ -1,8 +1,7 @@
 /** Writing that is no part of any verse: numbers, addresses, watermarks, misread scenery and signs in the background. */
 import type { Size } from '../../platform/images';
 import { sum, weightedMedian } from './geometry';
-import { letterCount } from './language';
-import { type Run, textOf, typical } from './run';
+import { lettersIn, type Run, textOf, typical } from './run';
 
 const NEVER_SUNG = [
   // Page and stanza numbers.
@@ -59,10 +58,9 @@ export function findNeverSung(rows: Run[]): Run[] {
 }
 
 function isNeverSung(
-  { text, confidence }: Run,
+  { text, confidence, letters }: Run,
   pageConfidence: number,
 ): boolean {
-  const letters = letterCount(text);
   const digits = text.replace(/[^\d०-९]/g, '').length;
   return (
     letters <= Math.max(1, digits) ||
@@ -78,7 +76,7 @@ export function findMarginalia(rows: Run[]): Run[] {
   const em = typical(rows, 'em');
   const edge = (side: 'left' | 'right'): number =>
     weightedMedian(
-      rows.map(row => ({ value: row[side], weight: letterCount(row.text) })),
+      rows.map(row => ({ value: row[side], weight: row.letters })),
     );
   const [left, right] = [
     edge('left') - FAR_ASIDE_EM * em,
@@ -90,16 +88,16 @@ export function findMarginalia(rows: Run[]): Run[] {
 /** The small blocks that lie away from the main text or are in type of quite another size. */
 export function findStrayBlocks(blocks: Run[][]): Run[][] {
   const em = typical(blocks.flat(), 'em');
-  const letters = (block: Run[]): number => letterCount(textOf(block));
-  const most = Math.max(...blocks.map(letters));
+
+  const most = Math.max(...blocks.map(lettersIn));
   const isForeign = (block: Run[]): boolean =>
     Math.abs(Math.log(typical(block, 'em') / em)) >
     Math.log(FOREIGN_SIZE_RATIO);
   const isMain = (block: Run[]): boolean =>
-    letters(block) === most ||
+    lettersIn(block) === most ||
     (!isForeign(block) &&
-      letters(block) >= MIN_LETTERS_IN_A_VERSE_ROW * block.length &&
-      (block.length > 1 || letters(block) >= MINOR_SHARE * most));
+      lettersIn(block) >= MIN_LETTERS_IN_A_VERSE_ROW * block.length &&
+      (block.length > 1 || lettersIn(block) >= MINOR_SHARE * most));
   const touches = (a: Run, b: Run): boolean =>
     Math.abs(a.y - b.y) < FAR_BELOW_EM * em &&
     Math.max(a.left, b.left) - Math.min(a.right, b.right) < NEAR_EM * em;
@@ -120,7 +118,7 @@ export function findStrayBlocks(blocks: Run[][]): Run[][] {
 /** Whether these lines are what the photo was taken for, and not a shop front or a label that happens to be in it. */
 export function isWorthSinging(lines: Run[], photo: Size): boolean {
   const text = textOf(lines);
-  const letters = letterCount(text);
+  const letters = lettersIn(lines);
   const isPhrase = /\S\S \S\S|\S \S+ \S|[\u3041-\ud7a3]/.test(text);
   const widths = lines
     .map(line => line.right - line.left)

@@ -1,5 +1,5 @@
 /** Rejoins lines that were too long for the page, and leaves alone those that the poet indented. */
-import { quantile, sum, trend } from './geometry';
+import { median, quantile, sum, trend } from './geometry';
 import {
   endsInPause,
   endsSentence,
@@ -19,10 +19,18 @@ const FIT_SLACK_EM = 0.8;
 const MIN_MEASURE_EM = 9;
 /** Without capitals to go by, a turnover is told by filling less of the measure than this. */
 const SHORT_SHARE = 0.42;
+/** Rows that usually fill more than this are lines in their own right, with or without capitals. */
+const USUAL_TURNOVER_SHARE = 0.55;
+/** Rows this wide were stopped by the page, so a deep indent under them holds the rest, however long. */
+const PAGE_WIDE_EM = 25;
+const DEEP_INDENT_EM = 1.6;
 const MOST = 0.8;
 /** Perspective makes the margin lean by up to this much. */
 const MAX_LEAN = 0.15;
 const LEAN_STEP = 0.005;
+
+/** Older books set the rest of a line after an open bracket. */
+const BRACKETED_REST = /^\[[^\]]+$/;
 
 /** A row that has another above it in its stanza. */
 type Follower = {
@@ -30,7 +38,7 @@ type Follower = {
   above: Run;
   indentEm: number;
   overflowed: boolean;
-  short: boolean;
+  filled: number;
 };
 
 /** Takes the stanzas of one column. */
@@ -46,6 +54,8 @@ export function joinTurnovers(stanzas: Run[][]): Run[][] {
         (startsLower(row.text) || turnovers.has(row))
       ) {
         lines[lines.length - 1] = joinBrokenWord(line, row);
+      } else if (line && BRACKETED_REST.test(row.text)) {
+        lines[lines.length - 1] = joined(line, withoutFirstSign(row));
       } else if (line && turnovers.has(row)) {
         lines[lines.length - 1] = joined(line, row);
       } else {
@@ -54,6 +64,13 @@ export function joinTurnovers(stanzas: Run[][]): Run[][] {
     }
     return lines;
   });
+}
+
+function withoutFirstSign(row: Run): Run {
+  const doubtful = row.doubtful
+    .filter(({ end }) => end > 1)
+    .map(({ start, end }) => ({ start: Math.max(0, start - 1), end: end - 1 }));
+  return { ...row, text: row.text.slice(1), doubtful };
 }
 
 /** The hyphen stays in a compound, which shows by a capital after it or by another hyphen. */
@@ -70,14 +87,15 @@ function joinBrokenWord(line: Run, row: Run): Run {
 }
 
 function findTurnovers(stanzas: Run[][]): Set<Run> {
-  const followers = measureFollowers(stanzas);
+  const { followers, measure } = measureFollowers(stanzas);
   const lower = followers.filter(({ row }) => startsLower(row.text));
   const capitalsInMidSentence = followers.filter(
     ({ row, above }) => startsUpper(row.text) && !endsSentence(above.text),
   );
   const linesTakeCapitals =
     capitalsInMidSentence.length >= Math.max(1, lower.length / 3) &&
-    mostly(lower, each => each.overflowed);
+    mostly(lower, each => each.overflowed) &&
+    median(lower.map(each => each.filled)) < USUAL_TURNOVER_SHARE;
 
   const isHanging = ({ indentEm }: Follower): boolean => {
     const peers = followers.filter(
@@ -93,8 +111,15 @@ function findTurnovers(stanzas: Run[][]): Set<Run> {
     ) {
       return true;
     }
-    const isScrap = ({ row, above, short }: Follower): boolean =>
-      short &&
+    if (
+      measure >= PAGE_WIDE_EM &&
+      indentEm >= DEEP_INDENT_EM &&
+      mostly(peers, peer => !startsUpper(peer.row.text))
+    ) {
+      return true;
+    }
+    const isScrap = ({ row, above, filled }: Follower): boolean =>
+      filled < SHORT_SHARE &&
       !endsSentence(above.text) &&
       !(
         startsUpper(row.text) &&
@@ -120,7 +145,10 @@ function findTurnovers(stanzas: Run[][]): Set<Run> {
   );
 }
 
-function measureFollowers(stanzas: Run[][]): Follower[] {
+function measureFollowers(stanzas: Run[][]): {
+  followers: Follower[];
+  measure: number;
+} {
   const rows = stanzas.flat();
   const em = typical(rows, 'em');
   const flush = straightest(rows, row => row.left, em);
@@ -134,7 +162,7 @@ function measureFollowers(stanzas: Run[][]): Follower[] {
   const end = (row: Run): number => start(row) - margin + width(row);
   const measure = Math.max(...rows.map(end));
 
-  return stanzas.flatMap(stanza =>
+  const followers = stanzas.flatMap(stanza =>
     stanza.slice(1).map((row, index) => ({
       row,
       above: stanza[index],
@@ -145,9 +173,10 @@ function measureFollowers(stanzas: Run[][]): Follower[] {
           widthInEms(` ${firstWord(row.text)}`) +
           FIT_SLACK_EM >
           measure,
-      short: width(row) < SHORT_SHARE * measure,
+      filled: width(row) / measure,
     })),
   );
+  return { followers, measure };
 }
 
 /** The lean at which the most rows line up on this edge, and how well they then do. */

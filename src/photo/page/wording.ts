@@ -53,6 +53,10 @@ function mendLookalikes(text: string): string {
   }
   return text
     .replace(/([\u3400-\u9fff])—$/, '$1——')
+    .replace(
+      /(^| )1(?= (am|was|have|had|will|shall|can|[cw]ould|love|hope|wish|know|think|see)\b)/g,
+      '$1I',
+    )
     .replace(/(^| )\|(?= [a-z]|['’][a-z])/g, '$1I')
     .replace(/(^|[\u3400-\u9fff，])—(?=[\u3400-\u9fff])/g, (dash, before) =>
       before ? `${before}一` : dash,
