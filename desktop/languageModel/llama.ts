@@ -11,7 +11,7 @@ const IDLE_WATCH_MS = 80;
 /** A prompt is read in pieces of this size, so that an abort takes effect between them. */
 const READ_TOKENS = 32;
 /** A token is drawn only if it is at least this likely, relative to the likeliest. */
-const LEAST_RELATIVE_CHANCE = 0.05;
+const LEAST_RELATIVE_CHANCE = 0.15;
 
 const HEADING = /^\s*[#*[(]|:\s*$/;
 

@@ -9,10 +9,11 @@ const LABEL =
 /** "(8 syllables)", "[softly]" */
 const ASIDE = /\([^()]*\)|\[[^[\]]*\]/g;
 const NOT_LYRICS = [
+  /^(?:idea|about|note):|, in English\.$/i,
   /^#|:$|[{}[\]<>=|\\]|^(?:json|text|markdown)$/i,
   /^(?:sure|certainly|of course|absolutely)[!.]/i,
   /^here(?:['’]s| is| are) .*\b(?:song|lines?|title|lullaby|jingle)\b/i,
-  /\b(?:lyrics|syllables|stanza|(?:this|first|second) (?:verse|chorus)|let me know if|hope this helps)\b/i,
+  /\b(?:lyrics|syllables|stanza|rhyming lines|(?:this|first|second) (?:verse|chorus)|let me know if|hope this helps)\b/i,
 ];
 const REFUSAL =
   /^(?:sorry|as an? (?:ai|language model)|i(?:['’]m| am) (?:sorry|unable|not able)|i (?:apologi[sz]e|can['’]?t|cannot|won['’]t))\b.*\b(?:assist|help (?:you )?with|requests?|content|lyrics|(?:write|create|generate|provide) (?:that|this|a song|songs))\b/i;

@@ -10,12 +10,12 @@ import { askIfAble, type Asking } from './ask';
 import { cleanLines, isRefusal } from './clean';
 import { EXAMPLE, INSTRUCTIONS } from './prompts';
 
-const TEMPERATURE = 0.7;
+const TEMPERATURE = 0.6;
 /** A line that is longer than this is prose. */
 const PROSE_SYLLABLES = 20;
 const TOKENS_PER_LINE = 18;
 /** A line that is asked for again has to come out differently. */
-const RETRY_TEMPERATURE = 0.9;
+const RETRY_TEMPERATURE = 0.8;
 
 /** Everything that writing for one song needs. `song` comes from `describeSong`. */
 export type Desk = Asking & {

@@ -16,6 +16,7 @@ export type Plan = {
   forms: readonly SectionKind[][];
   /** The form when no length is set. */
   usualForm: SectionKind[];
+  /** What the chorus does; each follows `chorus` in a sentence. */
   angles: readonly string[];
 };
 
@@ -39,32 +40,30 @@ const STORY_VERSES = [
   'how it ends',
 ];
 const STORY_ANGLES = [
-  'tell it as it happens, right now',
-  'look back on it years later',
-  'sing it straight to "you"',
-  'build it around one small detail',
-  'tell it through sounds and smells',
-  'tell it as "we"',
-  'make it a promise',
-  'follow it from morning to night',
+  'about how it feels',
+  'about never forgetting it',
+  'about its best moment',
+  'that makes a promise',
+  'that opens with a question',
+  'about what it looks and sounds like',
 ];
 
 export const PLANS: Record<Format, Plan> = {
   jingle15: {
     song: 'advertising jingle',
     answerIs: 'Brand and slogan',
-    chorus: 'a cheerful couplet about what they sell',
+    chorus: 'a couplet',
     verses: [],
     chorusLines: 2,
     syllables: 7,
     forms: [form('C')],
     usualForm: form('C'),
     angles: [
-      'invite the listener in',
-      'open with a question',
-      'say how good it feels',
-      'name two things that they offer',
-      'make it part of every day',
+      'that invites people in',
+      'that opens with a question',
+      'about how good it feels',
+      'about what they offer',
+      'about coming back every day',
     ],
   },
   shortVideo: {
@@ -77,17 +76,17 @@ export const PLANS: Record<Format, Plan> = {
     forms: HOOK_FIRST,
     usualForm: form('CV'),
     angles: [
-      'tell it as it happens, right now',
-      'cheer it on',
-      'tell everyone to look',
-      'sing as the star of the video',
-      'open with a question',
+      'about what is happening',
+      'that cheers it on',
+      'that tells everyone to look',
+      'sung by the star of the video',
+      'that opens with a question',
     ],
   },
   striking: {
     song: 'anthem',
     answerIs: 'Its hook',
-    chorus: 'a chorus to shout along to',
+    chorus: 'a rousing chorus',
     verses: ['the hard times before', 'the day it changed'],
     chorusLines: 4,
     syllables: 8,
@@ -116,12 +115,12 @@ export const PLANS: Record<Format, Plan> = {
     forms: VERSE_FIRST,
     usualForm: form('VCVC'),
     angles: [
-      'say thank you',
-      'raise a toast',
-      'make wishes for them',
-      'notice the little things they do',
-      'make them a promise',
-      'say why nobody is like them',
+      'that says thank you',
+      'that celebrates them',
+      'that makes a wish for them',
+      'that teases them fondly',
+      'that makes them a promise',
+      'about why nobody is like them',
     ],
   },
   lullaby: {
@@ -138,12 +137,12 @@ export const PLANS: Record<Format, Plan> = {
     forms: VERSE_FIRST,
     usualForm: form('VCVC'),
     angles: [
-      'the moon keeps watch',
-      'the animals fall asleep one by one',
-      'a little boat sails to dreamland',
-      'the house grows quiet',
-      'tomorrow’s games can wait',
-      'the garden closes its flowers',
+      'about the moon keeping watch',
+      'about sleepy animals',
+      'about a little boat to dreamland',
+      'about the house growing quiet',
+      'about being safe and loved',
+      'about the stars coming out',
     ],
   },
 };

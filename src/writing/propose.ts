@@ -3,24 +3,15 @@ import { checkProposal } from '../music/composer/check';
 import { loadPronouncer } from '../music/lyrics/pronouncer';
 import { createRandom } from '../music/random';
 import { MAX_SENTENCE_LENGTH } from '../music/score/limits';
-import type { Passage, Proposal, SectionKind } from '../music/score/proposal';
+import type { Passage, Proposal } from '../music/score/proposal';
 import type { LanguageModel } from '../platform/languageModel';
 import { Problem } from '../problem';
-import { askIfAble } from './ask';
 import { suitedStyles, type Brief } from './brief';
-import { cleanLines, isRefusal } from './clean';
 import { proposalFromLyrics, type Fixed } from './fromLyrics';
 import { givenWords } from './givenWords';
-import { questionFor, type Desk } from './lines';
-import { BRIDGE, PLANS, VERSE_LINES } from './plans';
-import { describeSong, titleTask } from './prompts';
-import { writeStanza } from './stanza';
-import { titleFromLine } from './title';
-import { holdsPhrase, typedWords } from './words';
-
-/** What a stanza takes to sing, with its share of the bars in which nobody sings. */
-const STANZA_SEC = 20;
-const MOST_TITLE_WORDS = 6;
+import { writeLyrics, writeTitle } from './lyrics';
+import { describeSong } from './prompts';
+import { holdsPhrase } from './words';
 
 export type ProposeOptions = {
   seed: number;
@@ -43,86 +34,6 @@ function checkBrief({
   if (!texts.join('').trim()) {
     throw new Problem('writing.nothingToWriteAbout');
   }
-}
-
-function chooseForm({ format, durationSec }: Brief): SectionKind[] {
-  const { forms, usualForm } = PLANS[format];
-  if (durationSec === undefined) {
-    return usualForm;
-  }
-  const stanzas = Math.round(durationSec / STANZA_SEC);
-  return forms.filter(form => form.length <= stanzas).at(-1) ?? forms[0];
-}
-
-async function writeChorus(desk: Desk, brief: Brief): Promise<string[]> {
-  const { chorus, chorusLines, syllables } = PLANS[brief.format];
-  const request = {
-    part: chorus,
-    lineCount: chorusLines,
-    syllables,
-    known: [],
-  } as const;
-  const given = givenWords(brief);
-  switch (brief.format) {
-    case 'jingle15':
-      return [...(await writeStanza(desk, request)), ...given];
-    case 'striking':
-      return writeStanza(desk, { ...request, opening: given[0] });
-    default:
-      return writeStanza(desk, { ...request, name: given[0] });
-  }
-}
-
-/** The chorus is written first, so that the verses can lead to it. */
-async function writeLyrics(
-  desk: Desk,
-  brief: Brief,
-  onProgress: ProposeOptions['onProgress'],
-): Promise<Passage[]> {
-  const form = chooseForm(brief);
-  const chorus: Passage = {
-    kind: 'chorus',
-    lines: await writeChorus(desk, brief),
-  };
-  const { verses, syllables } = PLANS[brief.format];
-  const places = form.map(kind => (kind === 'chorus' ? [chorus] : []));
-  onProgress?.([chorus]);
-  for (const [at, kind] of form.entries()) {
-    if (kind !== 'chorus') {
-      const versesBefore = form
-        .slice(0, at)
-        .filter(each => each === 'verse').length;
-      const lines = await writeStanza(desk, {
-        ...(kind === 'bridge'
-          ? BRIDGE
-          : {
-              part: `a verse about ${verses[versesBefore]}`,
-              lineCount: VERSE_LINES,
-            }),
-        syllables,
-        known: places.flat().flatMap(passage => passage.lines),
-      });
-      places[at] = [{ kind, lines }];
-      onProgress?.(places.slice(0, at + 2).flat());
-    }
-  }
-  return places.flat();
-}
-
-async function writeTitle(
-  desk: Desk,
-  brief: Brief,
-  passages: Passage[],
-): Promise<string> {
-  const [chorus] = passages.filter(({ kind }) => kind === 'chorus');
-  const answer = await askIfAble(
-    desk,
-    questionFor(desk, titleTask(chorus.lines[0]), 1),
-  );
-  const [title = ''] = isRefusal(answer) ? [] : cleanLines(answer);
-  return typedWords(title).length <= MOST_TITLE_WORDS
-    ? titleFromLine(title, brief.language)
-    : '';
 }
 
 /** Our own lyrics less one stanza, or less one line of a lone chorus. The user's words are never cut. */
@@ -178,8 +89,7 @@ export async function propose(
     throw new Problem('writing.unavailable');
   }
 
-  const { angles } = PLANS[brief.format];
-  const song = describeSong(brief, angles[seed % angles.length]);
+  const song = describeSong(brief);
   const desk = {
     model,
     signal,

@@ -19,7 +19,7 @@ const SYLLABLE_LEEWAY = 4;
 const RHYME_WORTH_SYLLABLES = 3;
 /** A line that is still longer than this is sung as two. */
 const BREATH_SYLLABLES = 14;
-const TRIES_PER_REPAIR = 3;
+const TRIES_PER_REPAIR = 2;
 
 function draft(desk: Desk, request: StanzaRequest): Promise<string[]> {
   const { lineCount, known, opening } = request;
