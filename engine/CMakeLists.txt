@@ -48,6 +48,10 @@ target_compile_definitions(linnet_engine PRIVATE
 target_compile_options(linnet_engine PRIVATE -O3 -ffp-contract=off -fno-math-errno -fno-trapping-math)
 set_source_files_properties(${SOURCES} PROPERTIES COMPILE_OPTIONS "-Wall;-Wextra")
 target_link_libraries(linnet_engine PUBLIC Threads::Threads)
+# These two bring in most of the standard headers that the rest use.
+target_precompile_headers(linnet_engine PRIVATE
+  "$<$<COMPILE_LANGUAGE:CXX>:${PROJECT_SOURCE_DIR}/core/clip_file.h>"
+  "$<$<COMPILE_LANGUAGE:CXX>:${PROJECT_SOURCE_DIR}/dsp/vectors.h>")
 
 if(PROJECT_IS_TOP_LEVEL)
   find_node_package(ADDON_API node-addon-api)

@@ -8,7 +8,7 @@ namespace linnet::band {
 namespace {
 
 /** Brings a plain beat to the reference loudness. */
-constexpr double kLevelDb = -10;
+constexpr double kLevelDb = -11.5;
 /** Each drum has a few takes with different noise, so that a roll does not buzz. */
 constexpr uint32_t kTakes = 3;
 constexpr std::array kMetalHz = {205.3, 304.4, 369.6, 522.7, 540.0, 800.0};

@@ -9,7 +9,7 @@
 
 namespace linnet::band {
 
-/** Envelopes and sweeps move once a block, every 1.5 ms. */
+/** Synthesised sounds and effects move once a block, every 1.5 ms. */
 inline constexpr int kBlockFrames = 64;
 inline constexpr float kBlockSec = float{kBlockFrames} / kSampleRate;
 using Block = std::array<float, kBlockFrames>;

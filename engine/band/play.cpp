@@ -33,14 +33,18 @@ std::unique_ptr<Instrument> makeInstrument(const Json& json, const std::filesyst
                                    json["program"].integer(0, 127));
 }
 
-std::vector<Note> readNotes(const Json& json, dsp::Noise& seeds) {
+std::vector<Note> readNotes(const Json& json, uint32_t clipSeed) {
   std::vector<Note> notes;
   for (const Json& note : json.items()) {
     notes.push_back(
         {toFrames(note["startSec"].number(0, kLatestStartSec)),
          toFrames(std::max(note["durSec"].number(0, kLongestNoteSec), kShortestNoteSec)),
          static_cast<float>(note["pitchMidi"].number(0, 127)),
-         static_cast<float>(note["velocity"].number(0, 1)), seeds.bits()});
+         static_cast<float>(note["velocity"].number(0, 1))});
+  }
+  // Each note seeds itself, so that adding one changes the sound of no other.
+  for (Note& note : notes) {
+    note.seed = dsp::Noise(clipSeed + 128 * note.startFrame + note.key()).bits();
   }
   std::stable_sort(notes.begin(), notes.end(),
                    [](const Note& a, const Note& b) { return a.startFrame < b.startFrame; });
@@ -75,14 +79,14 @@ Clip play(const Json& clip, const std::filesystem::path& assets) {
                     clip["firstBeatSec"].number(-kLatestStartSec, kLatestStartSec)};
   const dsp::Room room{.decaySec = clip["roomSec"].number(0.1, 10)};
   const dsp::Echo echo{.delaySec = kEchoBeats * pulse.beatSec};
-  dsp::Noise seeds(clip["seed"].seed());
+  const uint32_t seed = clip["seed"].seed();
 
   Track sum, track;
   Samples toRoom, toEcho;
   for (const Json& part : clip["parts"].items()) {
     const Channel channel(part["channel"]);
     const auto instrument = makeInstrument(part["instrument"], assets);
-    std::vector<Note> notes = readNotes(part["notes"], seeds);
+    std::vector<Note> notes = readNotes(part["notes"], seed);
     markChokes(notes, *instrument, pulse);
 
     track.resize(0);

@@ -39,14 +39,16 @@ Playhead::Playhead(Bank& bank, const Recording& recording, std::optional<Range> 
       pcm_(bank.decode(recording, startFrame)),
       position_(startFrame * kOneFrame) {}
 
-bool Playhead::ended() const { return !loop_ && position_ >= recording_.frames * kOneFrame; }
-
-void Playhead::read(double speed, Block& block) {
+bool Playhead::read(double speed, Block& block) {
   const auto step = static_cast<uint64_t>(std::min<double>(speed, kTopSpeed) * kOneFrame);
   const auto frame = static_cast<int>(position_ / kOneFrame);
   uint64_t at = position_ % kOneFrame;
   position_ += step * kBlockFrames;
-  if (step == kOneFrame && at == 0) return unroll(frame, block);
+  const bool more = loop_ || position_ + step * kBlockFrames <= recording_.frames * kOneFrame;
+  if (step == kOneFrame && at == 0) {
+    unroll(frame, block);
+    return more;
+  }
 
   std::array<float, kTopSpeed * kBlockFrames + kTaps> source;
   unroll(frame - kTapsBefore,
@@ -63,6 +65,7 @@ void Playhead::read(double speed, Block& block) {
     dsp::store4(&block[i],
                 addPairs(addPairs(products[0], products[1]), addPairs(products[2], products[3])));
   }
+  return more;
 }
 
 void Playhead::unroll(int first, std::span<float> to) {

@@ -2,20 +2,23 @@
 #pragma once
 
 #include "band/bank.h"
-#include "band/instrument.h"
+#include "core/audio.h"
 
 namespace linnet::band {
 
 class Playhead {
  public:
+  /** A sampled voice's envelopes and sweeps move once a block, every 2.9 ms. */
+  static constexpr int kBlockFrames = 128;
+  using Block = std::array<float, kBlockFrames>;
   /** In frames of the recording for each frame played. */
   static constexpr int kTopSpeed = 64;
 
   Playhead(Bank& bank, const Recording& recording, std::optional<Range> loop, int startFrame);
 
-  bool ended() const;
-  /** Gives samples on the recording's 16-bit scale. */
-  void read(double speed, Block& block);
+  /** Gives samples on the recording's 16-bit scale. False once no whole block is left after this.
+   */
+  bool read(double speed, Block& block);
 
  private:
   /** Copies a stretch of the recording as it would be with its loop written out for ever. */

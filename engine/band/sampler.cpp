@@ -11,14 +11,15 @@ namespace {
 
 /** The amplitude envelope's level, from 1 to 0, spans this many decibels. */
 constexpr float kEnvelopeRangeDb = 96;
-/** A voice ends once its envelope has fallen by 66 dB. */
-constexpr float kSilentLevel = 1 - 66 / kEnvelopeRangeDb;
+/** A voice ends once its envelope has fallen by 60 dB. */
+constexpr float kSilentLevel = 1 - 60 / kEnvelopeRangeDb;
 constexpr float kShortestReleaseSec = 0.03f;
 constexpr float kChokeSec = 0.25f;
 constexpr float kLongestRingSec = 8;
 /** A filter at this cutoff, 20 kHz, with no resonance does nothing. */
 constexpr float kOpenCutoffCents = 13500;
 constexpr float kPcmFullScale = 32768;
+constexpr float kFrameSec = 1.0f / kSampleRate;
 
 float toRatio(float cents) { return std::exp2(cents / 1200); }
 float toSec(float timecents) { return toRatio(std::clamp(timecents, -12000.0f, 8000.0f)); }
@@ -37,7 +38,7 @@ class Contour {
 
   /** How far the attack has come, from 0 to 1. */
   float rise(float sec, float heldSec) const {
-    return std::clamp(std::min(sec, heldSec) / attackSec_, 0.0f, 1.0f);
+    return std::min(std::max(std::min(sec, heldSec) / attackSec_, 0.0f), 1.0f);
   }
 
   /** What the decay and the release have taken away. */
@@ -91,16 +92,16 @@ void Sampler::play(const Note& note, Track& track) {
 
 void Sampler::playZone(const Zone& zone, const Settings& settings, const Note& note, Track& track) {
   const Recording& recording = preset_.recording(zone);
-  Playhead playhead(*bank_, recording, zone.loop, std::max(0, dsp::nearest(settings[kStartFrame])));
+  Playhead playhead(*bank_, recording, zone.loop,
+                    std::clamp(dsp::nearest(settings[kStartFrame]), 0, recording.frames));
   const double speed = std::exp2((zone.cents + zone.centsPerKey * note.pitchMidi) / 1200.0) *
                        recording.rate / kSampleRate;
   const Contour amp(settings, kAmpAttack), sweep(settings, kSweepAttack);
   const float sweepDelaySec = toSec(settings[kSweepDelay]);
   const float lfoDelaySec = toSec(settings[kLfoDelay]),
               lfoHz = toHz(std::min(settings[kLfoRate], 4500.0f));
-  const float heldSec = static_cast<float>(note.heldFrames) / kSampleRate;
-  const float chokeSec =
-      std::min(static_cast<float>(note.chokeFrames) / kSampleRate, heldSec + kLongestRingSec);
+  const float heldSec = note.heldFrames * kFrameSec;
+  const float chokeSec = std::min(note.chokeFrames * kFrameSec, heldSec + kLongestRingSec);
 
   dsp::SweepFilter filter;
   const float q = toGain(std::clamp(settings[kResonance], 0.0f, 960.0f) / 10 - 3.01f);
@@ -111,17 +112,17 @@ void Sampler::playZone(const Zone& zone, const Settings& settings, const Note& n
                       std::sqrt(q) / kPcmFullScale;
 
   const int startFrame = note.startFrame + toFrames(toSec(settings[kAmpDelay]) - toSec(-12000));
-  Block block;
-  float gain = 0;
+  Playhead::Block block;
+  float gain = level;
   bool silent = false;
-  for (int index = 0; !silent && !playhead.ended(); ++index) {
-    const float sec = (index + 1) * kBlockSec;
+  for (int frame = 0; !silent; frame += Playhead::kBlockFrames) {
+    const float sec = (frame + Playhead::kBlockFrames) * kFrameSec;
     const float lfo = triangle((sec - lfoDelaySec) * lfoHz);
     const float swept =
         std::max(0.0f, convex(sweep.rise(sec - sweepDelaySec, heldSec - sweepDelaySec)) -
                            sweep.fall(sec - sweepDelaySec, heldSec - sweepDelaySec));
     const float bend = swept * settings[kSweepToPitch] + lfo * settings[kLfoToPitch];
-    playhead.read(bend == 0 ? speed : speed * toRatio(bend), block);
+    const bool more = playhead.read(bend == 0 ? speed : speed * toRatio(bend), block);
     if (filtered) {
       filter.tune(
           toHz(settings[kCutoff] + swept * settings[kSweepToCutoff] + lfo * settings[kLfoToCutoff]),
@@ -130,14 +131,17 @@ void Sampler::playZone(const Zone& zone, const Settings& settings, const Note& n
     }
 
     const float fallen = amp.fall(sec, heldSec) + std::max(0.0f, sec - chokeSec) / kChokeSec;
-    silent = 1 - fallen < kSilentLevel;
+    silent = !more || 1 - fallen < kSilentLevel;
     const float next =
-        silent ? 0
-               : level * amp.rise(sec, heldSec) *
-                     toGain(lfo * settings[kLfoToVolume] / 10 - fallen * kEnvelopeRangeDb);
+        silent ? 0 : level * toGain(lfo * settings[kLfoToVolume] / 10 - fallen * kEnvelopeRangeDb);
     dsp::ramp(block, gain, next);
     gain = next;
-    const StereoSpan out = track.at(startFrame + index * kBlockFrames, kBlockFrames);
+    // A drum's attack is shorter than a block, so attacks are followed sample by sample.
+    if (amp.rise(frame * kFrameSec, heldSec) < 1) {
+      for (int i = 0; i < Playhead::kBlockFrames; ++i)
+        block[i] *= amp.rise((frame + i) * kFrameSec, heldSec);
+    }
+    const StereoSpan out = track.at(startFrame + frame, block.size());
     dsp::addScaled(block, pan.left, out.left);
     dsp::addScaled(block, pan.right, out.right);
   }

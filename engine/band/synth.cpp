@@ -20,9 +20,11 @@ constexpr double kUnisonWidth = 0.8;
 constexpr double kUnisonJitterCycles = 0.08;
 constexpr float kSilentGain = 1e-4f;
 
-constexpr double kProbeSec = 0.35;
+/** A patch's loudness is measured on one note of this length for every so many keys. */
+constexpr double kProbeSec = 0.7;
+constexpr int kKeysPerProbe = 6;
 /** Lower notes are not turned up to make good what the ear loses: they would swamp the mix. */
-constexpr int kLowestProbeKey = 40;
+constexpr float kLowestProbeKey = 42;
 /** Nor is a note that the filter all but removes. */
 constexpr double kQuietestProbeLufs = -24;
 
@@ -139,11 +141,14 @@ SynthPatch::SynthPatch(const Json& json) {
 }
 
 void Synth::play(const Note& note, Track& track) {
-  render(patch_, note, calibration(note.key()) * velocityGain(note.velocity), track);
+  const float place = std::max(note.pitchMidi, kLowestProbeKey) / kKeysPerProbe;
+  const int below = static_cast<int>(place);
+  const float gain = std::lerp(calibration(below * kKeysPerProbe),
+                               calibration((below + 1) * kKeysPerProbe), place - below);
+  render(patch_, note, gain * velocityGain(note.velocity), track);
 }
 
 float Synth::calibration(int key) {
-  key = std::max(key, kLowestProbeKey);
   if (const auto found = calibrations_.find(key); found != calibrations_.end())
     return found->second;
   // A short note stands for a long one once its slow swell and its beating are taken out.

@@ -42,7 +42,7 @@ class Synth : public Instrument {
   void play(const Note& note, Track& track) override;
 
  private:
-  /** The gain that brings this patch to the reference loudness around a key. */
+  /** The gain that brings this patch to the reference loudness on a key. */
   float calibration(int key);
 
   SynthPatch patch_;

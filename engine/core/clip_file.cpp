@@ -22,6 +22,7 @@ static_assert(std::endian::native == std::endian::little);
 struct Header {
   std::array<char, 8> magic;
   int32_t frames, channels;
+  int32_t framesInverted = ~frames;
 };
 
 struct Block {
@@ -94,7 +95,8 @@ ClipReader::ClipReader(const std::filesystem::path& path) : file_(path) {
   file_.read(0, std::as_writable_bytes(std::span(&header, 1)));
   frames_ = header.frames;
   channels_ = header.channels;
-  if (header.magic != kMagic || frames_ < 0 || channels_ < 2 || channels_ > 3) file_.damaged();
+  if (header.magic != kMagic || header.framesInverted != ~frames_) file_.damaged();
+  if (frames_ < 0 || channels_ < 2 || channels_ > 3) file_.damaged();
   const uint64_t blocks = (static_cast<uint64_t>(frames_) + kBlockFrames - 1) / kBlockFrames;
   if (file_.size() != sizeof(Header) + blocks * channels_ * sizeof(Block)) file_.damaged();
 }

@@ -1,19 +1,15 @@
 /** The plain line, or the plain beat, on which all instruments are made equally loud. */
 import path from 'node:path';
 import { openEngine } from '../../desktop/engine';
-import { measureLoudness } from '../../test/loudness';
-import type {
-  BandClip,
-  Instrument,
-  PlayedNote,
-} from '../../src/music/arranger/bandClip';
+import { measureLoudness } from '../../test/sound';
+import type { Instrument, PlayedNote } from '../../src/music/arranger/bandClip';
 
 /** The synthesisers hold the same two figures, in engine/band/instrument.h. */
 export const REFERENCE_LUFS = -23;
 const VELOCITY = 0.75;
 
-/** Long enough for the clip and the mix's closing fade. */
-const REFERENCE_SEC = 9;
+/** Keeps the mix's closing fade clear of the last note. */
+const TAIL_SEC = 2;
 
 const BEAT_SEC = 0.5;
 const LINE_STEPS = [-7, -5, -3, 0, 2, 4, 7, 5, 1, -2, -4, -1];
@@ -45,43 +41,39 @@ function backbeat(): PlayedNote[] {
   ]).flat();
 }
 
-export function referenceClip(
-  instrument: Instrument,
-  middleKey = 60,
-): BandClip {
-  const drums = instrument.kind === 'kit' || instrument.kind === 'drumMachine';
-  return {
-    seed: 1,
-    beatSec: BEAT_SEC,
-    firstBeatSec: 0,
-    roomSec: 1,
-    parts: [
-      {
-        instrument,
-        channel: { gainDb: 0 },
-        notes: drums ? backbeat() : line(middleKey),
-      },
-    ],
-  };
-}
-
-/** In LUFS, played by the engine into the folder `scratch`. */
-export async function referenceLoudness(
+/** Plays notes with no effect and no change of level, and returns the FLAC file made in `scratch`. */
+export async function playAlone(
   scratch: string,
   instrument: Instrument,
-  middleKey?: number,
-): Promise<number> {
+  notes: PlayedNote[],
+): Promise<string> {
   const engine = openEngine(scratch);
-  await engine.play(referenceClip(instrument, middleKey), 'reference.clip');
+  const parts = [{ instrument, channel: { gainDb: 0 }, notes }];
+  await engine.play(
+    { seed: 1, beatSec: BEAT_SEC, firstBeatSec: 0, roomSec: 1, parts },
+    'alone.clip',
+  );
   await engine.mix(
     {
-      durationSec: REFERENCE_SEC,
+      durationSec:
+        TAIL_SEC +
+        Math.max(...notes.map(({ startSec, durSec }) => startSec + durSec)),
       vocals: [],
-      band: [{ startSec: 0, clip: 'reference.clip' }],
+      band: [{ startSec: 0, clip: 'alone.clip' }],
       tags: {},
       gains: { vocalsDb: 0, bandDb: 0 },
     },
-    'reference.flac',
+    'alone.flac',
   );
-  return measureLoudness(path.join(scratch, 'reference.flac')).lufs;
+  return path.join(scratch, 'alone.flac');
+}
+
+export async function referenceLoudness(
+  scratch: string,
+  instrument: Instrument,
+  middleKey = 60,
+): Promise<number> {
+  const drums = instrument.kind === 'kit' || instrument.kind === 'drumMachine';
+  const notes = drums ? backbeat() : line(middleKey);
+  return measureLoudness(await playAlone(scratch, instrument, notes)).lufs;
 }
