@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { name } from './app.json';
+import { openPhone } from './src/platform/phone/platform';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = openPhone();
+
+function Linnet() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(name, () => Linnet);

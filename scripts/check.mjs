@@ -44,6 +44,7 @@ const CHECKS = {
     ],
   ],
   unit: [['npx', 'jest']],
+  bundles: [['node', 'scripts/bundles.mjs']],
   browser: [['npx', 'playwright', 'test']],
 };
 

@@ -1,0 +1,19 @@
+/** The system's language model: Foundation Models on iOS, Gemini Nano on Android. */
+import type { LanguageModel } from '../languageModel';
+import { runSystem } from './system';
+
+export const languageModel: LanguageModel = {
+  availability: async language =>
+    (await runSystem('findModel', { language })).availability,
+  async ask({ answerSoFar = '', prompt, ...question }, signal) {
+    const answer = await runSystem(
+      'askModel',
+      { ...question, prompt: `${prompt}\n\n${answerSoFar}` },
+      signal,
+    );
+    // Neither system lets us start its answer, so it may repeat the start that it was shown.
+    return answer.kind === 'text' && answer.text.startsWith(answerSoFar)
+      ? { kind: 'text', text: answer.text.slice(answerSoFar.length) }
+      : answer;
+  },
+};

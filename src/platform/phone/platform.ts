@@ -1,0 +1,26 @@
+/** The phone's adapters, wired together. */
+import { createEngine } from '../engine';
+import type { Platform } from '../platform';
+import { openDatabase } from './database';
+import { files, HOME } from './files';
+import { images } from './images';
+import { languageModel } from './languageModel';
+import { Playback } from './Playback';
+import { recognition } from './recognition';
+import NativeEngine from './specs/NativeEngine';
+import { runSystem } from './system';
+
+export function openPhone(): Platform {
+  return {
+    database: openDatabase(),
+    engine: createEngine(NativeEngine, async () => ({
+      home: HOME,
+      assets: (await runSystem('findAssets', {})).path,
+    })),
+    files,
+    images,
+    languageModel,
+    recognition,
+    Playback,
+  };
+}
