@@ -92,21 +92,13 @@ export function* compose(
   pronouncer: Pronouncer,
   seed: number,
 ): Work<Score> {
-  const stanzas = yield* readLyrics(proposal, pronouncer);
+  const { passages, ...settings } = proposal;
+  const stanzas = yield* readLyrics({ ...settings, passages }, pronouncer);
   const [fault] = checkSettings(proposal);
   if (fault) {
     throw fault.problem;
   }
-  const {
-    title,
-    format,
-    answer,
-    styleId,
-    voiceId,
-    mood,
-    language,
-    durationSec,
-  } = proposal;
+  const { format, voiceId, mood, durationSec } = settings;
   const brief = briefFor(proposal, stanzas);
   const { style, metre } = brief;
   const form = planForm(yield* fitLyrics(brief, durationSec), durationSec);
@@ -134,18 +126,5 @@ export function* compose(
     form,
     Math.floor(toBeats(metre, durationSec)),
   );
-  return {
-    title,
-    format,
-    answer,
-    styleId,
-    voiceId,
-    mood,
-    language,
-    durationSec,
-    seed,
-    key,
-    ...metre,
-    ...music,
-  };
+  return { ...settings, seed, key, ...metre, ...music };
 }

@@ -8,7 +8,7 @@ import type { Random } from '../random';
 import type { Key } from '../score/key';
 import type { Chord } from '../score/score';
 import type { Harmony, Progression } from '../styles/style';
-import { barSeconds, type Metre } from './metre';
+import { barSeconds, beatsBetweenAccents, type Metre } from './metre';
 import type { Role } from './parts';
 
 /** A song's chords, as symbols in its key. A progression holds the chords of each of its bars. */
@@ -133,8 +133,7 @@ export function closeAt(
   landing: number,
 ): Chord[] {
   const last = chords.at(-1)!;
-  const unit =
-    metre.beatsPerBar % 2 ? metre.beatsPerBar : metre.beatsPerBar / 2;
+  const unit = beatsBetweenAccents(metre);
   const beat = Math.max(0, Math.floor(landing / unit) * unit);
   return [
     ...leadTo(metre, changes, chords, beat),

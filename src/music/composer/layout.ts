@@ -2,7 +2,13 @@
 import { countSyllables } from '../lyrics/rhyme';
 import { cheapest, roundUp, sum } from './arithmetic';
 import type { Brief, Lyric } from './brief';
-import { gridFor, toBeats, toSeconds, type Grid } from './metre';
+import {
+  beatsBetweenAccents,
+  gridFor,
+  toBeats,
+  toSeconds,
+  type Grid,
+} from './metre';
 import { cuesOf, splitForBreath, type Cue } from './phrases';
 
 /** `beat` counts from the section's start. The notes may begin a pickup before it. */
@@ -118,6 +124,30 @@ type Setting = {
   closes: boolean;
 };
 
+type Breath = Pick<Phrase, 'lineIndex' | 'cues'>;
+
+/** Where no line ends on a name that should be held, the first line that has it breaks after it. */
+function breathsOf(
+  lyrics: Lyric[],
+  most: number,
+  holdsName: boolean,
+): Breath[] {
+  const named = holdsName ? lyrics.filter(({ featured }) => featured >= 0) : [];
+  const endsOnName = named.some(
+    ({ words, featured }) => featured === words.length - 1,
+  );
+  return lyrics.flatMap((lyric, lineIndex) => {
+    const all = cuesOf(lyric);
+    const cut =
+      lyric === named[0] && !endsOnName
+        ? all.findIndex(cue => cue.featured && cue.endsWord) + 1
+        : 0;
+    return [all.slice(0, cut), all.slice(cut)]
+      .flatMap(half => splitForBreath(half, most))
+      .map(cues => ({ lineIndex, cues }));
+  });
+}
+
 export function layOut(
   brief: Brief,
   pacing: Pacing,
@@ -129,48 +159,32 @@ export function layOut(
   const grid = gridFor(metre, pacing.shortestNoteSec);
   const regular = pacing.packing === 'regular';
   const most = regular ? capacity(brief, pacing, phraseBeats) : MOST_SYLLABLES;
-  const unit =
-    pacing.packing === 'beats'
-      ? 1
-      : beatsPerBar % 2
-        ? beatsPerBar
-        : beatsPerBar / 2;
+  const unit = pacing.packing === 'beats' ? 1 : beatsBetweenAccents(metre);
   const gap = Math.max(grid.step, toBeats(metre, 1 / pacing.rate));
-  const named =
-    holdsName && regular ? lyrics.filter(({ featured }) => featured >= 0) : [];
-  const broken = named.some(
-    ({ words, featured }) => featured === words.length - 1,
-  )
-    ? undefined
-    : named[0];
+  const breaths = breathsOf(lyrics, most, holdsName && regular);
 
-  const mostBeforeRest = 1 + (phraseBeats / 2 + grid.pickup) / gap;
+  // A cadence or a name with too many syllables before it to be held takes twice the bars.
+  const name = breaths.filter(({ cues }) => cues.at(-1)!.featured).at(-1);
+  const isCrowded = (breath: Breath): boolean => {
+    const sung = (breath.cues.length - 1) * gap;
+    return (
+      (closes &&
+        breath === breaths.at(-1) &&
+        sung > phraseBeats / 2 + grid.pickup) ||
+      (holdsName && breath === name && sung > phraseBeats / 2 - grid.pickup)
+    );
+  };
 
   const phrases: Phrase[] = [];
   let beat = opensSong
     ? roundUp(toBeats(metre, FIRST_NOTE_SEC) + grid.pickup, unit)
     : 0;
-  lyrics.forEach((lyric, lineIndex) => {
-    const all = cuesOf(lyric);
-    const cut =
-      lyric === broken
-        ? all.findIndex(cue => cue.featured && cue.endsWord) + 1
-        : 0;
-    for (const cues of [all.slice(0, cut), all.slice(cut)].flatMap(half =>
-      splitForBreath(half, most),
-    )) {
-      const beats = regular
-        ? phraseBeats
-        : roundUp((cues.length - 1) * gap + grid.tail, unit);
-      phrases.push({ beat, beats, lineIndex, cues });
-      beat += beats;
-    }
-  });
-  // A cadence with too many syllables to come to rest takes twice the bars.
-  const last = phrases.at(-1)!;
-  if (closes && !isHurried(pacing) && last.cues.length > mostBeforeRest) {
-    beat += last.beats;
-    last.beats *= 2;
+  for (const breath of breaths) {
+    const beats = regular
+      ? phraseBeats * (!isHurried(pacing) && isCrowded(breath) ? 2 : 1)
+      : roundUp((breath.cues.length - 1) * gap + grid.tail, unit);
+    phrases.push({ beat, beats, ...breath });
+    beat += beats;
   }
   return { phrases, bars: Math.ceil(beat / beatsPerBar), grid };
 }

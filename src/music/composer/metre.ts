@@ -29,6 +29,11 @@ export function barSeconds(metre: Metre): number {
   return toSeconds(metre, metre.beatsPerBar);
 }
 
+/** Half a bar of 4/4, or a whole bar of 3/4. */
+export function beatsBetweenAccents({ beatsPerBar }: Metre): number {
+  return beatsPerBar % 2 ? beatsPerBar : beatsPerBar / 2;
+}
+
 const nearestPowerOfTwo = (value: number): number =>
   2 ** Math.round(Math.log2(value));
 

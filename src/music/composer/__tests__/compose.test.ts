@@ -45,6 +45,14 @@ describe.each(SEEDS)('a full song from seed %i', seed => {
     expect(mean(together)).toBeGreaterThan(0.7);
   });
 
+  test('ends rhyming lines on the same beat of the bar', () => {
+    const [late, hill, gate, still] = first.lines.map(
+      ({ words, notes }) =>
+        notes.find(({ wordIndex }) => wordIndex === words.length - 1).beat % 4,
+    );
+    expect([gate, still]).toEqual([late, hill]);
+  });
+
   test('starts singing soon, and has a tune wherever nobody sings', () => {
     expect(secondsAt(score, first.beat)).toBeLessThan(8);
     expect(
