@@ -21,7 +21,7 @@ struct Compressor {
   float thresholdDb, ratio, mostDb;
   double smoothingSec;
 };
-constexpr Compressor kDeEsser{kVowelDb - 7, 3, 8, 0.004};
+constexpr Compressor kDeEsser{kVowelDb - 5, 3, 8, 0.004};
 constexpr Compressor kLeveller{kVowelDb + 2, 2, 8, 0.06};
 /** The room and the echo step back while there are words, and bloom in the rests. */
 constexpr Compressor kReverbDucker{kVowelDb - 14, 2, 4, 0.05};

@@ -66,7 +66,7 @@ Landmarks findLandmarks(const Chant& chant, const Phrase& phrase) {
     marks.vowelDb.push_back(along(heldDb, frame));
 
   if (const auto& shadow = phrase.shadow) {
-    const SungVowel unsung{shadow->fromToken, shadow->toToken, false, 0, 0};
+    const SungVowel unsung{shadow->fromToken, shadow->toToken, false, 0, 0, 0};
     const VowelFrames found = findVowel(chant, sonority, unsung, marks.vowels.back().last);
     marks.end =
         std::min<int>(found.last, found.first + std::lround(shadow->soundsSec / kChantFrameSec));

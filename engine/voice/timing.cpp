@@ -90,7 +90,8 @@ Timing mapTime(const Chant& chant, const Phrase& phrase, const Landmarks& marks)
     const double spillSec = closes ? std::min(wantedSec, phrase.latestSec - endSec) : 0;
     const double share = std::min(closes ? kMostClosingShare : kMostConsonantShare,
                                   wantedSec / (wantedSec + kVowelClaimSec));
-    const double vowelEndSec = endSec - std::min(wantedSec - spillSec, share * (endSec - startSec));
+    const double noteSec = endSec - std::max(startSec, phrase.vowels[i].lastNoteSec);
+    const double vowelEndSec = endSec - std::min(wantedSec - spillSec, share * noteSec);
     endSec += spillSec;
     placeVowel(marks.vowels[i], phrase.vowels[i].glides, startSec, vowelEndSec, timing);
     after.place(vowelEndSec, endSec, timing);

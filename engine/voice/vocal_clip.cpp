@@ -32,13 +32,14 @@ Phrase readPhrase(const Json& json) {
   phrase.tokens = readSome(json["tokens"], readToken);
   phrase.earliestSec = seconds(json["earliestSec"]);
   const int lastToken = static_cast<int>(phrase.tokens.size()) - 1;
-  SungVowel latest{0, 1, false, 0, phrase.earliestSec};
+  SungVowel latest{0, 1, false, 0, 0, phrase.earliestSec};
   phrase.vowels = readSome(json["vowels"], [&](const Json& vowel) {
     latest.fromToken = vowel["fromToken"].integer(latest.toToken, lastToken);
     latest.toToken = vowel["toToken"].integer(latest.fromToken + 2, lastToken);
     latest.glides = vowel["glides"].boolean();
     latest.startSec = seconds(vowel["startSec"], latest.endSec);
-    latest.endSec = seconds(vowel["endSec"], latest.startSec + kShortestSec);
+    latest.lastNoteSec = seconds(vowel["lastNoteSec"], latest.startSec);
+    latest.endSec = seconds(vowel["endSec"], latest.lastNoteSec + kShortestSec);
     return latest;
   });
   if (json.has("shadow")) {

@@ -17,7 +17,7 @@ struct Token {
 struct SungVowel {
   int fromToken, toToken;
   bool glides;
-  double startSec, endSec;
+  double startSec, lastNoteSec, endSec;
 };
 
 struct ShadowVowel {

@@ -18,7 +18,8 @@ const std::string kSeat = R"({
   "phrases": [{
     "tokens": [{"symbol": "$"}, {"symbol": "s"}, {"symbol": "ˈ"}, {"symbol": "i"}, {"symbol": "t"},
                {"symbol": "ˈ"}, {"symbol": "ɪ"}, {"symbol": "!"}, {"symbol": "$"}],
-    "vowels": [{"fromToken": 2, "toToken": 4, "glides": false, "startSec": 0.3, "endSec": 2.3}],
+    "vowels": [{"fromToken": 2, "toToken": 4, "glides": false,
+                "startSec": 0.3, "lastNoteSec": 0.3, "endSec": 2.3}],
     "shadow": {"fromToken": 5, "toToken": 7, "soundsSec": 0},
     "earliestSec": 0, "latestSec": 2.38}],
   "breaths": [], "backing": [],
@@ -107,7 +108,7 @@ TEST(Sing, TimeRunsForwardForAnyNotes) {
       const int from = static_cast<int>(phrase.tokens.size());
       phrase.tokens.insert(phrase.tokens.end(), {{"ˈ"}, {vowels[random.bits() % vowels.size()]}});
       const double durSec = 0.05 * std::pow(80, random.unit());
-      phrase.vowels.push_back({from, from + 2, false, sec, sec + durSec});
+      phrase.vowels.push_back({from, from + 2, false, sec, sec, sec + durSec});
       part.notes.push_back({sec, durSec, 40 + 40 * random.unit(), 1, 0.5, 0, 3});
       phrase.latestSec = sec += durSec;
     }

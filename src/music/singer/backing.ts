@@ -14,19 +14,19 @@ type Singer = Pick<VocalPart, 'gainDb' | 'pan' | 'lateSec' | 'formantScale'> & {
 export type Choir = readonly Singer[];
 
 export const CHORUS: Choir = [
-  { gainDb: -14, pan: -0.7, lateSec: 0.014, formantScale: 0.98 },
-  { gainDb: -12, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
+  { gainDb: -15, pan: -0.7, lateSec: 0.014, formantScale: 0.98 },
+  { gainDb: -13, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
 ];
 export const LAST_CHORUS: Choir = [
-  { gainDb: -14, pan: -0.85, lateSec: 0.014, formantScale: 0.98 },
-  { gainDb: -14, pan: 0.85, lateSec: 0.02, formantScale: 1.015 },
-  { gainDb: -11, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
-  { gainDb: -12, pan: -0.5, lateSec: 0.011, formantScale: 0.97, side: 'below' },
+  { gainDb: -15, pan: -0.85, lateSec: 0.014, formantScale: 0.98 },
+  { gainDb: -15, pan: 0.85, lateSec: 0.02, formantScale: 1.015 },
+  { gainDb: -12, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
+  { gainDb: -13, pan: -0.5, lateSec: 0.011, formantScale: 0.97, side: 'below' },
 ];
 
 /** The words are left to the lead. */
 const CONSONANTS_DB = -9;
-const PRESENCE_DB = -3;
+const PRESENCE_DB = -5;
 /** Backing singers sing plainer than the lead, and may go a little outside its range. */
 const ORNAMENT_SHARE = 0.4;
 const EXTRA_RANGE_SEMITONES = 3;

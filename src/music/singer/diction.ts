@@ -4,11 +4,11 @@ import type { Token } from './vocalClip';
 
 /** Sung consonants against spoken ones. The symbols cover every language's. */
 const CONSONANTS = [
-  { symbols: 'szʃʒɕʂ', stretch: 1.15, gainDb: 1 },
-  { symbols: 'fvθðhxçχɸβɣ', stretch: 1.25, gainDb: 6 },
+  { symbols: 'szʃʒɕʂ', stretch: 1.25, gainDb: 3 },
+  { symbols: 'fvθðhxçχɸβɣ', stretch: 1.25, gainDb: 9 },
   { symbols: 'mnŋɲɳɴ', stretch: 1.4, gainDb: 2 },
   { symbols: 'wjlɹɥʎʁʋɻ', stretch: 1.4, gainDb: 4 },
-  { symbols: 'ptkbdɡʈɖcɟq', stretch: 1.05, gainDb: 6 },
+  { symbols: 'ptkbdɡʈɖcɟq', stretch: 1.05, gainDb: 8 },
   { symbols: 'ʧʤʦʣʨʥ', stretch: 1.05, gainDb: 2 },
 ];
 /** Speakers swallow a closing stop, where singers release it, a voiced one with a trace of a vowel. */
@@ -25,7 +25,7 @@ export const SHADOW_VOWEL: readonly Token[] = [
   { symbol: 'ɪ' },
 ];
 /** The consonants on either side spread into a break. */
-export const WORD_BREAK: Token = { symbol: ' ', gainDb: 3 };
+export const WORD_BREAK: Token = { symbol: ' ', gainDb: 5 };
 
 export type Spelling = {
   onset: Token[];

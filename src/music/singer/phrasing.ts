@@ -80,7 +80,10 @@ function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
   const vowels: SungVowel[] = [];
   notes.forEach(({ syllable, wordIndex, melisma, startSec, endSec }, index) => {
     if (melisma) {
-      vowels[vowels.length - 1].endSec = endSec;
+      Object.assign(vowels[vowels.length - 1], {
+        lastNoteSec: startSec,
+        endSec,
+      });
       return;
     }
     if (index > 0 && notes[index - 1].wordIndex !== wordIndex) {
@@ -90,7 +93,14 @@ function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
     const fromToken = tokens.length + onset.length;
     const toToken = fromToken + vowel.length;
     tokens.push(...onset, ...vowel, ...coda);
-    vowels.push({ fromToken, toToken, glides, startSec, endSec });
+    vowels.push({
+      fromToken,
+      toToken,
+      glides,
+      startSec,
+      lastNoteSec: startSec,
+      endSec,
+    });
   });
   const soundsSec = shadowSecAfter(tokens[tokens.length - 1]);
   const shadow =

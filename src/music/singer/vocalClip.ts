@@ -11,6 +11,8 @@ export type SungVowel = {
   /** A diphthong is held on its first part. */
   glides: boolean;
   startSec: number;
+  /** When its last note starts, which is later only in a melisma. */
+  lastNoteSec: number;
   endSec: number;
 };
 

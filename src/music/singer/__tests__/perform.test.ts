@@ -70,6 +70,7 @@ test('holds one vowel over a melisma, and releases a closing stop', () => {
   const [{ vowels, shadow }] = clip.phrases;
   expect(vowels).toHaveLength(1);
   expect(vowels[0].endSec - vowels[0].startSec).toBeCloseTo(secondsAt(song, 3));
+  expect(vowels[0].lastNoteSec).toBe(clip.lead.notes[2].startSec);
   expect(shadow).toMatchObject({ fromToken: 5 });
 });
 
