@@ -7,8 +7,8 @@ import { ASSETS, ROOT } from './folders';
 const ADDON = path.join(ROOT, 'build', 'engine', 'linnet.node');
 
 export function openEngine(home: string): Engine {
-  return createEngine(createRequire(ADDON)(ADDON), {
+  return createEngine(createRequire(ADDON)(ADDON), async () => ({
     assets: ASSETS,
     home: path.resolve(home),
-  });
+  }));
 }

@@ -10,8 +10,8 @@ namespace {
 
 /** The lead's levels between which the dip goes from nothing to its full depth. */
 constexpr double kQuietLeadDb = -52, kFullLeadDb = -34;
-constexpr double kWholeDipDb = -1, kSpeechDipDb = -4.5;
-constexpr double kSpeechLowHz = 700, kSpeechHighHz = 6000;
+constexpr double kWholeDipDb = -1, kSpeechDipDb = -6;
+constexpr double kSpeechLowHz = 700, kSpeechHighHz = 9000;
 constexpr int kHalfTaps = 48;
 
 /** One half of a linear-phase band-pass, from its centre outwards. */

@@ -14,7 +14,7 @@ namespace {
 namespace fs = std::filesystem;
 
 constexpr double kTargetLufs = -14;
-constexpr double kVocalsOverBandLu = 2;
+constexpr double kVocalsOverBandLu = 3;
 /** If limiting costs more loudness than this, the song is mastered again with more gain. */
 constexpr double kToleranceLu = 0.6;
 /** Limiting takes back part of any gain, so each new try adds this many times the shortfall. */

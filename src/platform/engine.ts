@@ -41,12 +41,13 @@ export type EngineBinding = {
   run(command: string, request: string): Promise<string>;
 };
 
-/** `folders` are absolute: the shipped assets, and the home that paths are relative to. */
+/** The folders are absolute: the shipped assets, and the home that paths are relative to. */
 export function createEngine(
   binding: EngineBinding,
-  folders: { assets: string; home: string },
+  findFolders: () => Promise<{ assets: string; home: string }>,
 ): Engine {
   async function run<T>(command: string, request: object): Promise<T> {
+    const folders = await findFolders();
     return JSON.parse(
       await binding.run(command, JSON.stringify({ ...request, folders })),
     );

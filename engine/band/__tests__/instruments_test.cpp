@@ -57,7 +57,7 @@ TEST(Sampler, PlaysInTune) {
 }
 
 TEST(Sampler, AHarderNoteIsLouderAndBrighter) {
-  for (const int program : {0, 4, 25}) {
+  for (const int program : {0, 24, 25}) {
     const Samples soft = played(sampled(program), 60, 0.3, 0.3f),
                   hard = played(sampled(program), 60, 0.3, 1);
     const double louder = levelDb(hard) - levelDb(soft);

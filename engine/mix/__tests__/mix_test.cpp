@@ -85,7 +85,7 @@ TEST(Limiter, CatchesPeaksBetweenSamplesAndDoesNotDistortBass) {
 }
 
 TEST(Ducker, DipsSpeechFrequenciesMostAndOnlyUnderTheLead) {
-  for (const auto& [hz, dipDb] : {std::pair{80.0, -1.3}, {2500.0, -5.5}, {12000.0, -1.0}}) {
+  for (const auto& [hz, dipDb] : {std::pair{80.0, -1.4}, {2500.0, -7.0}, {12000.0, -1.0}}) {
     Track band{sine(hz, 2), sine(hz, 2)};
     mix::duck(band.whole(), between(sine(300, 1, 0.1), 0, 2));
     EXPECT_NEAR(toneDb(between(band.left, 0.2, 0.9), hz), dipDb, 0.4);
