@@ -9,7 +9,7 @@ const SMALL_PHONE = { width: 320, height: 640 };
 const SETTLE_MS = 700;
 
 const LOOKS = [
-  { name: 'light', fontScale: 1, options: {} },
+  { name: 'light', fontScale: 1, options: { deviceScaleFactor: 2 } },
   {
     name: 'dark',
     fontScale: 1,

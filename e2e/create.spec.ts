@@ -18,6 +18,14 @@ test('each step refuses what is wrong, beside its field', async ({ app }) => {
 
   await app.press('Generate');
   await expect(app.alert()).toContainText(/These words need \d+ seconds/);
+  const lastSection = app.field('Words of section 4');
+  const message = await app.alert().innerText();
+  await lastSection.fill('Come home');
+  await expect(app.alert()).not.toHaveText(message);
+  await expect(lastSection).toBeInViewport();
+  await app.button('Repeat the chorus').scrollIntoViewIfNeeded();
+  await app.press('Generate');
+  await expect(app.alert()).toBeInViewport();
   await app.field('Length in seconds').fill('');
 
   await app.field('Key').fill('H');

@@ -46,6 +46,7 @@ export function CreateScreen({
   const cramped = useCramped();
   const typing = useKeyboardOpen();
   const { name, drawing, Body } = STEPS[flow.index];
+  const { refusal } = flow;
   const place = { step: flow.index + 1, steps: STEPS.length };
 
   function back(): void {
@@ -78,18 +79,20 @@ export function CreateScreen({
       }
       footer={<Actions flow={flow} writer={writer} />}
     >
-      <ScrollBody pageKey={name}>
+      <ScrollBody pageKey={name} errorKey={refusal ?? writer.error ?? null}>
         {!cramped && !typing && <LineDrawing name={drawing} />}
         <FadeIn key={name} style={styles.step}>
           <Heading above={t(`${name}.name`)} title={t(`${name}.title`)} />
           {unsaved && <Notice kind="error" message={t('unsaved')} />}
-          {flow.failure && <Notice kind="error" message={flow.failure} />}
+          {refusal?.failure && (
+            <Notice kind="error" message={refusal.failure} />
+          )}
           <Body
             draft={draft}
             brief={brief}
             mode={mode}
             writer={writer}
-            errors={flow.errors}
+            errors={refusal?.errors ?? {}}
           />
         </FadeIn>
       </ScrollBody>

@@ -14,7 +14,8 @@ import { STEPS } from './steps/steps';
 /** Why the last try at going on was refused. It is shown until the draft changes. */
 type Refusal = { draft: Draft; errors: Errors; failure?: string };
 
-export type Flow = Omit<Refusal, 'draft'> & {
+export type Flow = {
+  refusal: Refusal | undefined;
   index: number;
   starting: boolean;
   back(): void;
@@ -55,8 +56,7 @@ export function useFlow(
   });
 
   return {
-    errors: {},
-    ...(refusal?.draft === draft && refusal),
+    refusal: refusal?.draft === draft ? refusal : undefined,
     index,
     starting: start.isPending,
     back: () => editDraft({ step: STEPS[index - 1].name }),

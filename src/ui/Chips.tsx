@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CORNER, SIZE, SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
-import type { Choice } from './choice';
+import { RadioGroup } from './RadioGroup';
+import type { Choice } from './RadioGroup';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import type { Labels } from './Labelled';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export function Chips<T extends string>({
   hint,
@@ -23,35 +23,25 @@ export function Chips<T extends string>({
 }
 
 /** The chips alone, for a place that shows their label itself. */
-export function ChipGroup<T extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: Choice<T>): ReactElement {
+export function ChipGroup<T extends string>(choice: Choice<T>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(option => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            label={option.label}
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, chosen && styles.chosen]}
-          >
-            {chosen && <Icon name="check" size={SIZE.smallIcon} />}
-            <Text tone={chosen ? 'ink' : 'secondary'} style={styles.label}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-      <View style={styles.lastRowRest} />
-    </View>
+    <RadioGroup
+      {...choice}
+      style={styles.group}
+      optionStyle={styles.chip}
+      chosenStyle={styles.chosen}
+      trailing={<View style={styles.lastRowRest} />}
+    >
+      {(label, chosen) => (
+        <>
+          {chosen && <Icon name="check" size={SIZE.smallIcon} />}
+          <Text tone={chosen ? 'ink' : 'secondary'} style={styles.label}>
+            {label}
+          </Text>
+        </>
+      )}
+    </RadioGroup>
   );
 }
 

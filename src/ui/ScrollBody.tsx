@@ -4,6 +4,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useMemo,
   useRef,
 } from 'react';
 import type { ComponentRef, ReactElement, ReactNode, RefObject } from 'react';
@@ -17,29 +18,35 @@ const TOGETHER_MS = 100;
 export type Scroller = ComponentRef<typeof ScrollView>;
 type Box = ComponentRef<typeof View>;
 
-const RevealContext = createContext<((box: Box) => void) | null>(null);
+const RevealContext = createContext<{ reveal(box: Box): void } | null>(null);
 
 /** The view that takes this ref is scrolled into sight whenever it has a new message. */
 export function useRevealed(
   message: string | undefined,
 ): RefObject<Box | null> {
-  const reveal = useContext(RevealContext);
+  const body = useContext(RevealContext);
   const box = useRef<Box>(null);
   useEffect(() => {
     if (message && box.current) {
-      reveal?.(box.current);
+      body?.reveal(box.current);
     }
-  }, [message, reveal]);
+  }, [message, body]);
   return box;
 }
 
 type Props = {
   /** The body goes back to its top when this changes. */
   pageKey?: string;
+  /** Errors are scrolled to again when this changes, and not at all while it is null. */
+  errorKey?: unknown;
   children: ReactNode;
 };
 
-export function ScrollBody({ pageKey, children }: Props): ReactElement {
+export function ScrollBody({
+  pageKey,
+  errorKey,
+  children,
+}: Props): ReactElement {
   const page = usePageStyle();
   const scroller = useRef<Scroller>(null);
   const content = useRef<Box>(null);
@@ -57,6 +64,10 @@ export function ScrollBody({ pageKey, children }: Props): ReactElement {
       );
     }
   }, []);
+  const body = useMemo(
+    () => (errorKey === null ? null : { reveal }),
+    [errorKey, reveal],
+  );
   useEffect(() => {
     if (Date.now() - revealedAtMs.current > TOGETHER_MS) {
       scroller.current?.scrollTo({ y: 0, animated: false });
@@ -77,7 +88,7 @@ export function ScrollBody({ pageKey, children }: Props): ReactElement {
         collapsable={false}
         style={[page, styles.fill, styles.body]}
       >
-        <RevealContext value={reveal}>{children}</RevealContext>
+        <RevealContext value={body}>{children}</RevealContext>
       </View>
     </ScrollView>
   );

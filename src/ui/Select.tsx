@@ -3,11 +3,11 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { CORNER, SIZE, SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
-import type { Choice } from './choice';
+import { RadioGroup } from './RadioGroup';
+import type { Choice } from './RadioGroup';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import type { Labels } from './Labelled';
-import { OptionList } from './OptionList';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -50,13 +50,21 @@ export function Menu<T extends string>({
         <Icon name="down" size={SIZE.smallIcon} />
       </Touchable>
       <Sheet visible={open} title={choice.label} onClose={() => setOpen(false)}>
-        <OptionList
+        <RadioGroup
           {...choice}
           onChange={value => {
             setOpen(false);
             onChange(value);
           }}
-        />
+          optionStyle={styles.option}
+        >
+          {(label, chosen) => (
+            <>
+              <Text style={styles.value}>{label}</Text>
+              {chosen && <Icon name="check" />}
+            </>
+          )}
+        </RadioGroup>
       </Sheet>
     </>
   );
@@ -70,6 +78,15 @@ const useStyles = themedStyles(palette => ({
     borderWidth: STROKE.outline,
     borderRadius: CORNER,
     borderColor: palette.tertiary,
+  },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: STROKE.hairline,
+    borderColor: palette.rule,
   },
   value: { flexShrink: 1 },
 }));
