@@ -23,15 +23,18 @@ for (const platform of ['ios', 'android']) {
     ],
     ...[
       `--platform=${platform}`,
+      `--assets-dest=${folder}`,
       `--bundle-output=${bundle}`,
       `--sourcemap-output=${bundle}.map`,
     ],
   ]);
   runQuietly([HERMES, '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
 
-  /** @type {string[]} */
-  const sources = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources;
-  const files = sources.map(source => path.relative(ROOT, source));
+  /** @type {{ sections: { map: { sources: string[] } }[] }} */
+  const { sections } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  const files = sections
+    .flatMap(({ map }) => map.sources)
+    .map(source => path.relative(ROOT, source));
   const strays = files.filter(file => NOT_FOR_PHONES.test(file));
   if (strays.length > 0 || !files.includes('App.tsx')) {
     console.error(
