@@ -50,6 +50,9 @@ export class App {
   }
 
   async expectPlaying() {
+    // A job that fails should show its message in the report, and not run out the clock.
+    await expect(this.button('Pause').or(this.alert())).toBeVisible(PATIENT);
+    await expect(this.alert()).toHaveText([]);
     await expect(this.button('Pause')).toBeVisible(PATIENT);
     await expect.poll(this.seconds).toBeGreaterThan(await this.seconds());
   }

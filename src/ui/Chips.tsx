@@ -63,7 +63,7 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.rule,
   },
   chosen: { paddingHorizontal: SPACE.sm, borderColor: palette.ink },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
   // Full rows are justified, like text, and the last is not.
   lastRowRest: { flexGrow: 100, marginLeft: -SPACE.sm },
 }));
