@@ -108,8 +108,8 @@ void Sampler::playZone(const Zone& zone, const Settings& settings, const Note& n
   const bool filtered = settings[kCutoff] < kOpenCutoffCents || settings[kResonance] > 0 ||
                         settings[kSweepToCutoff] < 0 || settings[kLfoToCutoff] != 0;
   const Pan pan(std::clamp(settings[kPan] / 500, -1.0f, 1.0f));
-  const float level = preset_.gain() * toGain(-std::max(0.0f, settings[kAttenuation]) / 10) /
-                      std::sqrt(q) / kPcmFullScale;
+  const float level =
+      preset_.gain() * toGain(-settings[kAttenuation] / 10) / std::sqrt(q) / kPcmFullScale;
 
   const int startFrame = note.startFrame + toFrames(toSec(settings[kAmpDelay]) - toSec(-12000));
   Playhead::Block block;
