@@ -17,6 +17,8 @@ export const CONVINCING = 0.8;
 /** Luck runs out sooner on lines this many heights long. */
 const LONG_ASPECT = 9;
 const CONVINCING_AT_LENGTH = 0.72;
+/** Anything shorter is more likely scenery than a page held upside down. */
+const PHRASE_ASPECT = 5;
 /** PaddleOCR also reads the Chinese characters in Japanese. */
 const CONVINCING_PADDLE = 0.92;
 /** Nonsense seldom scores this; below it, the page is taken for upright handwriting. */
@@ -46,7 +48,7 @@ export async function chooseReader(
             { reader: 'jaVertical', upsideDown: Math.sin(angle) < 0 },
           ],
         ]
-      : [held(false), held(true)];
+      : [held(false), length > PHRASE_ASPECT * height ? held(true) : []];
 
   let best: { attempt: Choice; confidence: number } | undefined;
   for (const round of rounds) {

@@ -1,5 +1,7 @@
 /** Reads every line with the page's recogniser, and gets a second opinion on the lines that it is unsure of. */
+import { setTimeout } from 'node:timers/promises';
 import type { Language } from '../../../src/music/score/proposal';
+import { sum } from '../../../src/photo/page/geometry';
 import { languageOf } from '../../../src/photo/page/language';
 import type { TextBox } from '../../../src/platform/recognition';
 import { chooseReader, isLatin, type Read, type Reader } from './chooseReader';
@@ -8,11 +10,15 @@ import { liftLine, type Line } from './ink';
 import { readWithPaddle } from './paddleReader';
 import type { Reading } from './reading';
 import { withSecondOpinions } from './secondOpinions';
-import { cornersOf, type Strip, turned } from './strip';
+import { cornersOf, MIN_WORD_ASPECT, type Strip, turned } from './strip';
 import type { Tesseract } from './tesseractReader';
 
 const SCRIPT_SAMPLE_LINES = 2;
 const LANGUAGE_SAMPLE_LINES = 5;
+/** All the writing, laid end to end, against the photo's shorter side. */
+const INCIDENTAL_SPAN = 0.3;
+/** Text that reads worse than this says nothing of its language. */
+const MIN_TELLING_CONFIDENCE = 0.45;
 
 export async function readStrips(
   photo: Grey,
@@ -33,14 +39,43 @@ export async function readStrips(
           )),
       );
 
-  const choice = await chooseReader(
-    upsideDown => firstLines(SCRIPT_SAMPLE_LINES, upsideDown),
-    read,
-    language,
-  );
+  if (isIncidental(strips, photo)) {
+    const few = firstLines(strips.length, false);
+    return asBoxes(few, await read(few, 'paddle'));
+  }
+
+  // This thread is idle while Tesseract starts in its own.
+  const liftMeanwhile = async (): Promise<void> => {
+    for (let count = 1; count <= strips.length; count++) {
+      await setTimeout();
+      firstLines(count, false);
+    }
+  };
+  const [choice] = await Promise.all([
+    chooseReader(
+      upsideDown => firstLines(SCRIPT_SAMPLE_LINES, upsideDown),
+      read,
+      language,
+    ),
+    liftMeanwhile(),
+  ]);
   const lines = firstLines(strips.length, choice.upsideDown);
   const reader = await settleLanguage(lines, choice.reader, read, language);
-  const readings = await withSecondOpinions(lines, reader, read);
+  return asBoxes(lines, await withSecondOpinions(lines, reader, read));
+}
+
+/** A number plate or a distant label isn't worth starting Tesseract for. */
+function isIncidental(strips: Strip[], { width, height }: Grey): boolean {
+  const words = strips.filter(
+    strip => strip.length > MIN_WORD_ASPECT * strip.height,
+  );
+  return (
+    sum(words.map(strip => strip.length)) <
+    INCIDENTAL_SPAN * Math.min(width, height)
+  );
+}
+
+function asBoxes(lines: Line[], readings: Reading[]): TextBox[] {
   return readings
     .map((reading, index) => ({
       ...reading,
@@ -59,12 +94,15 @@ async function settleLanguage(
   const guess = async (
     count: number,
     by: Reader,
-  ): Promise<Language | undefined> =>
-    languageOf(
-      (await read(lines.slice(0, count), by))
+  ): Promise<Language | undefined> => {
+    const readings = await read(lines.slice(0, count), by);
+    return languageOf(
+      readings
+        .filter(reading => reading.confidence >= MIN_TELLING_CONFIDENCE)
         .map(reading => reading.text)
         .join(' '),
     );
+  };
   const first = await guess(SCRIPT_SAMPLE_LINES, scriptReader);
   if (!isLatin(scriptReader) && (scriptReader !== 'paddle' || first === 'zh')) {
     return scriptReader;

@@ -3,11 +3,12 @@ import { CONVINCING, isLatin, type Read, type Reader } from './chooseReader';
 import type { Line } from './ink';
 import type { Reading } from './reading';
 import { reconcile } from './reconcile';
+import { MIN_WORD_ASPECT } from './strip';
 
 const SURE_WORD = 0.6;
 const UNREAD_LINE = 0.55;
-/** A short word of another script can pass for this many letters, at up to this confidence. */
-const FLUKE_LETTERS = 4;
+/** A short word of another script can pass for a few letters, at up to this confidence. */
+const FLUKE = /^\D{1,4}$/;
 const FLUKE_BELOW = 0.88;
 /** Each retry costs as much as three lines of print. */
 const MAX_UNSURE_RETRIES = 6;
@@ -15,7 +16,6 @@ const MAX_UNREAD_RETRIES = 40;
 /** PaddleOCR makes next to nothing of these scripts. */
 const UNKNOWN_TO_PADDLE: Reader[] = ['hi', 'ko'];
 const NOTHING = 0.15;
-const MIN_WORD_ASPECT = 1.6;
 const MAX_FOREIGN_LINES = 6;
 
 export async function withSecondOpinions(
@@ -56,9 +56,7 @@ function unsureLines(readings: Reading[]): number[] {
       index,
       confidence,
       weakest: Math.min(
-        text.length <= FLUKE_LETTERS && confidence < FLUKE_BELOW
-          ? 0
-          : confidence,
+        FLUKE.test(text) && confidence < FLUKE_BELOW ? 0 : confidence,
         ...words.map(word => word.confidence),
       ),
     }))

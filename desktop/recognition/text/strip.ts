@@ -14,6 +14,8 @@ export type Strip = {
   bow: number;
 };
 
+/** A strip shorter than this many heights holds one sign at most. */
+export const MIN_WORD_ASPECT = 1.6;
 const MAX_SAMPLES_PER_SIDE = 3;
 
 export function turned(strip: Strip): Strip {

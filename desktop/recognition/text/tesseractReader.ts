@@ -49,15 +49,19 @@ export async function openTesseract(): Promise<Tesseract> {
       unpacked.add(name);
     }
     await worker?.reinitialize(name);
-    worker ??= await createWorker(
-      name,
-      OEM.LSTM_ONLY,
-      {
-        langPath: folder,
-        gzip: false,
-        cacheMethod: 'none',
-      },
-      NO_USER_WORDS,
+    // Without a handler, a failed job is thrown where nothing can catch it.
+    worker ??= await new Promise<Worker>((resolve, reject) =>
+      createWorker(
+        name,
+        OEM.LSTM_ONLY,
+        {
+          langPath: folder,
+          gzip: false,
+          cacheMethod: 'none',
+          errorHandler: reject,
+        },
+        NO_USER_WORDS,
+      ).then(resolve, reject),
     );
     loaded = name;
     await worker.setParameters({

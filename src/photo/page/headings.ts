@@ -1,7 +1,7 @@
 /** Tells the verse from what is printed around it: running heads, the title, the author and notes at the foot. */
 import { median } from './geometry';
 import { endsInPause, endsSentence, inCapitals } from './lettering';
-import { lettersIn, middleOf, type Run, textOf, typical } from './run';
+import { joined, lettersIn, middleOf, type Run, textOf, typical } from './run';
 
 /** Sizes of type, against the verse's. */
 const LARGER = 1.14;
@@ -31,7 +31,7 @@ const NAME =
 const EASTERN_NAME = /^([\u3400-\u9fff] ?){2,5}$|^([\uac00-\ud7a3] ?){3}$/;
 const YEAR = /\b(1[4-9]|20)\d\d\W*$/;
 
-export type Headings = { rows: Run[]; title?: Run };
+export type Headings = { rows: Run[]; title?: string };
 
 /** Takes a page's blocks of rows, in reading order. */
 export function findHeadings(blocks: Run[][]): Headings {
@@ -126,7 +126,9 @@ function isHead([block, ...rest]: Run[][], above: Run[], type: Type): boolean {
   if (block.length > MAX_HEADING_ROWS || !block.every(isLabel)) {
     return false;
   }
-  const stanzaRows = median(rest.map(stanza => stanza.length));
+  const stanzaRows = median(
+    rest.flatMap(stanza => stanza.map(() => stanza.length)),
+  );
   const marked = block.filter(
     row => type.standsOut(row) || isCredit(row.text) || type.isName(row),
   );
@@ -191,8 +193,8 @@ function isFoot(blocks: Run[][], type: Type): boolean {
   );
 }
 
-/** The largest heading that names no author; of two alike, the one nearer the verse, since a running head comes first. */
-function chooseTitle(head: Run[], type: Type): Run | undefined {
+/** The largest heading that names no author. A large one may take several rows; of plain ones, the first may be a running head. */
+function chooseTitle(head: Run[], type: Type): string | undefined {
   const candidates = head.filter(
     row =>
       type.size(row) > LARGER ||
@@ -200,7 +202,10 @@ function chooseTitle(head: Run[], type: Type): Run | undefined {
   );
   const largest = Math.max(...candidates.map(type.size));
   const alike = candidates.filter(row => type.size(row) * LARGER > largest);
-  return alike.filter(row => !isName(row.text)).at(-1) ?? alike[0];
+  if (largest > MUCH_LARGER) {
+    return alike.reduce((title, row) => joined(title, row)).text;
+  }
+  return (alike.filter(row => !isName(row.text)).at(-1) ?? alike.at(0))?.text;
 }
 
 function isLabel({ text, letters }: Run): boolean {

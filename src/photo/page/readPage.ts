@@ -73,7 +73,7 @@ function findVerse(columns: Run[][]): { stanzas: Run[][]; title?: string } {
   );
   return {
     stanzas: joinColumns(stanzasByColumn.map(joinTurnovers)),
-    title: headings.title?.text,
+    title: headings.title,
   };
 }
 

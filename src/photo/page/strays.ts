@@ -40,6 +40,8 @@ const MIN_PAGE_CONFIDENCE = 0.4;
 /** With fewer letters than this, writing must span a good share of the photo to be what was photographed. */
 const VERSE_LETTERS = 50;
 const MIN_GREETING_SPAN = 0.3;
+const MIN_DOUBTFUL_SPAN = 0.55;
+const WELL_READ = 0.75;
 /** Small writing wholly within this share of the top or the bottom is a stamp or a caption. */
 const EDGE_SHARE = 0.12;
 
@@ -129,6 +131,7 @@ export function isWorthSinging(lines: Run[], photo: Size): boolean {
     .every(
       ({ y }) => Math.min(y, photo.height - y) < EDGE_SHARE * photo.height,
     );
+  const confidence = typical(lines, 'confidence');
   const isVerse =
     letters >=
     Math.max(VERSE_LETTERS, MIN_LETTERS_IN_A_VERSE_ROW * lines.length);
@@ -136,7 +139,8 @@ export function isWorthSinging(lines: Run[], photo: Size): boolean {
     letters >= MIN_LETTERS &&
     isPhrase &&
     !isStamp &&
-    typical(lines, 'confidence') >= MIN_PAGE_CONFIDENCE &&
-    (isVerse || span >= MIN_GREETING_SPAN)
+    confidence >= MIN_PAGE_CONFIDENCE &&
+    (isVerse ||
+      span >= (confidence >= WELL_READ ? MIN_GREETING_SPAN : MIN_DOUBTFUL_SPAN))
   );
 }

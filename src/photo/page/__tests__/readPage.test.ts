@@ -205,6 +205,29 @@ describe('what is not sung', () => {
     );
   });
 
+  test.each([
+    [
+      'in plain type, with its author apart',
+      [
+        { text: 'Early light on the farm', x: 0, y: -4 },
+        { text: 'William Blake', x: 0, y: -2 },
+      ],
+    ],
+    [
+      'over two rows',
+      [
+        { text: 'Early light', x: 0, y: -3.5, size: 1.6 },
+        { text: 'on the farm', x: 0, y: -2, size: 1.6 },
+      ],
+    ],
+  ])('a heading %s is the title', (_, heading) => {
+    const page = read([...heading, ...setRows(LINES.join('\n'))]);
+    expect([page.title, pageText(page.lines)]).toEqual([
+      'Early light on the farm',
+      LINES.join('\n'),
+    ]);
+  });
+
   test('the cut-off edge of the facing page is left out', () => {
     const edge = setRows(
       'the sea,\nof rain\nwith me\nagain.\n\nand go\nlight,',
