@@ -15,6 +15,8 @@ const MIN_INDENT_EM = 0.6;
 const SAME_INDENT_EM = 0.45;
 /** Allows for our rough idea of a word's width. */
 const FIT_SLACK_EM = 0.8;
+/** More is allowed where a row is one of very few without a capital. */
+const TELLTALE_SLACK_EM = 2.5;
 /** No page is so narrow that it breaks lines shorter than this. */
 const MIN_MEASURE_EM = 9;
 /** Without capitals to go by, a turnover is told by filling less of the measure than this. */
@@ -162,6 +164,10 @@ function measureFollowers(stanzas: Run[][]): {
   const end = (row: Run): number => start(row) - margin + width(row);
   const measure = Math.max(...rows.map(end));
 
+  const capitalised = mostly(rows, row => startsUpper(row.text));
+  const slack = (row: Run): number =>
+    capitalised && startsLower(row.text) ? TELLTALE_SLACK_EM : FIT_SLACK_EM;
+
   const followers = stanzas.flatMap(stanza =>
     stanza.slice(1).map((row, index) => ({
       row,
@@ -171,7 +177,7 @@ function measureFollowers(stanzas: Run[][]): {
         measure >= MIN_MEASURE_EM &&
         end(stanza[index]) +
           widthInEms(` ${firstWord(row.text)}`) +
-          FIT_SLACK_EM >
+          slack(row) >
           measure,
       filled: width(row) / measure,
     })),
