@@ -13,6 +13,7 @@ import { Problem } from '../src/problem';
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 /** Out of 255. Anything paler would vanish on white. */
 const PALE_INK_LEVEL = 215;
+const HEIC_BOX_HEAD_BYTES = 16;
 const JPEG_START_BYTES = 2;
 const JPEG_PROFILE_MARKER = 0xffe2;
 const JPEG_PROFILE_PART_BYTES = 65_000;
@@ -76,6 +77,9 @@ async function openHeic(
   { icc, hasAlpha }: Metadata,
   maxPixels: number,
 ): Promise<Sharp> {
+  if (isCutShort(buffer)) {
+    throw new Problem('photo.damaged');
+  }
   const { default: decode } = await import('heic-decode');
   const { width, height, data } = await decode({ buffer });
   const photo = reduce(
@@ -84,6 +88,21 @@ async function openHeic(
     maxPixels,
   );
   return icc && !hasAlpha ? withProfile(photo, icc) : photo;
+}
+
+/** libheif leaves missing tiles blank without a word, so the picture data's stated length is checked. */
+function isCutShort(heic: Buffer): boolean {
+  for (let box = 0; box + HEIC_BOX_HEAD_BYTES <= heic.length;) {
+    // A length of 1 means that a longer number follows; 0, that the box runs to the end.
+    const stated = heic.readUInt32BE(box);
+    const length =
+      stated === 1 ? Number(heic.readBigUInt64BE(box + 8)) : stated;
+    if (box + length > heic.length) {
+      return heic.toString('latin1', box + 4, box + 8) === 'mdat';
+    }
+    box += length || heic.length;
+  }
+  return false;
 }
 
 /** sharp honours a colour profile only inside a file, so the pixels pass through a JPEG that holds it. */

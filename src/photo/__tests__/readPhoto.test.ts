@@ -42,7 +42,7 @@ describe('mood', () => {
   test.each([
     ['a dog on a beach', 'sunshine', 'happy'],
     ['a kitten with a ball', 'lamplight', 'playful'],
-    ['a surfer', 'sunshine', 'energetic'],
+    ['a skier in the snow', 'sunshine', 'energetic'],
     ['a bride', 'sunshine', 'romantic'],
     ['a couple of sheep', 'sunshine', 'calm'],
     ['the moon', 'darkness', 'dreamy'],

@@ -25,6 +25,7 @@ test.each([
   ['The Eiffel Tower, which is in Paris', 'the Eiffel Tower'],
   ['St. Paul’s Cathedral', 'St Paul’s Cathedral'],
   ['people on a beach with rocks in the background', 'people on a beach'],
+  ['an space shuttle', 'a space shuttle'],
   ['an apple on a white background', 'an apple'],
   ['a black and white cat in the foreground', 'a black and white cat'],
   ['a cat in the center of the image', 'a cat'],

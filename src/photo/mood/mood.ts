@@ -8,7 +8,8 @@ import { tellingLabels } from '../subject/labels';
 import type { Light } from './light';
 import { SIGHTS } from './sights';
 
-/** A sight in the best subject has one vote. */
+/** A sight in the best subject has one vote, and the first a little more: a skier outweighs the snow. */
+const FIRST_SIGHT_BONUS = 0.25;
 const RUNNER_UP_VOTE = 0.35;
 const MAX_RUNNER_UP_SIGHTS = 2;
 /** Fewer lines are a sign or a caption within a scene. */
@@ -30,10 +31,14 @@ export function moodOfScene(
   const glimpsed = wordsOf([...others, ...tellingLabels(labels)]).filter(
     word => !named.includes(word),
   );
+  const first = named
+    .filter(word => MOODS.some(mood => countSights([word], mood)))
+    .slice(0, 1);
   const lit = votesOfLight(light);
   const votes = MOODS.map(
     mood =>
       lit[mood] +
+      FIRST_SIGHT_BONUS * countSights(first, mood) +
       countSights(named, mood) +
       RUNNER_UP_VOTE *
         Math.min(MAX_RUNNER_UP_SIGHTS, countSights(glimpsed, mood)),
@@ -76,6 +81,7 @@ function votesOfLight({
   const bright = ramp(brightness, 0.3, 0.55);
   const vivid = ramp(colour, 0.08, 0.28);
   const golden = ramp(warmth, 0.05, 0.3);
+  const cold = ramp(warmth, 0, -0.04);
   const dark = ramp(shadow, 0.35, 0.75);
   const monochrome = ramp(variety, 0.03, 0.015);
   return {
@@ -87,7 +93,7 @@ function votesOfLight({
     calm: 0.35 * (1 - vivid * golden),
     dreamy: 0.3 + 0.3 * Math.max(dark, ramp(brightness, 0.7, 0.9)),
     nostalgic: 0.15 + 1.3 * monochrome * (1 - dark),
-    sad: 0.5 * (1 - bright) * (1 - vivid) * (1 - golden),
+    sad: 0.5 * (1 - bright) * (1 - vivid) * cold,
     mysterious: 1.3 * dark,
   };
 }

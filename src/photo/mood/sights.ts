@@ -15,7 +15,7 @@ export const SIGHTS: Record<Mood, ReadonlySet<string>> = {
     wordSet(`running, runner, jumping, racing, race, dancing, surfing, surfer, surfboard, skiing, skier, snowboarding,
     snowboarder, skateboard, skateboarder, skateboarding, cycling, cyclist, motorcycle, soccer, football, baseball, basketball,
     tennis, player, sport, stadium, gym, concert, band, guitar, crowd, busy, traffic, intersection, car, city, rocket, launch,
-    jet, airplane, firework, parade`),
+    taxi, bus, truck, jet, airplane, firework, parade`),
   warm: wordSet(`family, mother, father, baby, grandmother, grandfather, hug, hugging, home, cozy, cosy, room, kitchen, fireplace,
     campfire, sofa, couch, blanket, christmas, gift, coffee, tea, cup, bread, soup, food, meal, dinner, breakfast, plate, teddy,
     cottage, cat, portrait`),
@@ -23,7 +23,7 @@ export const SIGHTS: Record<Mood, ReadonlySet<string>> = {
     `couple, kiss, kissing, wedding, marriage, bride, groom, rose, bouquet, heart, wine, champagne, sunset, vase`,
   ),
   calm: wordSet(`lake, river, pond, sea, ocean, water, waterfall, shore, boat, sailboat, ship, harbor, harbour, field, meadow, hill,
-    valley, mountain, forest, tree, landscape, countryside, snow, snowy, sheep, cow, horse, grazing, swan, bird, bench, bed,
+    valley, mountain, forest, tree, landscape, countryside, snow, snowy, sheep, cow, horse, grazing, swan, bird, desert, dune, bed,
     bedroom, sleeping, resting, book, plant, flower`),
   dreamy:
     wordSet(`cloud, sky, sunset, sunrise, dusk, dawn, moon, star, starry, galaxy, galaxies, nebula, space, planet, astronaut,

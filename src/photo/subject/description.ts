@@ -53,6 +53,7 @@ export function phraseFromDescription(reply: string): string | undefined {
     .replace(ABBREVIATION, '$1')
     .replace(SENTENCE_END, '')
     .replace(STAGE_DIRECTION, '')
+    .replace(/^an (?=[b-df-gj-np-tv-z])/, 'a ')
     .replace(/^a (?:group|variety|set) of /i, '')
     .replace(/\b(street|beach|city) scene\b/, '$1');
   if (REFUSAL.test(sentence)) {
