@@ -1,6 +1,7 @@
 /** What the user asks for, and our first guess at it from their sentence. */
 import { MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Language, Mood } from '../music/score/proposal';
+import type { Tune } from '../music/score/tune';
 import { STYLES } from '../music/styles/catalogue';
 import { MOOD_MANNERS } from '../music/styles/moods';
 import { cuesFor, type Cues } from './cues/cues';
@@ -11,6 +12,8 @@ export type Brief = {
   sentence: string;
   /** What a photo shows. */
   subject?: string;
+  /** A melody that the user brought, which the words must fit. */
+  tune?: Tune;
   format: Format;
   /** The reply to the format's question. May be empty. */
   answer: string;

@@ -16,6 +16,8 @@ export const music = {
     'These words need {{needed}} seconds, and the song has {{seconds}}. Make it longer or cut some lines.',
   tooManyWords:
     'These words need {{needed}} seconds, and this format holds {{max}}. Cut some lines.',
+  excessWords_one: "1 word doesn't fit; shorten the line",
+  excessWords_other: "{{count}} words don't fit; shorten the line",
   unsungLanguage:
     'Linnet can’t sing in “{{language}}”. It sings in: {{languages}}.',
   unsingableWord:

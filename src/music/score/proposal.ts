@@ -1,4 +1,5 @@
 /** What a song is before it has notes: everything the user can edit before generating. */
+import type { Tune } from './tune';
 
 export const FORMATS = [
   'jingle15',
@@ -67,4 +68,6 @@ export type Proposal = {
   tempo: number;
   durationSec: number;
   passages: Passage[];
+  /** A melody that the user brought. The whole song is sung to it. */
+  tune?: Tune;
 };

@@ -31,7 +31,13 @@ export type Note = { beat: number; beats: number; pitchMidi: number };
 export type SungNote = Note & { wordIndex: number; syllableIndex: number };
 
 /** A line with nothing to sing, such as a row of stars, has no words and no notes. */
-export type Line = { text: string; words: Word[]; notes: SungNote[] };
+export type Line = {
+  text: string;
+  words: Word[];
+  notes: SungNote[];
+  /** Rap: the notes give the rhythm, and their pitches only the rise and fall of speech. */
+  spoken?: boolean;
+};
 
 /** `symbol` is a chord name that `tonal` reads: "Am7", "G/B". */
 export type Chord = { beat: number; beats: number; symbol: string };

@@ -24,6 +24,10 @@ export type MelodyManner = {
   pace: number;
   /** How firmly the tune keeps to the pentatonic scale. */
   pentatonic: number;
+  /** How often a held syllable moves over several notes. Without it, the singer's `scoop` decides. */
+  melisma?: number;
+  /** The verses are rhythmic speech; the chorus is still sung. */
+  rap?: boolean;
 };
 
 /** Amounts run from 0 to 1. */
