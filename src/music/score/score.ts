@@ -23,6 +23,8 @@ export type Word = {
   from: number;
   to: number;
   syllables: Syllable[];
+  /** The spelling that the syllables' sounds were read from, where the user gave one. */
+  soundsLike?: string;
 };
 
 export type Note = { beat: number; beats: number; pitchMidi: number };
