@@ -1,65 +1,28 @@
 /** `linnet make` */
 import type { Command } from 'commander';
 import { checkOrder } from '../../src/generation/makeSong';
-import { i18n } from '../../src/i18n';
-import { splitPoem } from '../../src/music/lyrics/passages';
 import { SUNG_LANGUAGES } from '../../src/music/lyrics/pronouncer';
-import { newSeed } from '../../src/music/random';
 import { MAX_SENTENCE_LENGTH, TEMPO } from '../../src/music/score/limits';
-import {
-  FORMATS,
-  MOODS,
-  QUALITIES,
-  type Format,
-  type Language,
-  type Mood,
-  type Quality,
-} from '../../src/music/score/proposal';
+import { FORMATS, MOODS, QUALITIES } from '../../src/music/score/proposal';
 import { VOICES } from '../../src/music/singer/voices';
 import { STYLES } from '../../src/music/styles/catalogue';
 import { Problem } from '../../src/problem';
-import type { Order } from '../../src/storage/records';
-import { guessBrief } from '../../src/writing/brief';
-import {
-  proposalFromLyrics,
-  sentenceAsLyrics,
-} from '../../src/writing/fromLyrics';
-import { propose } from '../../src/writing/propose';
-import { openLanguageModel } from '../languageModel/languageModel';
 import { choice, readLyrics, wholeNumber } from './options';
+import { writeOrder, type Choices } from './order';
+import { readPhotoFile } from './readPhoto';
 import { openSongFolder } from './songFolder';
 
-type Options = {
+type Options = Choices & {
   text?: string;
   lyrics?: string;
-  format?: Format;
-  answer?: string;
-  title?: string;
-  style?: string;
-  mood?: Mood;
-  language?: Language;
-  voice?: string;
-  seconds?: number;
-  tempo?: number;
-  key?: string;
-  quality: Quality;
-  seed?: number;
+  photo?: string;
   stems: boolean;
   out: string;
 };
 
 async function make(options: Options): Promise<void> {
-  const {
-    text = '',
-    format,
-    answer,
-    title,
-    mood,
-    language,
-    quality,
-    seed = newSeed(),
-  } = options;
-  if (!text.trim() && options.lyrics === undefined) {
+  const { text = '' } = options;
+  if (!text.trim() && (options.lyrics ?? options.photo) === undefined) {
     throw new Problem('cli.noSource');
   }
   if (text.length > MAX_SENTENCE_LENGTH) {
@@ -68,40 +31,21 @@ async function make(options: Options): Promise<void> {
   const lyrics =
     options.lyrics === undefined ? undefined : await readLyrics(options.lyrics);
   const folder = openSongFolder(options.out);
-  const brief = guessBrief(text, {
-    format,
-    answer,
-    title,
-    mood,
-    language,
-    styleId: options.style,
-    voiceId: options.voice,
-    durationSec: options.seconds,
-  });
-  const fixed = { tempo: options.tempo, key: options.key };
-  const model = openLanguageModel();
-  const proposing =
-    lyrics === undefined &&
-    (await model.availability(brief.language)) === 'available';
-  const proposal = proposing
-    ? await propose(model, brief, { seed, fixed })
-    : await proposalFromLyrics(
-        brief,
-        splitPoem(lyrics ?? sentenceAsLyrics(brief)),
-        seed,
-        fixed,
-      );
-  const order: Order = {
-    proposal,
-    quality,
-    seed,
-    source: { kind: 'text', text, mediaPath: null, ocrText: null },
-  };
-
+  const reading =
+    options.photo === undefined
+      ? undefined
+      : await readPhotoFile(
+          options.photo,
+          folder.home,
+          'photo.jpg',
+          options.language,
+        );
+  const { order, warnings } = await writeOrder(
+    { text, lyrics, reading },
+    options,
+  );
   await checkOrder(folder.studio, order);
-  if (lyrics === undefined && !proposing) {
-    console.error(i18n.t('cli.noModel'));
-  }
+  warnings.forEach(warning => console.error(warning));
   await folder.make(order, options.stems);
 }
 
@@ -111,6 +55,10 @@ export function addMake(program: Command): void {
     .description('make a song')
     .option('--text <sentence>', 'what the song is about')
     .option('--lyrics <file>', 'your own words, as UTF-8 text')
+    .option(
+      '--photo <image>',
+      'gives the subject, the mood, the cover and any verse written on it',
+    )
     .addOption(
       choice('--format <format>', 'its shape; guessed from --text', FORMATS),
     )

@@ -11,6 +11,8 @@ const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 type Fixtures = {
   /** As the LINNET_LANGUAGE_MODEL setting. */
   languageModel: string;
+  /** As the LINNET_RECOGNITION setting. It is real unless this names a stand-in. */
+  recognition: string;
   /** The library's folder. */
   home: string;
   app: App;
@@ -18,6 +20,7 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures>({
   languageModel: ['stand-in:good', { option: true }],
+  recognition: ['', { option: true }],
 
   // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
   home: async ({}, provide) => {
@@ -26,10 +29,11 @@ export const test = base.extend<Fixtures>({
     rmSync(home, { recursive: true, force: true });
   },
 
-  baseURL: async ({ home, languageModel }, provide) => {
+  baseURL: async ({ home, languageModel, recognition }, provide) => {
     const preview = await startPreview({
       LINNET_HOME: home,
       LINNET_LANGUAGE_MODEL: languageModel,
+      LINNET_RECOGNITION: recognition,
     });
     await provide(preview.address);
     await preview.stop();

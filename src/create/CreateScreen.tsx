@@ -7,6 +7,7 @@ import { FadeIn } from '../motion/FadeIn';
 import { LineDrawing } from '../motion/LineDrawing';
 import type { ScreenProps } from '../navigation/routes';
 import { useSystemBack } from '../navigation/useSystemBack';
+import { isBeingRead } from '../photo/songPhoto';
 import { SPACE } from '../theme/measures';
 import { Button } from '../ui/Button';
 import { Heading } from '../ui/Heading';
@@ -109,23 +110,21 @@ function Actions({
 }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'create' });
   const { name } = STEPS[flow.index];
+  const reading = useDraft(({ photo }) => isBeingRead(photo));
+  const waiting = flow.starting || (name === 'lyrics' && reading);
   if (writer.arriving) {
     return <Button label={t('stop')} onPress={writer.stop} />;
   }
   return (
     <SideBySide>
       {name !== 'proposal' && (
-        <Button
-          label={t('next')}
-          disabled={flow.starting}
-          onPress={flow.next}
-        />
+        <Button label={t('next')} disabled={waiting} onPress={flow.next} />
       )}
       {(name === 'lyrics' || name === 'proposal') && (
         <Button
           look="filled"
           label={t(name === 'lyrics' ? 'singNow' : 'generate')}
-          disabled={flow.starting || !writer.availability}
+          disabled={waiting || !writer.availability}
           onPress={flow.generate}
         />
       )}

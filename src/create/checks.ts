@@ -2,7 +2,7 @@
 import { i18n } from '../i18n';
 import { isWithin } from '../music/composer/check';
 import { LENGTHS, MAX_LYRICS_LENGTH } from '../music/score/limits';
-import { briefOf, hasWords } from './draft';
+import { briefOf, isStarted } from './draft';
 import type { Draft, Errors, LyricsMode } from './draft';
 import { stanzasOf } from './lyrics/stanzas';
 
@@ -14,7 +14,9 @@ function tooLong(text: string): string | undefined {
 
 export function checkSource(draft: Draft): Errors {
   return {
-    text: hasWords(draft) ? tooLong(draft.text) : i18n.t('create.source.empty'),
+    text: isStarted(draft)
+      ? tooLong(draft.text)
+      : i18n.t('create.source.empty'),
   };
 }
 

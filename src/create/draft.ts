@@ -4,11 +4,13 @@
  */
 import { LENGTHS, MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Quality, SectionKind } from '../music/score/proposal';
-import { guessBrief, guessMood } from '../writing/brief';
+import { briefWithPhoto, photoName } from '../photo/songPhoto';
+import type { SongPhoto } from '../photo/songPhoto';
+import { guessMood } from '../writing/brief';
 import type { Brief } from '../writing/brief';
 
 export type StepName = 'source' | 'format' | 'music' | 'lyrics' | 'proposal';
-export type LyricsMode = 'propose' | 'paste' | 'steps';
+export type LyricsMode = 'photo' | 'propose' | 'paste' | 'steps';
 
 export const TYPED_FIELDS = ['title', 'key', 'tempo', 'durationSec'] as const;
 
@@ -20,8 +22,7 @@ export type Draft = {
   seed: number;
   /** What the user brought: a sentence, or a whole poem. */
   text: string;
-  /** What a photo shows. */
-  subject?: string;
+  photo?: SongPhoto;
   chosen: Partial<
     Pick<Brief, 'format' | 'styleId' | 'mood' | 'language' | 'voiceId'>
   >;
@@ -67,9 +68,9 @@ export function draftName(draft: Draft): string {
   const texts = [
     draft.typed.title,
     draft.text,
-    draft.subject,
+    draft.photo && photoName(draft.photo),
     draft.poem,
-    ...Object.values(draft.stanzas).flatMap(stanzas =>
+    ...Object.values(draft.stanzas).flatMap((stanzas = []) =>
       stanzas.map(({ text }) => text),
     ),
   ];
@@ -78,6 +79,11 @@ export function draftName(draft: Draft): string {
 
 export function hasWords(draft: Draft): boolean {
   return draftName(draft) !== '';
+}
+
+/** A photo that is only a cover has no words, and is still something to lose. */
+export function isStarted(draft: Draft): boolean {
+  return hasWords(draft) || draft.photo !== undefined;
 }
 
 /** Reads "90", "90 s" or "1:30". Nothing typed is undefined, and anything else is NaN. */
@@ -99,24 +105,17 @@ function readNumber(typed: string, unit: RegExp): number | undefined {
     : undefined;
 }
 
-export function briefOf({
-  text,
-  subject,
-  chosen,
-  answers,
-  typed,
-}: Draft): Brief {
+export function briefOf({ text, photo, chosen, answers, typed }: Draft): Brief {
   // A poem is the lyrics and not a request, so it suggests a mood and nothing more.
   const guess = isPoem(text)
-    ? guessBrief('', {
+    ? briefWithPhoto('', photo, {
         mood: guessMood(text.slice(0, MAX_SENTENCE_LENGTH), chosen.language),
         ...chosen,
       })
-    : guessBrief(text.trim(), chosen);
+    : briefWithPhoto(text.trim(), photo, chosen);
   const { min, max } = LENGTHS[guess.format];
   return {
     ...guess,
-    subject,
     answer: answers[guess.format] ?? guess.answer,
     durationSec: min === max ? min : readSeconds(typed.durationSec),
   };

@@ -3,6 +3,8 @@ import { describeError } from '../i18n';
 import { checkProposal } from '../music/composer/check';
 import { loadPronouncer } from '../music/lyrics/pronouncer';
 import type { Proposal } from '../music/score/proposal';
+import { broughtWith, offerOf } from '../photo/songPhoto';
+import type { SongPhoto } from '../photo/songPhoto';
 import type { Order } from '../storage/records';
 import { proposalFromLyrics } from '../writing/fromLyrics';
 import { briefOf, emptyDraft, readTempo, TYPED_FIELDS } from './draft';
@@ -15,11 +17,20 @@ import {
   withText,
 } from './lyrics/stanzas';
 
+function offeredTitle(
+  { proposed, photo }: Draft,
+  mode: LyricsMode,
+): string | undefined {
+  if (mode === 'photo') {
+    return photo && offerOf(photo).title;
+  }
+  return mode === 'propose' ? proposed?.title : undefined;
+}
+
 /** A field that was left empty, or emptied, takes the value that suits the song. */
 export function proposalOf(draft: Draft, mode: LyricsMode): Promise<Proposal> {
-  const { typed, proposed, seed } = draft;
-  const title =
-    typed.title?.trim() || (mode === 'propose' ? proposed?.title : undefined);
+  const { typed, seed } = draft;
+  const title = typed.title?.trim() || offeredTitle(draft, mode);
   return proposalFromLyrics(
     { ...briefOf(draft), title },
     toPassages(stanzasOf(draft, mode)),
@@ -46,34 +57,40 @@ export async function findErrors(proposal: Proposal): Promise<Errors> {
 }
 
 export async function orderOf(draft: Draft, mode: LyricsMode): Promise<Order> {
-  const { quality, seed, text } = draft;
+  const { quality, seed, text, photo } = draft;
   return {
     proposal: await proposalOf(draft, mode),
     quality,
     seed,
-    source: { kind: 'text', text, mediaPath: null, ocrText: null },
+    ...broughtWith(text, photo),
+    photo,
   };
 }
 
 /** Only what differs from our own suggestions counts as typed, so a fitted length goes on fitting. */
-export async function draftFromOrder({
-  proposal,
-  quality,
-  seed,
-  source,
-}: Order): Promise<Draft> {
+export async function draftFromOrder(
+  { proposal, quality, seed, source }: Order,
+  photo?: SongPhoto,
+): Promise<Draft> {
   const { format, styleId, mood, language, voiceId, answer, passages } =
     proposal;
-  const brought = withText(emptyDraft(seed), source.text ?? '');
+  const brought = withText({ ...emptyDraft(seed), photo }, source.text ?? '');
+  const asPhotographed =
+    JSON.stringify(toPassages(stanzasOf(brought, 'photo'))) ===
+    JSON.stringify(passages);
+  const mode = asPhotographed ? 'photo' : 'steps';
   let draft: Draft = {
-    ...withStanzas(brought, 'steps', toStanzas(passages)),
+    ...(asPhotographed
+      ? brought
+      : withStanzas(brought, mode, toStanzas(passages))),
+    mode,
     step: 'proposal',
     chosen: { format, styleId, mood, language, voiceId },
     answers: { [format]: answer },
     quality,
   };
   for (const field of TYPED_FIELDS) {
-    if ((await proposalOf(draft, 'steps'))[field] !== proposal[field]) {
+    if ((await proposalOf(draft, mode))[field] !== proposal[field]) {
       draft = {
         ...draft,
         typed: { ...draft.typed, [field]: String(proposal[field]) },

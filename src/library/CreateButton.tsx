@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasWords } from '../create/draft';
+import { isStarted } from '../create/draft';
 import { discardDraft, useDraft } from '../create/draftStore';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 export function CreateButton({ onOpen }: { onOpen(): void }): ReactElement {
   const { t } = useTranslation();
-  const underWay = useDraft(hasWords);
+  const underWay = useDraft(isStarted);
   const [asking, setAsking] = useState(false);
   const open = (): void => {
     setAsking(false);

@@ -2,8 +2,9 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { draftName, hasWords } from '../create/draft';
+import { draftName, isStarted } from '../create/draft';
 import { discardDraft, useDraft } from '../create/draftStore';
+import { PhotoThumbnail } from '../photo/screens/PhotoSource';
 import { Confirm } from '../ui/Confirm';
 import { percent } from '../ui/figures';
 import { IconButton } from '../ui/IconButton';
@@ -42,8 +43,9 @@ export function JobRows({
 export function DraftRow({ onOpen }: { onOpen(): void }): ReactElement | null {
   const { t } = useTranslation();
   const name = useDraft(draft =>
-    hasWords(draft) ? draftName(draft) : undefined,
+    isStarted(draft) ? draftName(draft) : undefined,
   );
+  const photo = useDraft(draft => draft.photo);
   const [asking, setAsking] = useState(false);
   if (name === undefined) {
     return null;
@@ -51,8 +53,14 @@ export function DraftRow({ onOpen }: { onOpen(): void }): ReactElement | null {
   return (
     <>
       <Row
-        picture={<BlankCover icon="pencil" />}
-        title={name}
+        picture={
+          photo ? (
+            <PhotoThumbnail photo={photo} />
+          ) : (
+            <BlankCover icon="pencil" />
+          )
+        }
+        title={name || t('photoStep.unnamed')}
         details={[t('library.draft.label')]}
         onPress={onOpen}
         action={

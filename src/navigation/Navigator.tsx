@@ -10,6 +10,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CreateScreen } from '../create/CreateScreen';
 import { GeneratingScreen } from '../create/generating/GeneratingScreen';
 import { HomeScreen } from '../library/HomeScreen';
+import { CameraScreen } from '../photo/screens/CameraScreen';
+import { PhotoScreen } from '../photo/screens/PhotoScreen';
 import { SongScreen } from '../player/SongScreen';
 import { useIsDark, usePalette } from '../theme/palette';
 import type { Routes } from './routes';
@@ -28,6 +30,12 @@ export function Navigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Create" component={CreateScreen} />
+        <Stack.Screen name="Camera" component={CameraScreen} />
+        <Stack.Screen
+          name="Photo"
+          component={PhotoScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Generating" component={GeneratingScreen} />
         <Stack.Screen name="Song" component={SongScreen} />
       </Stack.Navigator>

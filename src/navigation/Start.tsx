@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { loadDraft } from '../create/draftStore';
 import { useFinishedSongs } from '../library/queries';
+import { tidyDraftPhotos, usePhotoUpkeep } from '../photo/screens/photoUpkeep';
 import type { Platform } from '../platform/platform';
 import { Loudspeaker } from '../player/Loudspeaker';
 import { startServices } from '../services';
@@ -21,6 +22,7 @@ export function Start({ platform }: { platform: Platform }): ReactElement {
     queryKey: ['services'],
     queryFn: async () => {
       await loadDraft();
+      await tidyDraftPhotos(platform.files);
       return startServices(platform);
     },
   });
@@ -47,6 +49,7 @@ export function Start({ platform }: { platform: Platform }): ReactElement {
 function Running(): ReactElement {
   useForeground();
   useFinishedSongs();
+  usePhotoUpkeep();
   return (
     <>
       <Navigator />

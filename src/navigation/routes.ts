@@ -4,6 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type Routes = {
   Home: undefined;
   Create: undefined;
+  Camera: undefined;
+  Photo: undefined;
   Generating: { jobId: string };
   Song: { songId: string };
 };

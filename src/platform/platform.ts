@@ -1,4 +1,5 @@
 /** Everything outside the app. Each entry point builds one of these, and screens never import an adapter. */
+import type { Camera } from './camera';
 import type { Database } from './database';
 import type { Engine } from './engine';
 import type { Files } from './files';
@@ -8,6 +9,7 @@ import type { Playback } from './playback';
 import type { Recognition } from './recognition';
 
 export type Platform = {
+  camera: Camera;
   database: Database;
   engine: Engine;
   files: Files;

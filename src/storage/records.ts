@@ -7,6 +7,7 @@ import type {
   Quality,
 } from '../music/score/proposal';
 import type { Score } from '../music/score/score';
+import type { SongPhoto } from '../photo/songPhoto';
 import type { Master } from '../platform/engine';
 import type { Rect } from '../platform/images';
 
@@ -53,6 +54,8 @@ export type Order = {
   source: Source;
   /** The square of the source's photo that becomes the cover. Without it, the cover is drawn from the melody. */
   coverSquare?: Rect;
+  /** The photo's reading and the user's edits to it, which a cancelled job gives back. */
+  photo?: SongPhoto;
 };
 
 export type JobState =

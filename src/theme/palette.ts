@@ -13,6 +13,9 @@ const LIGHT = {
 
 export type Palette = typeof LIGHT;
 
+/** Marks that are drawn over a photo, which is the same in light and dark. */
+export const ON_PHOTO = LIGHT;
+
 const DARK: Palette = {
   paper: '#000000',
   ink: '#FFFFFF',

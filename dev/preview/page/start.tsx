@@ -6,9 +6,11 @@ import type { Images } from '../../../src/platform/images';
 import { Playback } from '../../../src/platform/phone/Playback';
 import type { Platform } from '../../../src/platform/platform';
 import { FILES_ROUTE } from '../protocol';
+import { camera } from './camera';
 import { call, remote } from './remote';
 
 const platform: Platform = {
+  camera,
   database: remote('database'),
   engine: remote('engine'),
   files: remote<Files>('files', { uri: path => `${FILES_ROUTE}/${path}` }),

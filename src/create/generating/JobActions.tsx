@@ -1,16 +1,17 @@
-/** Resume, Try again and Cancel. Cancelling turns the job back into the draft, so that no word is lost. */
+/** Resume, Try again and Cancel. Cancelling turns the job back into the draft, so that no word or photo is lost. */
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n';
 import { useServices } from '../../navigation/servicesContext';
+import { reclaimPhoto } from '../../photo/screens/draftPhoto';
 import type { Job } from '../../storage/records';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Notice } from '../../ui/Notice';
 import { SideBySide } from '../../ui/SideBySide';
-import { hasWords } from '../draft';
+import { isStarted } from '../draft';
 import { replaceDraft, useDraft } from '../draftStore';
 import { draftFromOrder } from '../order';
 
@@ -22,15 +23,16 @@ export function JobActions({
   onCancelled(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { jobs } = useServices();
-  const anotherDraft = useDraft(hasWords);
+  const { jobs, platform } = useServices();
+  const anotherDraft = useDraft(isStarted);
   const [asking, setAsking] = useState(false);
   const failed = job.state === 'failed';
 
   const retry = useMutation({ mutationFn: () => jobs.retry(job.id) });
   const cancelling = useMutation({
     mutationFn: async () => {
-      replaceDraft(await draftFromOrder(job.order));
+      const photo = await reclaimPhoto(platform.files, job.order);
+      replaceDraft(await draftFromOrder(job.order, photo));
       await jobs.cancel(job.id);
     },
   });

@@ -2,14 +2,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
-import type { Stanza } from '../draft';
 import { editDraft, useDraft } from '../draftStore';
-import { StanzaHeading } from './StanzaHeading';
+import { FoundStanzas } from './FoundStanzas';
 import { poemOf, stanzasOf, withPoem } from './stanzas';
 
 export function PastedPoem(): ReactElement {
@@ -17,13 +13,6 @@ export function PastedPoem(): ReactElement {
   const draft = useDraft();
   const stanzas = stanzasOf(draft, 'paste');
   const [editing, setEditing] = useState(stanzas.length === 0);
-  const relabel = (at: number, stanza: Stanza): void =>
-    editDraft({
-      stanzas: {
-        ...draft.stanzas,
-        paste: stanzas.map((old, index) => (index === at ? stanza : old)),
-      },
-    });
   return (
     <>
       {editing && (
@@ -36,21 +25,7 @@ export function PastedPoem(): ReactElement {
           onChangeText={poem => editDraft(withPoem(draft, poem))}
         />
       )}
-      {stanzas.length > 0 && (
-        <Notice kind="info" message={t('found', { count: stanzas.length })} />
-      )}
-      <View>
-        {stanzas.map((stanza, index) => (
-          <View key={index} role="group">
-            <StanzaHeading
-              stanza={stanza}
-              number={index + 1}
-              onChange={changed => relabel(index, changed)}
-            />
-            <Text type="writing">{stanza.text}</Text>
-          </View>
-        ))}
-      </View>
+      <FoundStanzas mode="paste" />
       {!editing && (
         <Button
           icon="pencil"

@@ -1,9 +1,10 @@
-/** The draft's lyrics in each of the three modes, and the edits that are made to them. */
+/** The draft's lyrics in each mode, and the edits that are made to them. */
 import { splitPoem } from '../../music/lyrics/passages';
 import { MAX_LYRICS_LENGTH } from '../../music/score/limits';
 import type { Passage, Proposal } from '../../music/score/proposal';
-import { sentenceAsLyrics } from '../../writing/fromLyrics';
-import { briefOf, isPoem } from '../draft';
+import { briefAsLyrics, offerOf } from '../../photo/songPhoto';
+import type { SongPhoto } from '../../photo/songPhoto';
+import { briefOf, hasWords, isPoem } from '../draft';
 import type { Draft, LyricsMode, Stanza } from '../draft';
 
 export function toStanzas(passages: Passage[]): Stanza[] {
@@ -19,10 +20,22 @@ export function toPassages(stanzas: Stanza[]): Passage[] {
     .filter(({ lines }) => lines.length > 0);
 }
 
+function findStanzas(poem: string): Stanza[] {
+  return poem.length > MAX_LYRICS_LENGTH
+    ? [{ kind: 'verse', text: poem }]
+    : toStanzas(splitPoem(poem));
+}
+
+function photoLyrics({ photo }: Draft): string {
+  return photo ? offerOf(photo).lyrics : '';
+}
+
 export function modesOf(draft: Draft, hasModel: boolean): LyricsMode[] {
-  return hasModel || draft.proposed
-    ? ['propose', 'paste', 'steps']
-    : ['paste', 'steps'];
+  const modes: LyricsMode[] =
+    hasModel || draft.proposed
+      ? ['propose', 'paste', 'steps']
+      : ['paste', 'steps'];
+  return photoLyrics(draft) ? ['photo', ...modes] : modes;
 }
 
 export function modeOf(draft: Draft, hasModel: boolean): LyricsMode {
@@ -32,36 +45,38 @@ export function modeOf(draft: Draft, hasModel: boolean): LyricsMode {
   if (isPoem(draft.text)) {
     return 'paste';
   }
-  return hasModel ? 'propose' : 'steps';
+  if (photoLyrics(draft)) {
+    return 'photo';
+  }
+  return hasModel && hasWords(draft) ? 'propose' : 'steps';
 }
 
 export function poemOf({ text, poem }: Draft): string {
   return isPoem(text) ? text : poem;
 }
 
-/** Until something is written step by step, that page holds the user's sentence. */
+/** Until something is written step by step, that page holds the user's sentence and the photo's subject. */
 export function stanzasOf(draft: Draft, mode: LyricsMode): Stanza[] {
+  if (mode === 'photo') {
+    return draft.stanzas.photo ?? findStanzas(photoLyrics(draft));
+  }
   return (
     draft.stanzas[mode] ??
     (mode === 'steps'
-      ? [{ kind: 'verse', text: sentenceAsLyrics(briefOf(draft)) }]
+      ? [{ kind: 'verse', text: briefAsLyrics(briefOf(draft)) }]
       : [])
   );
 }
 
 /** Finds the poem's sections again. A kind that the user chose stays with its words. */
 function resplit(draft: Draft): Draft {
-  const poem = poemOf(draft);
   const before = draft.stanzas.paste ?? [];
   const chosen = new Map(
     before
       .filter(stanza => stanza.kindChosen)
       .map(stanza => [stanza.text, stanza]),
   );
-  const found: Stanza[] =
-    poem.length > MAX_LYRICS_LENGTH
-      ? [{ kind: 'verse', text: poem }]
-      : toStanzas(splitPoem(poem));
+  const found = findStanzas(poemOf(draft));
   const paste = found.map((stanza, index) => {
     const earlier =
       found.length === before.length ? before[index] : chosen.get(stanza.text);
@@ -77,6 +92,16 @@ export function withText(draft: Draft, text: string): Draft {
   return isPoem(draft.text)
     ? resplit({ ...draft, text, mode: undefined })
     : { ...draft, text };
+}
+
+/** A photo's words become the lyrics when they first appear, unless the user brought a poem as well. */
+export function withPhoto(draft: Draft, photo: SongPhoto | undefined): Draft {
+  const same = photo?.picture.path === draft.photo?.picture.path;
+  const stanzas = same ? draft.stanzas : { ...draft.stanzas, photo: undefined };
+  const next = { ...draft, photo, stanzas };
+  return photoLyrics(next) && !photoLyrics(draft) && !isPoem(draft.text)
+    ? { ...next, mode: 'photo' }
+    : next;
 }
 
 export function withPoem(draft: Draft, poem: string): Draft {

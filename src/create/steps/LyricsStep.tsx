@@ -1,10 +1,12 @@
-/** Lyrics: proposed by the model, pasted whole, or written a section at a time. */
+/** Lyrics: read from the photo, proposed by the model, pasted whole, or written a section at a time. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isBeingRead } from '../../photo/songPhoto';
 import { Notice } from '../../ui/Notice';
 import { Segmented } from '../../ui/Segmented';
 import { Waiting } from '../../ui/states';
 import { editDraft } from '../draftStore';
+import { FoundStanzas } from '../lyrics/FoundStanzas';
 import { PastedPoem } from '../lyrics/PastedPoem';
 import { Proposed } from '../lyrics/Proposed';
 import { StanzaEditor } from '../lyrics/StanzaEditor';
@@ -21,6 +23,9 @@ export function LyricsStep({
   const { availability } = writer;
   if (!availability) {
     return <Waiting label={t('looking')} />;
+  }
+  if (isBeingRead(draft.photo)) {
+    return <Waiting label={t('readingPhoto')} />;
   }
   return (
     <>
@@ -44,6 +49,7 @@ export function LyricsStep({
       {errors.passages && !writer.error && (
         <Notice kind="error" message={errors.passages} />
       )}
+      {mode === 'photo' && <FoundStanzas mode="photo" />}
       {mode === 'propose' && <Proposed writer={writer} />}
       {mode === 'paste' && <PastedPoem />}
       {mode === 'steps' && <StanzaEditor mode="steps" />}

@@ -1,6 +1,7 @@
-/** Source: what the user brings. One box takes a sentence or a whole poem. */
+/** Source: what the user brings. One box takes a sentence or a whole poem, and a photo can join it or stand alone. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PhotoSource } from '../../photo/screens/PhotoSource';
 import { Field } from '../../ui/Field';
 import { isPoem } from '../draft';
 import { editDraft } from '../draftStore';
@@ -10,15 +11,18 @@ import type { StepProps } from './step';
 export function SourceStep({ draft, errors }: StepProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'create.source' });
   return (
-    <Field
-      multiline
-      type={isPoem(draft.text) ? 'writing' : 'lyrics'}
-      label={t('label')}
-      placeholder={t('placeholder')}
-      hint={t(isPoem(draft.text) ? 'poemHint' : 'hint')}
-      error={errors.text}
-      value={draft.text}
-      onChangeText={text => editDraft(withText(draft, text))}
-    />
+    <>
+      <Field
+        multiline
+        type={isPoem(draft.text) ? 'writing' : 'lyrics'}
+        label={t('label')}
+        placeholder={t('placeholder')}
+        hint={t(isPoem(draft.text) ? 'poemHint' : 'hint')}
+        error={errors.text}
+        value={draft.text}
+        onChangeText={text => editDraft(withText(draft, text))}
+      />
+      <PhotoSource photo={draft.photo} />
+    </>
   );
 }

@@ -8,6 +8,11 @@ export const cli = {
   unwritable: 'Cannot write to {{file}} ({{cause}}).',
   songExists: '{{file}} already exists. Choose another --out.',
   noModel: 'No language model is installed, so the sentence itself is sung.',
+  noModelForPhoto:
+    'No language model is installed, so the photo’s subject is sung as it stands.',
+  blankPhoto: 'No subject or verse was recognised in the photo.',
+  coverOnly:
+    '{{cause}} The photo can only be the cover: give --text or --lyrics too.',
   made: 'Made “{{title}}” in {{out}}',
   stage: {
     composing: 'Composing',

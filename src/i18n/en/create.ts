@@ -15,7 +15,7 @@ export const create = {
     placeholder: 'A lullaby for my niece, who loves the sea',
     hint: 'Say who or what it is for, or paste your own words.',
     poemHint: 'These lines will be sung as they are.',
-    empty: 'Type a sentence or paste a poem to begin.',
+    empty: 'Type a sentence, paste a poem or add a photo to begin.',
   },
   format: {
     name: 'Format',
@@ -87,8 +87,14 @@ export const create = {
     name: 'Lyrics',
     title: 'What should it sing?',
     looking: 'Looking for a language model',
+    readingPhoto: 'Still reading the photo',
     mode: 'How to write the lyrics',
-    modes: { propose: 'Propose', paste: 'Paste poem', steps: 'Step-by-step' },
+    modes: {
+      photo: 'Photo',
+      propose: 'Propose',
+      paste: 'Paste poem',
+      steps: 'Step-by-step',
+    },
     noModel: {
       unsupportedDevice:
         'This device has no language model to propose lyrics. Sing your words as they are, or add to them.',

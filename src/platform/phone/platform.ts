@@ -1,6 +1,7 @@
 /** The phone's adapters, wired together. */
 import { createEngine } from '../engine';
 import type { Platform } from '../platform';
+import { camera } from './camera';
 import { openDatabase } from './database';
 import { files, HOME } from './files';
 import { images } from './images';
@@ -12,6 +13,7 @@ import { runSystem } from './system';
 
 export function openPhone(): Platform {
   return {
+    camera,
     database: openDatabase(),
     engine: createEngine(NativeEngine, async () => ({
       home: HOME,

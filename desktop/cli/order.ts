@@ -1,0 +1,114 @@
+/** From what `linnet make` was given to an order. An option outranks the sentence, and the sentence the photo. */
+import { i18n } from '../../src/i18n';
+import { splitPoem } from '../../src/music/lyrics/passages';
+import { newSeed } from '../../src/music/random';
+import type { Quality } from '../../src/music/score/proposal';
+import type { PhotoReading } from '../../src/photo/readPhoto';
+import {
+  briefAsLyrics,
+  briefWithPhoto,
+  broughtWith,
+  offerOf,
+  whyNotSung,
+  type PhotoOffer,
+  type SongPhoto,
+} from '../../src/photo/songPhoto';
+import type { Picture } from '../../src/platform/images';
+import { Problem } from '../../src/problem';
+import type { Order } from '../../src/storage/records';
+import type { Brief } from '../../src/writing/brief';
+import { proposalFromLyrics, type Fixed } from '../../src/writing/fromLyrics';
+import { propose } from '../../src/writing/propose';
+import { openLanguageModel } from '../languageModel/languageModel';
+
+export type Choices = Fixed &
+  Partial<Pick<Brief, 'format' | 'answer' | 'title' | 'mood' | 'language'>> & {
+    style?: string;
+    voice?: string;
+    seconds?: number;
+    quality: Quality;
+    seed?: number;
+  };
+
+type Brought = {
+  text: string;
+  lyrics?: string;
+  reading?: PhotoReading & { picture: Picture };
+};
+
+/** Why a photo gives less than it might. */
+function shortfall({
+  singable,
+  language,
+  subject,
+  lyrics,
+}: PhotoOffer): string[] {
+  if (!singable) {
+    return [whyNotSung(language)];
+  }
+  return subject || lyrics ? [] : [i18n.t('cli.blankPhoto')];
+}
+
+export async function writeOrder(
+  { text, lyrics: given, reading }: Brought,
+  choices: Choices,
+): Promise<{ order: Order; warnings: string[] }> {
+  const {
+    format,
+    answer,
+    mood,
+    language,
+    tempo,
+    key,
+    quality,
+    seed = newSeed(),
+  } = choices;
+  // There is no screen on which to frame a cover, so it is always proposed.
+  const photo: SongPhoto | undefined = reading && {
+    picture: reading.picture,
+    proposes: true,
+    scene: reading,
+    page: reading.page,
+    edits: language ? { language } : {},
+  };
+  // Given lyrics take the place of the photo's own, and of their heading.
+  const offer = photo && given === undefined ? offerOf(photo) : undefined;
+  const lyrics = offer?.lyrics || given;
+  const warnings = offer ? shortfall(offer) : [];
+  const brief = briefWithPhoto(text, photo, {
+    format,
+    answer,
+    title: choices.title ?? (offer?.lyrics && offer.title),
+    mood,
+    language,
+    styleId: choices.style,
+    voiceId: choices.voice,
+    durationSec: choices.seconds,
+  });
+  if (lyrics === undefined && !text.trim() && !brief.subject) {
+    throw new Problem('cli.coverOnly', { cause: warnings.join(' ') });
+  }
+
+  const fixed = { tempo, key };
+  const model = openLanguageModel();
+  const proposing =
+    lyrics === undefined &&
+    (await model.availability(brief.language)) === 'available';
+  if (lyrics === undefined && !proposing) {
+    warnings.push(
+      i18n.t(brief.subject ? 'cli.noModelForPhoto' : 'cli.noModel'),
+    );
+  }
+  const proposal = proposing
+    ? await propose(model, brief, { seed, fixed })
+    : await proposalFromLyrics(
+        brief,
+        splitPoem(lyrics ?? briefAsLyrics(brief)),
+        seed,
+        fixed,
+      );
+  return {
+    order: { proposal, quality, seed, ...broughtWith(text, photo) },
+    warnings,
+  };
+}

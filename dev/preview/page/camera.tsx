@@ -1,0 +1,97 @@
+/** `Camera` in a browser: its camera and its file picker. */
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
+import { checkPhotoBytes } from '../../../src/photo/limits';
+import type {
+  Camera,
+  Original,
+  ViewfinderProps,
+} from '../../../src/platform/camera';
+
+/** Wishes: the browser gives the nearest that it has. */
+const VIDEO = { facingMode: 'environment', width: 2560, height: 1920 };
+const FILL: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+};
+
+const openStream = (): Promise<MediaStream> =>
+  navigator.mediaDevices.getUserMedia({ video: VIDEO });
+
+function closeStream(stream: MediaStream): void {
+  stream.getTracks().forEach(track => track.stop());
+}
+
+function temporary(blob: Blob): Original {
+  // The page would otherwise read and send the whole file before it is refused.
+  checkPhotoBytes(blob.size);
+  const uri = URL.createObjectURL(blob);
+  return { uri, release: async () => URL.revokeObjectURL(uri) };
+}
+
+function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const fail = useEffectEvent(onError);
+  useEffect(() => {
+    const view = video.current!;
+    const opening = openStream().then(
+      stream => (view.srcObject = stream),
+      error => fail(error),
+    );
+    return () => {
+      opening.then(stream => stream && closeStream(stream));
+    };
+  }, []);
+  useImperativeHandle(ref, () => ({
+    async capture() {
+      const view = video.current!;
+      const canvas = new OffscreenCanvas(view.videoWidth, view.videoHeight);
+      canvas.getContext('2d')!.drawImage(view, 0, 0);
+      return temporary(await canvas.convertToBlob({ type: 'image/jpeg' }));
+    },
+  }));
+  return (
+    <video
+      ref={video}
+      aria-hidden
+      autoPlay
+      muted
+      playsInline
+      onPlaying={onReady}
+      style={FILL}
+    />
+  );
+}
+
+export const camera: Camera = {
+  Viewfinder,
+
+  async requestAccess() {
+    try {
+      closeStream(await openStream());
+      return 'granted';
+    } catch (error) {
+      return (error as Error).name === 'NotAllowedError' ? 'denied' : 'absent';
+    }
+  },
+
+  async openSettings() {
+    // eslint-disable-next-line no-alert -- It stands where a phone shows a system screen.
+    alert(
+      'A page can’t open the browser’s settings. Allow the camera from the icon beside the address.',
+    );
+  },
+
+  async pickFromGallery() {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = 'image/*,.heic,.heif';
+    await new Promise(resolve => {
+      input.onchange = input.oncancel = resolve;
+      input.click();
+    });
+    const file = input.files?.[0];
+    return file && temporary(file);
+  },
+};

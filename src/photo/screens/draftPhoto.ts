@@ -1,0 +1,64 @@
+/** The changes that are made to the draft's photo. */
+import { v4 as uuid } from 'uuid';
+import { briefOf } from '../../create/draft';
+import { editDraft, useDraft } from '../../create/draftStore';
+import { withPhoto } from '../../create/lyrics/stanzas';
+import type { Original } from '../../platform/camera';
+import type { Files } from '../../platform/files';
+import type { Platform } from '../../platform/platform';
+import type { Order } from '../../storage/records';
+import { keepPhoto } from '../readPhoto';
+import type { PhotoEdits, SongPhoto } from '../songPhoto';
+
+/** Holds the draft's photo and nothing else. */
+export const DRAFT_PHOTO_FOLDER = 'draft-photo';
+
+export type Half = 'scene' | 'page';
+
+/** Image views cache by address, so no name is used twice. */
+const newPath = (): string => `${DRAFT_PHOTO_FOLDER}/${uuid()}.jpg`;
+
+export function replacePhoto(photo: SongPhoto | undefined): void {
+  editDraft(draft => withPhoto(draft, photo));
+}
+
+export function changePhoto(
+  change: (photo: SongPhoto) => Partial<SongPhoto>,
+): void {
+  const { photo } = useDraft.getState();
+  if (photo) {
+    replacePhoto({ ...photo, ...change(photo) });
+  }
+}
+
+export function editPhoto(changes: PhotoEdits): void {
+  changePhoto(({ edits }) => ({ edits: { ...edits, ...changes } }));
+}
+
+/** Makes a clean copy of `original` the draft's photo. If that throws, the draft is as it was. */
+export async function adoptPhoto(
+  { images, languageModel }: Platform,
+  original: Original,
+): Promise<void> {
+  const [picture, availability] = await Promise.all([
+    keepPhoto(images, original.uri, newPath()).finally(original.release),
+    languageModel
+      .availability(briefOf(useDraft.getState()).language)
+      .catch(() => 'notReady'),
+  ]);
+  replacePhoto({ picture, proposes: availability === 'available', edits: {} });
+}
+
+/** A job's photo, copied for a draft, since cancelling the job deletes its own. */
+export async function reclaimPhoto(
+  files: Files,
+  { photo, source }: Order,
+): Promise<SongPhoto | undefined> {
+  if (!photo || !source.mediaPath) {
+    return undefined;
+  }
+  const path = newPath();
+  await files.makeFolder(DRAFT_PHOTO_FOLDER);
+  await files.copy(source.mediaPath, path);
+  return { ...photo, picture: { ...photo.picture, path } };
+}
