@@ -1,58 +1,16 @@
 /** Every screen in both themes and at large text: axe finds nothing, and nothing runs off the side. Each is saved as a picture. */
-import AxeBuilder from '@axe-core/playwright';
 import { PATIENT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
+import { inspector, LOOKS } from './support/looks';
 import { POEM } from './support/poems';
-
-const SMALL_PHONE = { width: 320, height: 640 };
-const SETTLE_MS = 700;
-
-const LOOKS = [
-  { name: 'light', fontScale: 1, options: { deviceScaleFactor: 2 } },
-  {
-    name: 'dark',
-    fontScale: 1,
-    options: { colorScheme: 'dark', reducedMotion: 'reduce' },
-  },
-  { name: 'large text', fontScale: 2, options: { viewport: SMALL_PHONE } },
-  { name: 'largest text', fontScale: 3.5, options: { viewport: SMALL_PHONE } },
-] as const;
 
 for (const { name, fontScale, options } of LOOKS) {
   test.describe(() => {
     test.use(options);
 
     test(name, async ({ app, page }, info) => {
-      let count = 0;
-      async function inspect(screen: string) {
-        await page.waitForTimeout(SETTLE_MS);
-        await page.screenshot({
-          path: info.outputPath(
-            `${String(++count).padStart(2, '0')}-${screen}.png`,
-          ),
-        });
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
-          .analyze();
-        expect
-          .soft(
-            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-            screen,
-          )
-          .toEqual([]);
-        const overflowing = await page
-          .locator('[dir=auto]:visible')
-          .evaluateAll(texts =>
-            texts
-              .filter(
-                text => text.getBoundingClientRect().right > window.innerWidth,
-              )
-              .map(text => text.textContent),
-          );
-        expect.soft(overflowing, screen).toEqual([]);
-      }
+      const inspect = inspector(page, info);
 
       await page.goto(`/?fontScale=${fontScale}`);
       await expect(page.getByText('No songs yet')).toBeVisible();
