@@ -87,7 +87,7 @@ function votesOfLight({
   return {
     happy: bright * (0.4 + 0.3 * vivid),
     playful: 0.25 + 0.3 * bright * vivid,
-    energetic: 0.2 + 0.4 * ramp(variety, 0.2, 0.4),
+    energetic: 0.2 + 0.1 * vivid,
     warm: 0.2 + 0.6 * golden,
     romantic: 0.25 + 0.5 * golden * (1 - bright),
     calm: 0.35 * (1 - vivid * golden),
