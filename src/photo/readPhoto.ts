@@ -8,6 +8,7 @@ import { measureLight } from './mood/light';
 import { moodOfScene, moodOfVerse } from './mood/mood';
 import { KEPT_PHOTO_PIXELS } from './limits';
 import { readPage, type Page } from './page/readPage';
+import { isFeatureless } from './subject/featureless';
 import { findSubjects } from './subject/subjects';
 
 export { centreSquare, proposeCover } from './cover';
@@ -45,7 +46,7 @@ export async function readScene(
     recognition.findScene(picture),
     images.pixels(picture.path, LIGHT_THUMBNAIL_PX),
   ]);
-  const subjects = findSubjects(scene);
+  const subjects = isFeatureless(thumbnail) ? [] : findSubjects(scene);
   return {
     subjects,
     mood: moodOfScene(subjects, scene.labels, measureLight(thumbnail)),

@@ -154,6 +154,15 @@ describe('fallbacks', () => {
     expect(reading.failures).toEqual({});
   });
 
+  test('a bare wall has no subject, whatever the model says', async () => {
+    const images = painted(across => [200 - 60 * across, 120, 80]);
+    const reading = await readScene(
+      { images, recognition: seeing('an orange colour') },
+      PICTURE,
+    );
+    expect(reading).toMatchObject({ subjects: [], mood: undefined });
+  });
+
   test('the words survive a failure to find the subject', async () => {
     const reading = await read({
       ...fixedRecognition(),
