@@ -6,7 +6,9 @@
 
 #include "band/bank.h"
 #include "band/play.h"
+#include "codec/sound_decoder.h"
 #include "core/parallel.h"
+#include "listen/tracker.h"
 #include "mix/mix.h"
 #include "voice/sing.h"
 
@@ -19,6 +21,20 @@ std::filesystem::path folder(const Json& request, std::string_view name) {
 
 std::filesystem::path outputOf(const Json& request) {
   return pathInside(folder(request, "home"), request["path"].string());
+}
+
+std::string jsonList(const std::vector<float>& values) {
+  std::ostringstream json;
+  json.imbue(std::locale::classic());
+  json << "[";
+  for (size_t i = 0; i < values.size(); ++i) json << (i > 0 ? "," : "") << values[i];
+  json << "]";
+  return json.str();
+}
+
+std::string toJson(const listen::PitchTrack& track) {
+  return R"({"pitches":)" + jsonList(track.pitches) + R"(,"levelsDb":)" + jsonList(track.levelsDb) +
+         R"(,"vowelsDb":)" + jsonList(track.vowelsDb) + "}";
 }
 
 std::string runThreads(const Json&) { return std::to_string(usefulThreads()); }
@@ -42,17 +58,28 @@ std::string runMix(const Json& request) {
   std::ostringstream json;
   json.imbue(std::locale::classic());
   json << R"({"gains":{"vocalsDb":)" << gains.vocalsDb << R"(,"bandDb":)" << gains.bandDb
-       << R"(},"waveform":[)";
-  for (size_t i = 0; i < waveform.size(); ++i) json << (i > 0 ? "," : "") << waveform[i];
-  json << "]}";
+       << R"(},"waveform":)" << jsonList(waveform) << "}";
   return json.str();
+}
+
+std::string runTrackFile(const Json& request) {
+  const auto file = pathInside(folder(request, "home"), request["file"].string());
+  return toJson(listen::trackPitch(
+      codec::decodeSound(file, listen::kRateHz, request["maxSec"].number(0, 600))));
+}
+
+std::string runTrackSamples(const Json& request) {
+  Samples samples = request["samples"].floats(INT16_MIN, INT16_MAX);
+  for (float& sample : samples) sample /= -INT16_MIN;
+  return toJson(listen::trackPitch(std::move(samples)));
 }
 
 }  // namespace
 
 std::string run(std::string_view command, std::string_view request) {
   static const std::map<std::string_view, std::string (*)(const Json&)> commands = {
-      {"threads", runThreads}, {"sing", runSing}, {"play", runPlay}, {"mix", runMix}};
+      {"threads", runThreads}, {"sing", runSing},           {"play", runPlay},
+      {"mix", runMix},         {"trackFile", runTrackFile}, {"trackSamples", runTrackSamples}};
   const auto found = commands.find(command);
   if (found == commands.end()) {
     throw std::invalid_argument("Bad request: no command is called " + std::string(command));

@@ -4,6 +4,7 @@ import { describeError } from '../../src/i18n';
 import { Problem } from '../../src/problem';
 import { addMake } from './make';
 import { addReadPhoto } from './readPhoto';
+import { addReadTune } from './readTune';
 import { addStyles } from './styles';
 
 const program = new Command('linnet')
@@ -11,7 +12,7 @@ const program = new Command('linnet')
   .showSuggestionAfterError(false)
   .exitOverride();
 
-for (const add of [addMake, addReadPhoto, addStyles]) {
+for (const add of [addMake, addReadPhoto, addReadTune, addStyles]) {
   add(program);
 }
 

@@ -1,17 +1,8 @@
 #include "codec/flac_decoder.h"
 
+// miniaudio is compiled here, since only its implementation declares its FLAC reader.
 #define MINIAUDIO_IMPLEMENTATION
-#define MA_API static inline
-#define MA_NO_DEVICE_IO
-#define MA_NO_ENCODING
-#define MA_NO_ENGINE
-#define MA_NO_GENERATION
-#define MA_NO_MP3
-#define MA_NO_NODE_GRAPH
-#define MA_NO_RESOURCE_MANAGER
-#define MA_NO_THREADING
-#define MA_NO_WAV
-#include <audioapi/libs/miniaudio/miniaudio.h>
+#include "codec/miniaudio_build.h"
 
 namespace linnet::codec {
 

@@ -1,5 +1,6 @@
 /** The native engine, which makes every sample. Each call runs off the JavaScript thread. */
 import type { BandClip } from '../music/arranger/bandClip';
+import type { PitchTrack } from '../music/listening/pitchTrack';
 import type { Placed } from '../music/score/placed';
 import type { VocalClip } from '../music/singer/vocalClip';
 
@@ -34,6 +35,10 @@ export interface Engine {
   sing(clip: VocalClip, path: string): Promise<void>;
   play(clip: BandClip, path: string): Promise<void>;
   mix(mix: Mix, path: string): Promise<Master>;
+  /** Follows one voice through at most the first `maxSec` of a WAV, FLAC or MP3 file. */
+  trackFile(file: string, maxSec: number): Promise<PitchTrack>;
+  /** The same for 16-bit samples at `LISTENING_RATE_HZ`, as they come from the microphone. */
+  trackSamples(samples: number[]): Promise<PitchTrack>;
 }
 
 /** What the Node-API addon and the TurboModule both offer: a named command, JSON in and JSON out. */
@@ -57,5 +62,7 @@ export function createEngine(
     sing: (clip, path) => run('sing', { clip, path }),
     play: (clip, path) => run('play', { clip, path }),
     mix: (mix, path) => run('mix', { mix, path }),
+    trackFile: (file, maxSec) => run('trackFile', { file, maxSec }),
+    trackSamples: samples => run('trackSamples', { samples }),
   };
 }

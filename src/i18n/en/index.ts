@@ -2,6 +2,7 @@ import { cli } from './cli';
 import { common } from './common';
 import { create } from './create';
 import { generation } from './generation';
+import { hum } from './hum';
 import { library } from './library';
 import { music } from './music';
 import { photo } from './photo';
@@ -14,6 +15,7 @@ export const en = {
   common,
   create,
   generation,
+  hum,
   library,
   music,
   photo,

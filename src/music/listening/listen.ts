@@ -1,0 +1,82 @@
+/** From a pitch track to a tune, or to a Problem that says why it holds none. */
+import { Problem } from '../../problem';
+import { sum } from '../composer/arithmetic';
+import { spanOf } from '../score/time';
+import {
+  MIN_TUNE_NOTES,
+  type TimedNote,
+  type Tune,
+  type TuneReading,
+} from '../score/tune';
+import type { Work } from '../work';
+import { meantNotes } from './notes';
+import { FRAMES_PER_SEC, framesIn, type PitchTrack } from './pitchTrack';
+import { findPlateaus, type Plateau } from './plateaus';
+import { findRhythm } from './pulse';
+import { findTuning } from './tuning';
+
+const SILENT_DB = -60;
+/** Of the frames within this of the loudest, a tune gives a pitch to at least this share. */
+const NOISE = { withinDb: 15, pitchedShare: 0.2 };
+/** The tracker needs a few periods to find a pitch, so a note is a little longer than its frames. */
+const FRINGE = framesIn(0.02);
+
+function refuseUnlessTune({ levelsDb }: PitchTrack, notes: Plateau[]): void {
+  const loudest = Math.max(...levelsDb);
+  if (loudest < SILENT_DB) {
+    throw new Problem('hum.silent');
+  }
+  const loud = levelsDb.filter(level => level > loudest - NOISE.withinDb);
+  const pitched = sum(notes.map(({ from, to }) => to - from));
+  if (pitched < NOISE.pitchedShare * loud.length) {
+    throw new Problem('hum.noise');
+  }
+  if (notes.length < MIN_TUNE_NOTES) {
+    throw new Problem('hum.tooFewNotes', {
+      count: notes.length,
+      min: MIN_TUNE_NOTES,
+    });
+  }
+}
+
+function asHeard(plateaus: Plateau[], frames: number): TimedNote[] {
+  return plateaus.map(({ from, to, pitch }, index) => {
+    const before = from - (plateaus[index - 1]?.to ?? 0);
+    const after = (plateaus[index + 1]?.from ?? frames) - to;
+    const start = from - Math.min(FRINGE, before / 2);
+    const end = to + Math.min(FRINGE, after / 2);
+    return {
+      startSec: start / FRAMES_PER_SEC,
+      durSec: (end - start) / FRAMES_PER_SEC,
+      pitchMidi: Math.round(pitch),
+    };
+  });
+}
+
+export function onTheClock({ tempo, notes }: Tune): TimedNote[] {
+  return notes.map(note => ({
+    ...spanOf({ tempo, swing: 0.5 }, note),
+    pitchMidi: note.pitchMidi,
+  }));
+}
+
+export function* listen(track: PitchTrack): Work<TuneReading> {
+  const syllables = yield* findPlateaus(track);
+  const notes = meantNotes(syllables, track.pitches);
+  refuseUnlessTune(track, notes);
+  const { key, pitches } = yield* findTuning(notes.map(({ pitch }) => pitch));
+  const { tempo, places } = yield* findRhythm(notes);
+  const tune = {
+    tempo,
+    key,
+    notes: places.map((place, index) => ({
+      ...place,
+      pitchMidi: pitches[index],
+    })),
+  };
+  return {
+    tune,
+    heard: asHeard(syllables.flat(), track.pitches.length),
+    sung: onTheClock(tune),
+  };
+}

@@ -1,0 +1,82 @@
+/** Cuts a pitch track into syllables, and each syllable into the level stretches that fit it best. */
+import type { Work } from '../work';
+import { findDips } from './dips';
+import { framesIn, median, type Frames, type PitchTrack } from './pitchTrack';
+
+/** `pitch` is in MIDI semitones, with its fraction. */
+export type Plateau = Frames & { pitch: number };
+
+const SHORTEST_SYLLABLE = framesIn(0.04);
+const STEPS_PER_SEMITONE = 4;
+/** In semitones: a frame this far off costs no more for being further. */
+const FARTHEST = 1.5;
+/** In semitones times frames: what a new plateau must save. */
+const COST_OF_CHANGE = 4.5;
+const FRAMES_PER_SLICE = 100;
+
+function findSyllables(track: PitchTrack): Frames[] {
+  const dips = findDips(track);
+  const syllables: Frames[] = [];
+  track.pitches.forEach((pitch, frame) => {
+    if (pitch === 0) {
+      return;
+    }
+    const last = syllables[syllables.length - 1];
+    if (last?.to === frame && !dips[frame]) {
+      last.to++;
+    } else {
+      syllables.push({ from: frame, to: frame + 1 });
+    }
+  });
+  return syllables.filter(({ from, to }) => to - from >= SHORTEST_SYLLABLE);
+}
+
+/** Viterbi's method. Every change costs the same, so each frame need only remember where its best plateau began. */
+function* level(pitches: number[], { from, to }: Frames): Work<Plateau[]> {
+  const heights = [
+    ...new Set(
+      pitches
+        .slice(from, to)
+        .map(
+          pitch => Math.round(pitch * STEPS_PER_SEMITONE) / STEPS_PER_SEMITONE,
+        ),
+    ),
+  ].map(height => ({ height, total: 0, start: from }));
+  const bestStarts: number[] = [];
+  let best = heights[0];
+  for (let frame = from; frame < to; frame++) {
+    const afresh = best.total + COST_OF_CHANGE;
+    for (const each of heights) {
+      if (afresh < each.total) {
+        each.total = afresh;
+        each.start = frame;
+      }
+      each.total += Math.min(FARTHEST, Math.abs(pitches[frame] - each.height));
+    }
+    best = heights.reduce((a, b) => (b.total < a.total ? b : a));
+    bestStarts.push(best.start);
+    if (frame % FRAMES_PER_SLICE === 0) {
+      yield;
+    }
+  }
+  const plateaus: Plateau[] = [];
+  for (let end = to; end > from; end = plateaus[0].from) {
+    const start = bestStarts[end - 1 - from];
+    plateaus.unshift({
+      from: start,
+      to: end,
+      pitch: median(pitches.slice(start, end)),
+    });
+  }
+  return plateaus;
+}
+
+/** The plateaus of each syllable. */
+export function* findPlateaus(track: PitchTrack): Work<Plateau[][]> {
+  const found: Plateau[][] = [];
+  for (const syllable of findSyllables(track)) {
+    found.push(yield* level(track.pitches, syllable));
+    yield;
+  }
+  return found;
+}
