@@ -2,20 +2,28 @@
 import { Problem } from '../../problem';
 import type { Language } from '../score/proposal';
 import type { Word } from '../score/score';
+import { voicesFor } from '../singer/voices';
 
 export type Pronouncer = {
   /** Punctuation and emoji are silent. A word that can't be sung throws a Problem that names it. */
   words(line: string): Word[];
 };
 
-const LOADERS: Partial<Record<Language, () => Promise<Pronouncer>>> = {
-  en: async () => (await import('./english/english')).english,
-};
+/** A voice is trained on its language's pronouncer, so these don't wait for a singer. */
+export const PRONOUNCERS: Partial<Record<Language, () => Promise<Pronouncer>>> =
+  {
+    en: async () => (await import('./english/english')).english,
+    es: async () => (await import('./spanish/spanish')).spanish,
+    it: async () => (await import('./italian/italian')).italian,
+    pt: async () => (await import('./portuguese/portuguese')).portuguese,
+  };
 
-export const SUNG_LANGUAGES = Object.keys(LOADERS) as readonly Language[];
+export const SUNG_LANGUAGES: readonly Language[] = (
+  Object.keys(PRONOUNCERS) as Language[]
+).filter(language => voicesFor(language).length > 0);
 
 export async function loadPronouncer(language: Language): Promise<Pronouncer> {
-  const load = SUNG_LANGUAGES.includes(language) && LOADERS[language];
+  const load = SUNG_LANGUAGES.includes(language) && PRONOUNCERS[language];
   if (!load) {
     throw new Problem('music.unsungLanguage', {
       language,
