@@ -12,6 +12,7 @@ import type { Database } from '../../src/platform/database';
 import type { Images, Picture } from '../../src/platform/images';
 import { BEHAVIOURS, scriptedLanguageModel } from '../standIns/languageModel';
 import { FINDINGS, fixedRecognition } from '../standIns/recognition';
+import { openRecordings } from './recordings';
 
 function standInNamedBy<Name extends string>(
   setting: string,
@@ -63,5 +64,6 @@ export function openAdapters(
       ? scriptedLanguageModel(behaviour)
       : openLanguageModel(),
     recognition: findings ? fixedRecognition(findings) : openRecognition(home),
+    recorder: openRecordings(home),
   };
 }

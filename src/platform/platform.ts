@@ -7,6 +7,7 @@ import type { Images } from './images';
 import type { LanguageModel } from './languageModel';
 import type { Playback } from './playback';
 import type { Recognition } from './recognition';
+import type { Recorder } from './recorder';
 
 export type Platform = {
   camera: Camera;
@@ -16,5 +17,6 @@ export type Platform = {
   images: Images;
   languageModel: LanguageModel;
   recognition: Recognition;
+  recorder: Recorder;
   Playback: Playback;
 };

@@ -7,6 +7,7 @@ import type {
   Original,
   ViewfinderProps,
 } from '../../../src/platform/camera';
+import { accessTo, closeStream } from './devices';
 
 /** Wishes: the browser gives the nearest that it has. */
 const VIDEO = { facingMode: 'environment', width: 2560, height: 1920 };
@@ -18,10 +19,6 @@ const FILL: CSSProperties = {
 
 const openStream = (): Promise<MediaStream> =>
   navigator.mediaDevices.getUserMedia({ video: VIDEO });
-
-function closeStream(stream: MediaStream): void {
-  stream.getTracks().forEach(track => track.stop());
-}
 
 function temporary(blob: Blob): Original {
   // The page would otherwise read and send the whole file before it is refused.
@@ -66,22 +63,7 @@ function Viewfinder({ ref, onReady, onError }: ViewfinderProps): ReactElement {
 
 export const camera: Camera = {
   Viewfinder,
-
-  async requestAccess() {
-    try {
-      closeStream(await openStream());
-      return 'granted';
-    } catch (error) {
-      return (error as Error).name === 'NotAllowedError' ? 'denied' : 'absent';
-    }
-  },
-
-  async openSettings() {
-    // eslint-disable-next-line no-alert -- It stands where a phone shows a system screen.
-    alert(
-      'A page can’t open the browser’s settings. Allow the camera from the icon beside the address.',
-    );
-  },
+  ...accessTo('camera', openStream),
 
   async pickFromGallery() {
     const input = document.createElement('input');

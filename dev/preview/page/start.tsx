@@ -7,6 +7,7 @@ import { Playback } from '../../../src/platform/phone/Playback';
 import type { Platform } from '../../../src/platform/platform';
 import { FILES_ROUTE } from '../protocol';
 import { camera } from './camera';
+import { recorder } from './recorder';
 import { call, remote } from './remote';
 
 const platform: Platform = {
@@ -22,6 +23,7 @@ const platform: Platform = {
   }),
   languageModel: remote('languageModel'),
   recognition: remote('recognition'),
+  recorder,
   Playback,
 };
 

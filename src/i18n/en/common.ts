@@ -3,6 +3,7 @@ export const common = {
   appName: 'Linnet',
   back: 'Back',
   close: 'Close',
+  openSettings: 'Open settings',
   retry: 'Try again',
   opening: 'Opening your notebook',
   sections: {

@@ -21,7 +21,6 @@ export const photoStep = {
       'Linnet isn’t allowed to use the camera. Allow it in the system’s settings, choose a photo from the gallery, or type a sentence.',
     absent:
       'No camera is available. Choose a photo from the gallery, or type a sentence.',
-    settings: 'Open settings',
     notHandedOver: 'The gallery couldn’t open that photo. Choose another.',
     lines_one: '1 line to sing',
     lines_other: '{{count}} lines to sing',

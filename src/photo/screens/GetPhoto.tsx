@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { describeError } from '../../i18n';
 import { useServices } from '../../navigation/servicesContext';
 import { Button } from '../../ui/Button';
+import { NoAccess } from '../../ui/NoAccess';
 import { Notice } from '../../ui/Notice';
 import { SideBySide } from '../../ui/SideBySide';
 import { Waiting } from '../../ui/states';
@@ -24,11 +25,8 @@ export function GetPhoto({ onCameraAllowed, onPicked }: Props): ReactElement {
   const { platform } = useServices();
   const { camera } = platform;
   const { mutate, data, error, isPending, variables } = useMutation({
-    mutationFn: async (way: 'camera' | 'gallery' | 'settings') => {
+    mutationFn: async (way: 'camera' | 'gallery') => {
       Keyboard.dismiss();
-      if (way === 'settings') {
-        return camera.openSettings();
-      }
       if (way === 'camera') {
         return camera.requestAccess();
       }
@@ -57,10 +55,10 @@ export function GetPhoto({ onCameraAllowed, onPicked }: Props): ReactElement {
       {isPending && variables === 'gallery' && <Waiting label={t('opening')} />}
       {error && <Notice kind="error" message={describeError(error)} />}
       {(data === 'denied' || data === 'absent') && (
-        <Notice kind="error" message={t(data)} />
-      )}
-      {data === 'denied' && (
-        <Button label={t('settings')} onPress={() => mutate('settings')} />
+        <NoAccess
+          message={t(data)}
+          onOpenSettings={data === 'denied' ? camera.openSettings : undefined}
+        />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { images } from './images';
 import { languageModel } from './languageModel';
 import { Playback } from './Playback';
 import { recognition } from './recognition';
+import { recorder } from './recorder';
 import NativeEngine from './specs/NativeEngine';
 import { runSystem } from './system';
 
@@ -23,6 +24,7 @@ export function openPhone(): Platform {
     images,
     languageModel,
     recognition,
+    recorder,
     Playback,
   };
 }

@@ -1,0 +1,43 @@
+/** `Recorder` on react-native-audio-record, which leaves asking for permission to others. */
+import { Linking } from 'react-native';
+import AudioRecord from 'react-native-audio-record';
+import { VisionCamera } from 'react-native-vision-camera';
+import { LISTENING_RATE_HZ } from '../../music/listening/pitchTrack';
+import type { Recorder } from '../recorder';
+
+/** Android's source without gain control or noise suppression, which takes a held note for noise. */
+const VOICE_RECOGNITION = 6;
+
+function samplesOf(base64: string): Int16Array {
+  const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
+  return new Int16Array(bytes.buffer);
+}
+
+export const recorder: Recorder = {
+  openSettings: () => Linking.openSettings(),
+
+  async requestAccess() {
+    const granted =
+      VisionCamera.microphonePermissionStatus === 'authorized' ||
+      (await VisionCamera.requestMicrophonePermission());
+    return granted ? 'granted' : 'denied';
+  },
+
+  async start(path, onSound) {
+    AudioRecord.init({
+      sampleRate: LISTENING_RATE_HZ,
+      channels: 1,
+      bitsPerSample: 16,
+      audioSource: VOICE_RECOGNITION,
+      // The library writes under the documents folder, which is the app's home.
+      wavFile: path,
+    });
+    AudioRecord.on('data', base64 => onSound(samplesOf(base64)));
+    AudioRecord.start();
+    return {
+      async stop() {
+        await AudioRecord.stop();
+      },
+    };
+  },
+};
