@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useSize } from '../../motion/useSize';
 import type { Picture, Rect } from '../../platform/images';
 import { SPACE, STROKE } from '../../theme/measures';
@@ -13,6 +13,7 @@ import { PhotoRegion } from './PhotoRegion';
 const SHARE_OF_WINDOW_HEIGHT = 0.36;
 /** The region shown, in lengths of the writing. */
 const ROOM_AROUND_WRITING = 1.12;
+const DASHES = [STROKE.bold, SPACE.xs];
 
 /** Holds all the writing, and is as near to `aspect` as the picture allows. */
 function regionAround(
@@ -91,17 +92,16 @@ export function OutlinedLines({
             fill="none"
             style={StyleSheet.absoluteFill}
           >
-            <Path
-              d={trace(lines, region, scale)}
-              stroke={ON_PHOTO.paper}
-              strokeWidth={STROKE.bold}
-            />
-            <Path d={outlines(true)} stroke={ON_PHOTO.ink} />
-            <Path
-              d={outlines(false)}
-              stroke={ON_PHOTO.ink}
-              strokeDasharray={[STROKE.bold, SPACE.xs]}
-            />
+            {[true, false].map(kept => (
+              <G key={String(kept)} strokeDasharray={kept ? undefined : DASHES}>
+                <Path
+                  d={outlines(kept)}
+                  stroke={ON_PHOTO.paper}
+                  strokeWidth={STROKE.bold}
+                />
+                <Path d={outlines(kept)} stroke={ON_PHOTO.ink} />
+              </G>
+            ))}
           </Svg>
         </PhotoRegion>
       )}

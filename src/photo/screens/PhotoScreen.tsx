@@ -7,7 +7,9 @@ import { useDraft } from '../../create/draftStore';
 import { FadeIn } from '../../motion/FadeIn';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACE } from '../../theme/measures';
+import { useLargeText } from '../../theme/type';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Segmented } from '../../ui/Segmented';
@@ -31,16 +33,25 @@ export function PhotoScreen({
   const { t } = useTranslation('translation', { keyPrefix: 'photoStep' });
   const photo = useDraft(draft => draft.photo);
   const [retaking, setRetaking] = useState(false);
+  // Stacked in the footer, two buttons would leave little of the page.
+  const largeText = useLargeText();
+  const retake = {
+    label: t('retake.action'),
+    onPress: () => setRetaking(true),
+  };
   const close = (): void => setRetaking(false);
   return (
     <Screen
-      bar={<TopBar onBack={navigation.goBack} title={t('title')} />}
+      bar={
+        <TopBar
+          onBack={navigation.goBack}
+          title={t('title')}
+          action={largeText && <IconButton icon="camera" {...retake} />}
+        />
+      }
       footer={
         <SideBySide>
-          <Button
-            label={t('retake.action')}
-            onPress={() => setRetaking(true)}
-          />
+          {!largeText && <Button {...retake} />}
           <Button look="filled" label={t('use')} onPress={navigation.goBack} />
         </SideBySide>
       }

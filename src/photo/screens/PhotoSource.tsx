@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDraft } from '../../create/draftStore';
 import { Row } from '../../library/Row';
 import type { ScreenProps } from '../../navigation/routes';
 import { SIZE } from '../../theme/measures';
@@ -14,7 +15,7 @@ import type { SongPhoto } from '../songPhoto';
 import { replacePhoto } from './draftPhoto';
 import { GetPhoto } from './GetPhoto';
 import { PhotoRegion } from './PhotoRegion';
-import { summaryOf } from './summary';
+import { settledMood, summaryOf } from './summary';
 
 export function PhotoSource({ photo }: { photo?: SongPhoto }): ReactElement {
   const { t } = useTranslation('translation', {
@@ -23,7 +24,8 @@ export function PhotoSource({ photo }: { photo?: SongPhoto }): ReactElement {
   const navigation = useNavigation<ScreenProps<'Create'>['navigation']>();
   const [asking, setAsking] = useState(false);
   const openPhoto = (): void => navigation.navigate('Photo');
-  const summary = photo && summaryOf(photo);
+  const mood = useDraft(settledMood);
+  const summary = photo && summaryOf(photo, mood);
   return (
     <Labelled label={t('label')} hint={photo ? undefined : t('hint')}>
       {photo && summary ? (

@@ -17,6 +17,7 @@ import { isBeingRead } from '../songPhoto';
 import type { PhotoOffer, SongPhoto } from '../songPhoto';
 import { CoverEditor } from './CoverEditor';
 import { editPhoto } from './draftPhoto';
+import { settledMood } from './summary';
 import { Unread } from './Unread';
 
 type Props = { photo: SongPhoto; offer: PhotoOffer };
@@ -32,7 +33,7 @@ export function PicturePart({ photo, offer }: Props): ReactElement {
         <Notice kind="info" message={t('photoStep.mood.noModel')} />
       )}
       <Subject photo={photo} offer={offer} />
-      <MoodChoice proposed={offer.mood !== undefined} />
+      <MoodChoice />
     </>
   );
 }
@@ -71,19 +72,17 @@ function Subject({ photo, offer }: Props): ReactElement {
   );
 }
 
-/** The song has one mood, which the Music step also shows. None is ticked until one is proposed or chosen. */
-function MoodChoice({ proposed }: { proposed: boolean }): ReactElement {
+function MoodChoice(): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft();
-  const brief = briefOf(draft);
-  const mood = proposed ? brief.mood : draft.chosen.mood;
+  const mood = settledMood(draft);
   return (
     <Chips
       label={t('photoStep.mood.label')}
       hint={
         mood &&
         t('photoStep.mood.sound', {
-          style: styleName(brief.styleId),
+          style: styleName(briefOf(draft).styleId),
           mode: t(`photoStep.mood.modes.${MOOD_MANNERS[mood].mode}`),
         })
       }

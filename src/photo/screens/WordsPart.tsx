@@ -46,7 +46,7 @@ export function WordsPart({
       {!offer.singable && (
         <Notice kind="info" message={whyNotSung(offer.language)} />
       )}
-      {offer.singable && (
+      {offer.singable && photo.page.title !== undefined && (
         <Field
           wraps
           type="heading"

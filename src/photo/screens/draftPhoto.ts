@@ -6,7 +6,7 @@ import { withPhoto } from '../../create/lyrics/stanzas';
 import type { Original } from '../../platform/camera';
 import type { Files } from '../../platform/files';
 import type { Platform } from '../../platform/platform';
-import type { Order } from '../../storage/records';
+import type { SongOrder } from '../../storage/records';
 import { keepPhoto } from '../readPhoto';
 import type { PhotoEdits, SongPhoto } from '../songPhoto';
 
@@ -52,7 +52,7 @@ export async function adoptPhoto(
 /** A job's photo, copied for a draft, since cancelling the job deletes its own. */
 export async function reclaimPhoto(
   files: Files,
-  { photo, source }: Order,
+  { photo, source }: SongOrder,
 ): Promise<SongPhoto | undefined> {
   if (!photo || !source.mediaPath) {
     return undefined;

@@ -1,5 +1,8 @@
 /** A photo in a few words, for its row and for the screen reader. */
+import { briefOf } from '../../create/draft';
+import type { Draft } from '../../create/draft';
 import { i18n } from '../../i18n';
+import type { Mood } from '../../music/score/proposal';
 import { isBeingRead, offerOf, photoName } from '../songPhoto';
 import type { PhotoOffer, SongPhoto } from '../songPhoto';
 
@@ -7,7 +10,17 @@ export function countLines({ lyrics }: PhotoOffer): number {
   return lyrics.match(/.+/g)?.length ?? 0;
 }
 
-export function summaryOf(photo: SongPhoto): {
+/** The song's one mood, once the photo has proposed one or the user has chosen one. */
+export function settledMood(draft: Draft): Mood | undefined {
+  return draft.photo && offerOf(draft.photo).mood
+    ? briefOf(draft).mood
+    : draft.chosen.mood;
+}
+
+export function summaryOf(
+  photo: SongPhoto,
+  mood?: Mood,
+): {
   name: string;
   details: string[];
 } {
@@ -17,11 +30,11 @@ export function summaryOf(photo: SongPhoto): {
   const gift = count
     ? i18n.t('photoStep.source.lines', { count })
     : i18n.t(`photoStep.source.${named ? 'cover' : 'coverOnly'}`);
-  const mood = offer.mood ? [i18n.t(`common.moods.${offer.mood}`)] : [];
+  const feeling = mood ? [i18n.t(`common.moods.${mood}`)] : [];
   return {
     name: named || i18n.t('photoStep.unnamed'),
     details: isBeingRead(photo)
       ? [i18n.t('photoStep.reading')]
-      : [...mood, gift],
+      : [...feeling, gift],
   };
 }
