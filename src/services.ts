@@ -9,9 +9,10 @@ export type Services = { platform: Platform; library: Library; jobs: Jobs };
 
 export async function startServices(platform: Platform): Promise<Services> {
   await migrate(platform.database);
+  const library = openLibrary(platform.database);
   return {
     platform,
-    library: openLibrary(platform.database),
-    jobs: await openJobs(platform, openJobRecords(platform)),
+    library,
+    jobs: await openJobs(platform, openJobRecords(platform), library),
   };
 }

@@ -2,6 +2,7 @@
 import { Command, CommanderError } from 'commander';
 import { describeError } from '../../src/i18n';
 import { Problem } from '../../src/problem';
+import { addEdit } from './edit';
 import { addMake } from './make';
 import { addReadPhoto } from './readPhoto';
 import { addReadTune } from './readTune';
@@ -12,7 +13,7 @@ const program = new Command('linnet')
   .showSuggestionAfterError(false)
   .exitOverride();
 
-for (const add of [addMake, addReadPhoto, addReadTune, addStyles]) {
+for (const add of [addMake, addEdit, addReadPhoto, addReadTune, addStyles]) {
   add(program);
 }
 

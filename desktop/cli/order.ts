@@ -15,7 +15,7 @@ import {
 } from '../../src/photo/songPhoto';
 import type { Picture } from '../../src/platform/images';
 import { Problem } from '../../src/problem';
-import type { Order } from '../../src/storage/records';
+import type { SongOrder } from '../../src/storage/records';
 import type { Brief } from '../../src/writing/brief';
 import { proposalFromLyrics, type Fixed } from '../../src/writing/fromLyrics';
 import { propose } from '../../src/writing/propose';
@@ -52,7 +52,7 @@ function shortfall({
 export async function writeOrder(
   { text, lyrics: given, reading }: Brought,
   choices: Choices,
-): Promise<{ order: Order; warnings: string[] }> {
+): Promise<{ order: SongOrder; warnings: string[] }> {
   const {
     format,
     answer,

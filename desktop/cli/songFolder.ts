@@ -1,15 +1,25 @@
 /** A song's folder is made in a scratch folder beside it, and appears whole or not at all. */
 import fs from 'node:fs';
 import path from 'node:path';
-import { toSongJson } from '../../src/exports/songJson';
+import { toSongJson, type Makings } from '../../src/exports/songJson';
 import {
   recordSong,
   writeScore,
+  type Destination,
+  type Recording,
   type Studio,
 } from '../../src/generation/makeSong';
+import {
+  recordVersion,
+  rewriteScore,
+  type Parent,
+} from '../../src/generation/makeVersion';
 import { i18n } from '../../src/i18n';
+import type { Change } from '../../src/music/versions/change';
+import type { Mix } from '../../src/platform/engine';
 import { Problem } from '../../src/problem';
-import type { Order } from '../../src/storage/records';
+import { whatAbout } from '../../src/storage/orders';
+import type { SongOrder } from '../../src/storage/records';
 import { openEngine } from '../engine';
 import { openFiles } from '../files';
 import { openImages } from '../images';
@@ -17,11 +27,6 @@ import { makeScratchFolder } from '../scratch';
 import { printStages } from './print';
 
 const FOLDER = 'song';
-const STEMS = {
-  vocals: `${FOLDER}/vocals.flac`,
-  band: `${FOLDER}/band.flac`,
-  lead: `${FOLDER}/lead.flac`,
-};
 const SONG_FILES = [
   'song.json',
   'song.flac',
@@ -34,8 +39,26 @@ const SONG_FILES = [
 export type SongFolder = {
   home: string;
   studio: Studio;
-  make(order: Order, withStems: boolean): Promise<void>;
+  make(order: SongOrder, withStems: boolean): Promise<void>;
+  makeVersion(
+    parent: Parent & Makings,
+    change: Change,
+    withStems: boolean,
+  ): Promise<void>;
 };
+
+export function stemsIn(folder: string): NonNullable<Mix['stems']> {
+  return {
+    vocals: `${folder}/vocals.flac`,
+    band: `${folder}/band.flac`,
+    lead: `${folder}/lead.flac`,
+  };
+}
+
+function destination(withStems: boolean): Destination {
+  const stems = withStems ? stemsIn(FOLDER) : undefined;
+  return { folder: FOLDER, checkpoint: 'clips', stems };
+}
 
 function refuseToOverwrite(out: string): void {
   const file = SONG_FILES.map(name => path.join(out, name)).find(fs.existsSync);
@@ -79,6 +102,19 @@ export function openSongFolder(out: string): SongFolder {
     files: openFiles(home),
     images: openImages(home),
   };
+
+  async function finish(
+    { score, master: { gains } }: Recording,
+    { quality, about }: Pick<Makings, 'quality' | 'about'>,
+  ): Promise<void> {
+    await studio.files.writeText(
+      `${FOLDER}/song.json`,
+      JSON.stringify(toSongJson({ quality, gains, about, score })),
+    );
+    publish(path.join(home, FOLDER), path.resolve(out));
+    console.error(i18n.t('cli.made', { title: score.title, out }));
+  }
+
   return {
     home,
     studio,
@@ -86,18 +122,20 @@ export function openSongFolder(out: string): SongFolder {
       const watcher = printStages();
       watcher('composing', 0);
       const score = await writeScore(order);
-      const to = {
-        folder: FOLDER,
-        checkpoint: 'clips',
-        stems: withStems ? STEMS : undefined,
-      };
-      await recordSong(studio, order, score, to, watcher);
-      await studio.files.writeText(
-        `${FOLDER}/song.json`,
-        JSON.stringify(toSongJson(score, order.quality)),
+      const to = destination(withStems);
+      await finish(await recordSong(studio, order, score, to, watcher), {
+        quality: order.quality,
+        about: whatAbout(order.source),
+      });
+    },
+    async makeVersion(parent, change, withStems) {
+      const score = await rewriteScore(parent.score, change);
+      const to = destination(withStems);
+      // No stages are printed: damage to the parent shows only at the mix, and a refusal is one line.
+      await finish(
+        await recordVersion(studio, { parent, change }, score, to, () => {}),
+        parent,
       );
-      publish(path.join(home, FOLDER), path.resolve(out));
-      console.error(i18n.t('cli.made', { title: score.title, out }));
     },
   };
 }

@@ -28,6 +28,18 @@ const SPARE_LINES = [
   'And that is all I have to say',
   'We’ll sing it all again next year',
 ];
+/** Of many lengths, so that one fits any usual line's notes. */
+const IDEAS = [
+  'Stay a while',
+  'Sing it once again',
+  'The stars are coming out',
+  'Leave a little light for me',
+  'And every road will bring you home',
+  'We follow the river to the sea',
+  'I saved a place for you beside the fire',
+  'The morning is waiting just over the hill',
+  'And all along the shore the little boats are coming in',
+];
 const TITLES = ['Let In the Day', 'Paper Boats', 'The Long Road Into Town'];
 
 /** Each question is met with the next behaviour in the script, and the last one goes on. */
@@ -37,7 +49,15 @@ export function scriptedLanguageModel(
   let asked = 0;
   let stanzasWritten = 0;
 
-  function writeWell({ maxLines, answerSoFar, seed }: Question): string {
+  function writeWell({
+    maxLines,
+    answerSoFar,
+    seed,
+    prompt,
+  }: Question): string {
+    if (/^Write one line/m.test(prompt)) {
+      return IDEAS.join('\n');
+    }
     if (maxLines !== 1) {
       return STANZAS[stanzasWritten++ % STANZAS.length];
     }

@@ -7,6 +7,7 @@
 #include "core/parallel.h"
 #include "dsp/loudness.h"
 #include "dsp/vectors.h"
+#include "mix/patch.h"
 
 namespace linnet::mix {
 namespace {
@@ -22,7 +23,8 @@ constexpr double kRetryBoost = 1.5;
 constexpr int kMostTries = 5;
 constexpr double kLargestGainDb = 80;
 constexpr double kShortestSec = 1;
-constexpr size_t kWaveformLevels = 400;
+/** Enough levels to show the syllables of one line. */
+constexpr size_t kFewestLevels = 400, kPowersPerLevel = 2;
 
 void extend(std::vector<float>& all, const std::vector<float>& more) {
   all.insert(all.end(), more.begin(), more.end());
@@ -51,12 +53,32 @@ Gains balance(const Song& song) {
   return raised({vocalsDb, 0}, kTargetLufs - dsp::loudness(together).value_or(kTargetLufs));
 }
 
+MasteredStretch patchStretch(const Song& song, int index, const Gains& gains, const Patch& patch,
+                             size_t files) {
+  const bool touched = patch.touches(index);
+  MasteredStretch result;
+  if (touched || files > patch.files()) result = masterStretch(song, index, gains, files > 1);
+  result.runs.resize(files);
+  for (size_t file = 0; file < std::min(files, patch.files()); ++file) {
+    Track sound = patch.read(file, index);
+    if (touched) patch.lay(result.runs[file], index, sound);
+    result.runs[file] = codec::encodeFlacRun(index * codec::kFlacRunFrames, sound.whole());
+    if (file == 0) result.powers = dsp::heardPowers(sound.whole());
+  }
+  return result;
+}
+
 /** Fills the files, and gives the song's powers. */
-std::vector<float> master(const Song& song, const Gains& gains, std::list<codec::FlacFile>& files) {
-  const bool withStems = files.size() > 1;
+std::vector<float> master(const Song& song, const Gains& gains, const std::optional<Patch>& patch,
+                          std::list<codec::FlacFile>& files) {
+  const size_t count = files.size();
   std::vector<float> powers;
   makeInOrder(
-      song.stretches(), [&](int index) { return masterStretch(song, index, gains, withStems); },
+      song.stretches(),
+      [&](int index) {
+        return patch ? patchStretch(song, index, gains, *patch, count)
+                     : masterStretch(song, index, gains, count > 1);
+      },
       [&](const MasteredStretch& stretch) {
         auto run = stretch.runs.begin();
         for (auto& file : files) file.append(*run++);
@@ -66,10 +88,10 @@ std::vector<float> master(const Song& song, const Gains& gains, std::list<codec:
 }
 
 std::vector<float> waveformOf(const std::vector<float>& powers) {
-  std::vector<float> levels(kWaveformLevels);
-  for (size_t i = 0; i < kWaveformLevels; ++i) {
-    const size_t first = i * powers.size() / kWaveformLevels;
-    const size_t end = std::max(first + 1, (i + 1) * powers.size() / kWaveformLevels);
+  std::vector<float> levels(std::max(kFewestLevels, powers.size() / kPowersPerLevel));
+  for (size_t i = 0; i < levels.size(); ++i) {
+    const size_t first = i * powers.size() / levels.size();
+    const size_t end = std::max(first + 1, (i + 1) * powers.size() / levels.size());
     levels[i] = std::sqrt(std::accumulate(powers.begin() + first, powers.begin() + end, 0.0f) /
                           (end - first));
   }
@@ -81,7 +103,7 @@ std::vector<float> waveformOf(const std::vector<float>& powers) {
 std::vector<fs::path> outputPaths(const Json& request, const fs::path& home, const fs::path& out) {
   std::vector<fs::path> paths = {out};
   if (!request.has("stems")) return paths;
-  for (const char* name : {"vocals", "band", "lead"}) {
+  for (const char* name : kStemNames) {
     const Json& stem = request["stems"][name];
     const fs::path path = pathInside(home, stem.string());
     if (std::count(paths.begin(), paths.end(), path) > 0) stem.reject("a file of its own");
@@ -104,12 +126,14 @@ Master mix(const Json& request, const fs::path& home, const fs::path& out) {
   codec::Tags tags;
   for (const Json& tag : request["tags"].members()) tags.emplace_back(tag.name(), tag.string());
 
-  const bool given = request.has("gains");
+  std::optional<Patch> patch;
+  if (request.has("patch")) patch.emplace(request["patch"], home, song.frames);
+  const bool given = patch || request.has("gains");
   Gains gains = given ? readGains(request["gains"]) : balance(song);
   for (int tries = 1;; ++tries) {
     std::list<codec::FlacFile> files;
     for (const fs::path& path : paths) files.emplace_back(path, song.frames, tags);
-    const std::vector<float> powers = master(song, gains, files);
+    const std::vector<float> powers = master(song, gains, patch, files);
     const double shortfall = kTargetLufs - dsp::loudness(powers).value_or(kTargetLufs);
     if (given || shortfall <= kToleranceLu || tries == kMostTries) {
       for (auto& file : files) file.finish();

@@ -5,7 +5,7 @@ import { loadPronouncer } from '../music/lyrics/pronouncer';
 import type { Proposal } from '../music/score/proposal';
 import { broughtWith, offerOf } from '../photo/songPhoto';
 import type { SongPhoto } from '../photo/songPhoto';
-import type { Order } from '../storage/records';
+import type { SongOrder } from '../storage/records';
 import { proposalFromLyrics } from '../writing/fromLyrics';
 import { briefOf, emptyDraft, readTempo, TYPED_FIELDS } from './draft';
 import type { Draft, Errors, LyricsMode } from './draft';
@@ -56,7 +56,10 @@ export async function findErrors(proposal: Proposal): Promise<Errors> {
   );
 }
 
-export async function orderOf(draft: Draft, mode: LyricsMode): Promise<Order> {
+export async function orderOf(
+  draft: Draft,
+  mode: LyricsMode,
+): Promise<SongOrder> {
   const { quality, seed, text, photo } = draft;
   return {
     proposal: await proposalOf(draft, mode),
@@ -69,7 +72,7 @@ export async function orderOf(draft: Draft, mode: LyricsMode): Promise<Order> {
 
 /** Only what differs from our own suggestions counts as typed, so a fitted length goes on fitting. */
 export async function draftFromOrder(
-  { proposal, quality, seed, source }: Order,
+  { proposal, quality, seed, source }: SongOrder,
   photo?: SongPhoto,
 ): Promise<Draft> {
   const { format, styleId, mood, language, voiceId, answer, passages } =

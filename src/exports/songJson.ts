@@ -9,6 +9,7 @@ import {
   type Span,
   type TimedWord,
 } from '../music/score/time';
+import type { Gains } from '../platform/engine';
 
 export type TimedNote = Span & { pitchMidi: number; wordIndex?: number };
 export type TimedLine = {
@@ -17,19 +18,27 @@ export type TimedLine = {
   notes: TimedNote[];
 };
 
-export type SongJson = Omit<Score, 'key' | 'sections' | 'chords'> & {
-  quality: Quality;
-  key: string;
-  chords: (Span & { symbol: string; pitchClasses: number[] })[];
-  sections: (Span & { kind: SectionKind; lines: TimedLine[] })[];
+/** What a new version of the song is made from. */
+export type Makings = {
   /** The same song in beats, with its syllables. */
   score: Score;
+  quality: Quality;
+  gains: Gains;
+  /** The user's sentence and the photo's subject. */
+  about: string;
 };
 
-export function toSongJson(score: Score, quality: Quality): SongJson {
+export type SongJson = Omit<Score, 'key' | 'sections' | 'chords'> &
+  Makings & {
+    key: string;
+    chords: (Span & { symbol: string; pitchClasses: number[] })[];
+    sections: (Span & { kind: SectionKind; lines: TimedLine[] })[];
+  };
+
+export function toSongJson(makings: Makings): SongJson {
+  const { score } = makings;
   return {
     ...score,
-    quality,
     key: keyName(score.key),
     chords: score.chords.map(chord => ({
       ...spanOf(score, chord),
@@ -49,6 +58,6 @@ export function toSongJson(score: Score, quality: Quality): SongJson {
         })),
       })),
     })),
-    score,
+    ...makings,
   };
 }

@@ -6,10 +6,12 @@ import { describeError } from '../i18n';
 import type { Score } from '../music/score/score';
 import { checkpointFolder, songFolder, sourceFolder } from '../storage/folders';
 import type { JobRecords, JobStatus } from '../storage/jobRecords';
+import type { Library } from '../storage/library';
+import { isVersion } from '../storage/orders';
 import type { Job, JobState, Order } from '../storage/records';
-import { checkOrder, recordSong, writeScore, type Studio } from './makeSong';
+import type { Studio } from './makeSong';
+import { productionOf } from './production';
 import { overallProgress, type Watcher } from './progress';
-import { songRecord } from './songRecord';
 import { requireSpaceForSong } from './space';
 
 export type LiveJob = Job & { score?: Score; secondsLeft?: number };
@@ -28,9 +30,26 @@ export interface Jobs {
 /** Ends the run of a job that was paused or cancelled. */
 class Stopped extends Error {}
 
+/** A job takes its own copy of a photo or recording, which outlives the draft's. */
+function withOwnMedia(
+  order: Order,
+  songId: string,
+): { order: Order; copy?: [from: string, to: string] } {
+  if (isVersion(order) || !order.source.mediaPath) {
+    return { order };
+  }
+  const brought = order.source.mediaPath;
+  const mediaPath = `${sourceFolder(songId)}/${brought.split('/').pop()}`;
+  return {
+    order: { ...order, source: { ...order.source, mediaPath } },
+    copy: [brought, mediaPath],
+  };
+}
+
 export async function openJobs(
   studio: Studio,
   records: JobRecords,
+  library: Library,
 ): Promise<Jobs> {
   const { files } = studio;
   const reopened = await records.reopen();
@@ -82,16 +101,17 @@ export async function openJobs(
     const watcher = watch(id);
     try {
       await save(id, { state: 'running' });
-      const score = job.score ?? (await writeScore(job.order));
+      const production = await productionOf(studio, library, job);
+      const score = job.score ?? (await production.writeScore());
       show(id, { score });
       await requireSpaceForSong(files, score.durationSec * (1 - job.progress));
       const to = {
         folder: songFolder(job.songId),
         checkpoint: checkpointFolder(id),
       };
-      const recording = await recordSong(studio, job.order, score, to, watcher);
+      const song = await production.record(score, to, watcher);
       if (jobOf(id).state !== 'cancelled') {
-        await records.finish(job, songRecord(job, recording));
+        await records.finish(job, song);
         show(id, { state: 'done', progress: 1, secondsLeft: 0 });
       }
     } catch (error) {
@@ -108,17 +128,14 @@ export async function openJobs(
 
   return {
     store,
-    async start(order) {
-      await checkOrder(studio, order);
+    async start(asked) {
       const songId = uuid();
-      // The job takes its own copy of the photo, which outlives the draft's.
-      const brought = order.source.mediaPath;
-      const mediaPath =
-        brought && `${sourceFolder(songId)}/${brought.split('/').pop()}`;
+      const { order, copy } = withOwnMedia(asked, songId);
+      await (await productionOf(studio, library, { songId, order })).check();
       const job: Job = {
         id: uuid(),
         songId,
-        order: { ...order, source: { ...order.source, mediaPath } },
+        order,
         state: 'queued',
         stage: 'composing',
         progress: 0,
@@ -126,9 +143,9 @@ export async function openJobs(
       };
       await records.add(job);
       try {
-        if (brought && mediaPath) {
+        if (copy) {
           await files.makeFolder(sourceFolder(songId));
-          await files.copy(brought, mediaPath);
+          await files.copy(...copy);
         }
       } catch (error) {
         await records.cancel(job);

@@ -6,7 +6,7 @@ import type { Score } from '../music/score/score';
 import { runInSlices } from '../music/work';
 import type { Mix } from '../platform/engine';
 import type { Platform } from '../platform/platform';
-import type { Order, WholeSong } from '../storage/records';
+import type { SongOrder, WholeSong } from '../storage/records';
 import { drawMelodyCover } from './melodyCover';
 import type { Watcher } from './progress';
 import { render } from './render';
@@ -20,10 +20,24 @@ export type Recording = Pick<
   'score' | 'master' | 'audioPath' | 'coverPath'
 >;
 
+export type Destination = {
+  folder: string;
+  checkpoint: string;
+  stems?: Mix['stems'];
+};
+
+export async function openDestination(
+  { files }: Studio,
+  { folder }: Destination,
+): Promise<Pick<Recording, 'audioPath' | 'coverPath'>> {
+  await files.makeFolder(folder);
+  return { audioPath: `${folder}/song.flac`, coverPath: `${folder}/cover.jpg` };
+}
+
 /** Throws the first thing that stands in the order's way. */
 export async function checkOrder(
   { files }: Studio,
-  { proposal }: Order,
+  { proposal }: SongOrder,
 ): Promise<void> {
   const [fault] = checkProposal(
     proposal,
@@ -35,7 +49,10 @@ export async function checkOrder(
   await requireSpaceForSong(files, proposal.durationSec);
 }
 
-export async function writeScore({ proposal, seed }: Order): Promise<Score> {
+export async function writeScore({
+  proposal,
+  seed,
+}: SongOrder): Promise<Score> {
   return runInSlices(
     compose(proposal, await loadPronouncer(proposal.language), seed),
   );
@@ -43,14 +60,12 @@ export async function writeScore({ proposal, seed }: Order): Promise<Score> {
 
 export async function recordSong(
   studio: Studio,
-  { quality, source, coverSquare }: Order,
+  { quality, source, coverSquare }: SongOrder,
   score: Score,
-  to: { folder: string; checkpoint: string; stems?: Mix['stems'] },
+  to: Destination,
   watcher: Watcher,
 ): Promise<Recording> {
-  const audioPath = `${to.folder}/song.flac`;
-  const coverPath = `${to.folder}/cover.jpg`;
-  await studio.files.makeFolder(to.folder);
+  const { audioPath, coverPath } = await openDestination(studio, to);
   if (coverSquare && source.mediaPath) {
     await studio.images.crop(
       source.mediaPath,

@@ -15,19 +15,19 @@ import { runInSlices } from '../music/work';
 import type { Engine, Master, Mix } from '../platform/engine';
 import type { Files } from '../platform/files';
 import type { Stage } from '../storage/records';
+import { bandWithin, vocalsWithin } from './audible';
 import type { Watcher } from './progress';
 
-export type Rendering = {
+export type Rendering = Pick<Mix, 'stems' | 'gains' | 'patch'> & {
   score: Score;
   quality: Quality;
   checkpoint: string;
   audioPath: string;
-  stems?: Mix['stems'];
 };
 
 export async function render(
   { engine, files }: { engine: Engine; files: Files },
-  { score, quality, checkpoint, audioPath, stems }: Rendering,
+  { score, quality, checkpoint, audioPath, stems, gains, patch }: Rendering,
   watcher: Watcher,
 ): Promise<Master> {
   await files.makeFolder(checkpoint);
@@ -57,14 +57,19 @@ export async function render(
     return Promise.all(recordings);
   }
 
+  // Stems that the earlier master lacks need every clip.
+  const window = stems && !patch?.stems ? undefined : patch;
   const vocals = await record(
     'singing',
-    await runInSlices(perform(score, quality)),
+    vocalsWithin(window, await runInSlices(perform(score, quality))),
     engine.sing,
   );
   const band = await record(
     'playing',
-    cutIntoClips(await runInSlices(arrange(score, quality))),
+    bandWithin(
+      window,
+      cutIntoClips(await runInSlices(arrange(score, quality))),
+    ),
     engine.play,
   );
   watcher('mixing', 0);
@@ -74,6 +79,8 @@ export async function render(
       vocals,
       band,
       stems,
+      gains,
+      patch,
       tags: audioTags(score),
     },
     audioPath,

@@ -51,7 +51,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <Row
             picture={<Cover path={song.coverPath} size={SIZE.thumbnail} />}
             title={song.title}
-            details={[styleName(song.styleId), clockTime(song.durationSec)]}
+            details={[
+              styleName(song.styleId),
+              clockTime(song.durationSec),
+              ...(song.versionCount > 1
+                ? [t('library.versions', { count: song.versionCount })]
+                : []),
+            ]}
             onPress={() => navigation.navigate('Song', { songId: song.id })}
             action={<Heart song={song} />}
           />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { draftName, isStarted } from '../create/draft';
 import { discardDraft, useDraft } from '../create/draftStore';
 import { PhotoThumbnail } from '../photo/screens/PhotoSource';
+import { headingOf } from '../storage/orders';
 import { Confirm } from '../ui/Confirm';
 import { percent } from '../ui/figures';
 import { IconButton } from '../ui/IconButton';
@@ -31,7 +32,7 @@ export function JobRows({
         <Row
           key={id}
           picture={<BlankCover icon={JOB_ICONS[state]} />}
-          title={order.proposal.title}
+          title={headingOf(order).title}
           details={[t(`library.jobs.${state}`, { percent: percent(progress) })]}
           onPress={() => onOpen(id)}
         />

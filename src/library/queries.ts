@@ -4,13 +4,28 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../navigation/servicesContext';
-import type { Job, JobState, Song, WholeSong } from '../storage/records';
+import type {
+  Job,
+  JobState,
+  ListedSong,
+  Song,
+  WholeSong,
+} from '../storage/records';
 
 const SONGS = ['songs'];
+const LISTS = [...SONGS, 'lists'];
 
-export function useSongs(): UseQueryResult<Song[]> {
+export function useSongs(): UseQueryResult<ListedSong[]> {
   const { library } = useServices();
-  return useQuery({ queryKey: SONGS, queryFn: () => library.listSongs() });
+  return useQuery({ queryKey: LISTS, queryFn: () => library.listSongs() });
+}
+
+export function useVersions(groupId: string): UseQueryResult<Song[]> {
+  const { library } = useServices();
+  return useQuery({
+    queryKey: [...LISTS, groupId],
+    queryFn: () => library.listVersions(groupId),
+  });
 }
 
 export function useSong(id: string): UseQueryResult<WholeSong> {
@@ -52,7 +67,7 @@ export function useFinishedSongs(): void {
   );
   useEffect(() => {
     if (finished > 0) {
-      client.invalidateQueries({ queryKey: SONGS, exact: true });
+      client.invalidateQueries({ queryKey: LISTS });
     }
   }, [client, finished]);
 }

@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CreateScreen } from '../create/CreateScreen';
 import { GeneratingScreen } from '../create/generating/GeneratingScreen';
 import { HomeScreen } from '../library/HomeScreen';
+import { EditLineScreen } from '../notebook/EditLineScreen';
 import { CameraScreen } from '../photo/screens/CameraScreen';
 import { PhotoScreen } from '../photo/screens/PhotoScreen';
 import { SongScreen } from '../player/SongScreen';
@@ -38,6 +39,7 @@ export function Navigator(): ReactElement {
         />
         <Stack.Screen name="Generating" component={GeneratingScreen} />
         <Stack.Screen name="Song" component={SongScreen} />
+        <Stack.Screen name="EditLine" component={EditLineScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

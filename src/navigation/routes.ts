@@ -7,7 +7,9 @@ export type Routes = {
   Camera: undefined;
   Photo: undefined;
   Generating: { jobId: string };
-  Song: { songId: string };
+  /** With a `line`, as in `LineEdit`, the song opens by playing only that. */
+  Song: { songId: string; notebook?: boolean; line?: number };
+  EditLine: { songId: string; line: number; withIdea: boolean };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -7,7 +7,7 @@ import { SUNG_LANGUAGES } from '../music/lyrics/pronouncer';
 import { MAX_SENTENCE_LENGTH, MAX_TITLE_LENGTH } from '../music/score/limits';
 import type { Language, Mood } from '../music/score/proposal';
 import type { Picture, Rect } from '../platform/images';
-import type { Order } from '../storage/records';
+import type { SongOrder } from '../storage/records';
 import { guessBrief, guessMood, type Brief } from '../writing/brief';
 import { sentenceAsLyrics } from '../writing/fromLyrics';
 import { capitalise, holdsPhrase } from '../writing/words';
@@ -137,17 +137,18 @@ export function briefAsLyrics(brief: Brief): string {
 export function broughtWith(
   text: string,
   photo: SongPhoto | undefined,
-): Pick<Order, 'source' | 'coverSquare'> {
+): Pick<SongOrder, 'source' | 'coverSquare'> {
   if (!photo) {
     return { source: { kind: 'text', text, mediaPath: null, ocrText: null } };
   }
-  const { lines, cover } = offerOf(photo);
+  const { lines, cover, subject } = offerOf(photo);
   return {
     source: {
       kind: 'photo',
       text,
       mediaPath: photo.picture.path,
       ocrText: pageText(lines) || null,
+      subject,
     },
     coverSquare: cover,
   };

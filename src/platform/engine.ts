@@ -20,6 +20,16 @@ export type Mix = {
    * no changed clip, and no changed ending, is within 0.3 s.
    */
   gains?: Gains;
+  /**
+   * Only this part is mixed, and it fades in and out inside its ends. Every other sample is copied
+   * from an earlier master's files, of the same length. Stems that it lacks are mixed whole.
+   */
+  patch?: {
+    startSec: number;
+    endSec: number;
+    song: string;
+    stems?: Mix['stems'];
+  };
 };
 
 export type Master = {

@@ -11,17 +11,15 @@ export function Loudspeaker(): ReactElement | null {
   const { Playback, files } = useServices().platform;
   const track = usePlayer(state => state.track);
   const status = usePlayer(state => state.status);
+  const jump = usePlayer(state => state.jump);
   const handle = useRef<PlaybackHandle>(null);
 
-  useEffect(
-    () =>
-      usePlayer.subscribe(({ jump }, before) => {
-        if (jump && jump !== before.jump) {
-          handle.current?.seek(jump.seconds);
-        }
-      }),
-    [],
-  );
+  // As an effect, a jump also reaches a track that is mounted along with it.
+  useEffect(() => {
+    if (jump) {
+      handle.current?.seek(jump.seconds);
+    }
+  }, [jump]);
   useEffect(() => {
     if (status === 'playing') {
       const timer = setInterval(reports.tick, TICK_MS);

@@ -14,10 +14,10 @@ import { LyricLine } from './LyricLine';
 import { lineAt, shareSung, wordAt } from './lyricSheet';
 import type { SheetLine } from './lyricSheet';
 import { usePlayer } from './playerStore';
+import { useHandsOff } from './useHandsOff';
 
 /** The share of the page's spare height that stays above the current line. */
 const READING_HEIGHT = 0.35;
-const HANDS_OFF_MS = 4000;
 
 type Props = {
   sheet: SheetLine[];
@@ -35,14 +35,14 @@ export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
   const [{ height }, onLayout] = useSize();
   const scroller = useRef<Scroller>(null);
   const places = useRef<{ y: number; height: number }[]>([]);
-  const draggedAtMs = useRef(0);
+  const { isHandsOff, dragHandlers } = useHandsOff();
   const followedTo = useRef(0);
 
   // A line that is taller than the page, as under the largest text, slides up as it is sung.
   const through = usePlayer(state => shareSung(sheet, state.positionSec));
 
   useEffect(() => {
-    if (Date.now() - draggedAtMs.current > HANDS_OFF_MS) {
+    if (isHandsOff()) {
       const place = places.current[current] ?? { y: 0, height: 0 };
       const spare = height - place.height;
       const y = Math.max(
@@ -54,7 +54,7 @@ export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
         scroller.current?.scrollTo({ y, animated: !still });
       }
     }
-  }, [current, through, height, still]);
+  }, [current, through, height, still, isHandsOff]);
 
   return (
     <ScrollView
@@ -62,8 +62,7 @@ export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
       role="region"
       aria-label={t('player.lyrics')}
       onLayout={onLayout}
-      onScrollBeginDrag={() => (draggedAtMs.current = Infinity)}
-      onScrollEndDrag={() => (draggedAtMs.current = Date.now())}
+      {...dragHandlers}
       contentContainerStyle={[page, styles.page]}
     >
       {header}

@@ -10,6 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { nextCue, previousCue } from './lyricSheet';
 import type { SheetLine } from './lyricSheet';
+import { PlayButton } from './PlayButton';
 import { player, usePlayer } from './playerStore';
 import { Waveform } from './Waveform';
 
@@ -22,7 +23,6 @@ export function Transport({
 }): ReactElement {
   const { t } = useTranslation();
   const largeText = useLargeText();
-  const playing = usePlayer(state => state.status === 'playing');
   const elapsed = usePlayer(state => clockTime(state.positionSec));
   const jumpTo = (cue: typeof nextCue): void =>
     player.seek(
@@ -46,13 +46,7 @@ export function Transport({
             label={t('player.previousLine')}
             onPress={() => jumpTo(previousCue)}
           />
-          <IconButton
-            look="filled"
-            solid
-            icon={playing ? 'pause' : 'play'}
-            label={t(playing ? 'player.pause' : 'player.play')}
-            onPress={() => (playing ? player.pause() : player.play(song))}
-          />
+          <PlayButton track={song} look="filled" />
           <IconButton
             icon="next"
             label={t('player.nextLine')}

@@ -15,6 +15,8 @@ type PlayerState = {
   scrubbing: boolean;
   /** A new object for each jump that the loudspeaker is asked to make. */
   jump: { seconds: number } | null;
+  /** Where playback pauses by itself, when only a part is being played. */
+  stopSec: number | null;
 };
 
 const AT_REST: PlayerState = {
@@ -24,6 +26,7 @@ const AT_REST: PlayerState = {
   clock: heldAt(0, 0),
   scrubbing: false,
   jump: null,
+  stopSec: null,
 };
 
 export const usePlayer = create<PlayerState>(() => AT_REST);
@@ -47,7 +50,13 @@ export const player = {
     } else if (positionSec >= track.durationSec) {
       player.seek(0);
     }
-    setState({ status: 'playing' });
+    setState({ status: 'playing', stopSec: null });
+  },
+
+  playPart(track: Track, fromSec: number, stopSec: number): void {
+    player.play(track);
+    player.seek(fromSec);
+    setState({ stopSec });
   },
 
   pause(): void {
@@ -58,7 +67,7 @@ export const player = {
   },
 
   scrub(to: number): void {
-    setState({ ...holding(to), scrubbing: true });
+    setState({ ...holding(to), scrubbing: true, stopSec: null });
   },
 
   seek(to: number): void {
@@ -66,6 +75,7 @@ export const player = {
     setState({
       ...held,
       scrubbing: false,
+      stopSec: null,
       jump: { seconds: held.positionSec },
     });
   },
@@ -82,10 +92,13 @@ export const reports = {
   },
 
   tick(): void {
-    const { clock, positionSec } = getState();
+    const { clock, positionSec, stopSec } = getState();
     setState({
       positionSec: withinTrack(readClock(clock, positionSec, Date.now())),
     });
+    if (stopSec !== null && getState().positionSec >= stopSec) {
+      player.pause();
+    }
   },
 
   ended(): void {

@@ -1,6 +1,7 @@
 /** The repository of jobs. A job ends in one transaction, which also discards the files it no longer needs. */
 import { checkpointFolder, songFolder, sourceFolder } from './folders';
 import { insertSong } from './library';
+import { isVersion } from './orders';
 import type { Job, WholeSong } from './records';
 import { insert, update } from './sql';
 import { discard, emptyTrash, type Stores } from './trash';
@@ -47,7 +48,9 @@ export function openJobRecords(stores: Stores): JobRecords {
       ]),
     async finish(job, song) {
       await database.write([
-        insert('sources', { id: song.sourceId, ...job.order.source }),
+        ...(isVersion(job.order)
+          ? []
+          : [insert('sources', { id: song.sourceId, ...job.order.source })]),
         ...insertSong(song),
         // An ended job keeps none of the user's words.
         update('jobs', job.id, { state: 'done', progress: 1, params: '{}' }),

@@ -1,12 +1,15 @@
 /** The repository of songs. */
 import type { Database, Statement } from '../platform/database';
 import { Problem } from '../problem';
-import type { Song, WholeSong } from './records';
+import type { ListedSong, Song, Source, WholeSong } from './records';
 import { insert, update } from './sql';
 
 export interface Library {
-  /** Newest first. */
-  listSongs(): Promise<Song[]>;
+  /** One for each group, newest first. */
+  listSongs(): Promise<ListedSong[]>;
+  /** Oldest first. */
+  listVersions(groupId: string): Promise<Song[]>;
+  getSource(id: string): Promise<Source>;
   getSong(id: string): Promise<WholeSong>;
   setHearted(id: string, hearted: boolean): Promise<void>;
 }
@@ -32,10 +35,30 @@ export function openLibrary(database: Database): Library {
   return {
     async listSongs() {
       return (
+        await database.select<SongRow & { versionCount: number }>(
+          `SELECT songs.*, versionCount FROM songs JOIN (
+            SELECT max(rowid) AS newest, count(*) AS versionCount FROM songs GROUP BY groupId
+          ) ON songs.rowid = newest ORDER BY createdAt DESC`,
+        )
+      ).map(row => ({ ...row, ...toSong(row) }));
+    },
+    async listVersions(groupId) {
+      return (
         await database.select<SongRow>(
-          'SELECT * FROM songs ORDER BY createdAt DESC',
+          'SELECT * FROM songs WHERE groupId = ? ORDER BY rowid',
+          [groupId],
         )
       ).map(toSong);
+    },
+    async getSource(id) {
+      const [source] = await database.select<Source>(
+        'SELECT * FROM sources WHERE id = ?',
+        [id],
+      );
+      if (!source) {
+        throw new Problem('generation.songGone');
+      }
+      return source;
     },
     async getSong(id) {
       const [row] = await database.select<

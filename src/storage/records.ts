@@ -7,6 +7,7 @@ import type {
   Quality,
 } from '../music/score/proposal';
 import type { Score } from '../music/score/score';
+import type { Change } from '../music/versions/change';
 import type { SongPhoto } from '../photo/songPhoto';
 import type { Master } from '../platform/engine';
 import type { Rect } from '../platform/images';
@@ -17,13 +18,17 @@ export type Source = {
   text: string | null;
   mediaPath: string | null;
   ocrText: string | null;
+  /** What a photo shows. */
+  subject?: string | null;
 };
 
 export type Song = {
   id: string;
   groupId: string;
   parentId: string | null;
-  versionKind: 'original';
+  versionKind: 'original' | Change['kind'];
+  /** The line that a line edit changed, from 0. */
+  editedLine: number | null;
   title: string;
   styleId: string;
   mood: Mood;
@@ -43,11 +48,14 @@ export type Song = {
   createdAt: number;
 };
 
+/** A group of versions, as its newest one. */
+export type ListedSong = Song & { versionCount: number };
+
 /** A song with the parts that are too large for a list. */
 export type WholeSong = Song & { score: Score; master: Master };
 
 /** Everything that decides a song: the same order gives the same audio. */
-export type Order = {
+export type SongOrder = {
   proposal: Proposal;
   quality: Quality;
   seed: number;
@@ -57,6 +65,14 @@ export type Order = {
   /** The photo's reading and the user's edits to it, which a cancelled job gives back. */
   photo?: SongPhoto;
 };
+
+/** A new version of a song in the library. */
+export type VersionOrder = Pick<Song, 'title' | 'styleId'> & {
+  parentId: string;
+  change: Change;
+};
+
+export type Order = SongOrder | VersionOrder;
 
 export type JobState =
   'queued' | 'running' | 'paused' | 'done' | 'failed' | 'cancelled';

@@ -12,13 +12,15 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       kind TEXT NOT NULL,
       text TEXT,
       mediaPath TEXT,
-      ocrText TEXT
+      ocrText TEXT,
+      subject TEXT
     )`,
     `CREATE TABLE songs (
       id TEXT PRIMARY KEY,
       groupId TEXT NOT NULL,
       parentId TEXT,
       versionKind TEXT NOT NULL,
+      editedLine INTEGER,
       title TEXT NOT NULL,
       styleId TEXT NOT NULL,
       mood TEXT NOT NULL,
@@ -38,6 +40,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       createdAt INTEGER NOT NULL
     )`,
     'CREATE INDEX songsByDate ON songs (createdAt)',
+    'CREATE INDEX songsByGroup ON songs (groupId)',
     `CREATE TABLE scores (
       songId TEXT PRIMARY KEY REFERENCES songs ON DELETE CASCADE,
       score TEXT NOT NULL,

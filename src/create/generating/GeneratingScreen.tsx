@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { styleName } from '../../library/styleName';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../navigation/servicesContext';
+import { headingOf, isVersion } from '../../storage/orders';
 import { Heading } from '../../ui/Heading';
 import { Screen } from '../../ui/Screen';
 import { ScrollBody } from '../../ui/ScrollBody';
@@ -23,7 +24,7 @@ export function GeneratingScreen({
     useServices().jobs.store,
     ({ jobs }) => jobs[route.params.jobId],
   );
-  const { title, styleId } = job.order.proposal;
+  const { title, styleId } = headingOf(job.order);
 
   useEffect(() => {
     if (job.state === 'done') {
@@ -42,7 +43,11 @@ export function GeneratingScreen({
       footer={
         <JobActions
           job={job}
-          onCancelled={() => navigation.replace('Create')}
+          onCancelled={() =>
+            isVersion(job.order)
+              ? navigation.goBack()
+              : navigation.replace('Create')
+          }
         />
       }
     >

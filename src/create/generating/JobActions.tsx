@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n';
 import { useServices } from '../../navigation/servicesContext';
 import { reclaimPhoto } from '../../photo/screens/draftPhoto';
+import { isVersion } from '../../storage/orders';
 import type { Job } from '../../storage/records';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
@@ -24,15 +25,19 @@ export function JobActions({
 }): ReactElement {
   const { t } = useTranslation();
   const { jobs, platform } = useServices();
-  const anotherDraft = useDraft(isStarted);
+  // A version has no draft to go back to.
+  const order = isVersion(job.order) ? undefined : job.order;
+  const anotherDraft = useDraft(isStarted) && order;
   const [asking, setAsking] = useState(false);
   const failed = job.state === 'failed';
 
   const retry = useMutation({ mutationFn: () => jobs.retry(job.id) });
   const cancelling = useMutation({
     mutationFn: async () => {
-      const photo = await reclaimPhoto(platform.files, job.order);
-      replaceDraft(await draftFromOrder(job.order, photo));
+      if (order) {
+        const photo = await reclaimPhoto(platform.files, order);
+        replaceDraft(await draftFromOrder(order, photo));
+      }
       await jobs.cancel(job.id);
     },
   });
@@ -46,7 +51,9 @@ export function JobActions({
       <SideBySide>
         <Button
           label={t(
-            failed ? 'create.generating.edit' : 'create.generating.cancel',
+            failed && order
+              ? 'create.generating.edit'
+              : 'create.generating.cancel',
           )}
           disabled={cancelling.isPending}
           onPress={anotherDraft ? () => setAsking(true) : cancel}

@@ -5,6 +5,7 @@ import { generation } from './generation';
 import { hum } from './hum';
 import { library } from './library';
 import { music } from './music';
+import { notebook } from './notebook';
 import { photo } from './photo';
 import { photoStep } from './photoStep';
 import { player } from './player';
@@ -18,6 +19,7 @@ export const en = {
   hum,
   library,
   music,
+  notebook,
   photo,
   photoStep,
   player,

@@ -3,6 +3,7 @@ export const library = {
   create: 'Create',
   count_one: '{{count}} song',
   count_other: '{{count}} songs',
+  versions: '{{count}} versions',
   like: 'Like {{title}}',
   unlike: 'Unlike {{title}}',
   heartFailed: 'That heart wasn’t saved',

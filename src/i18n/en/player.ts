@@ -10,5 +10,10 @@ export const player = {
   nextLine: 'Next line',
   position: 'Position',
   positionValue: '{{position}} of {{duration}}',
+  versions: {
+    label: 'Version',
+    original: 'V{{number}} · Original',
+    lineEdit: 'V{{number}} · New line {{line}}',
+  },
   failed: 'This song’s audio couldn’t be played. Press Play to try again.',
 } as const;
