@@ -23,7 +23,7 @@ const OTHER_WORDS: Partial<Record<Language, RegExp>> = {
 };
 
 /** Every piece of a word in the vocabulary, with the logarithm of how often it occurs. */
-export async function vocabulary(): Promise<[piece: string, score: number][]> {
+async function vocabulary(): Promise<[piece: string, score: number][]> {
   const folder = join(MODELS, REPO);
   await downloadFiles(REPO, [TOKENIZER], folder, () => {});
   const { model } = JSON.parse(

@@ -22,7 +22,7 @@ const PHONE_WEIGHT = 10;
 /** After this many lines with it, a phone or a pair is worth half as much. */
 const HEARINGS_TO_HALVE = 8;
 
-/** Too short for a detector to place, yet a third of any lyric. */
+/** A third of any lyric, though too short for a detector to place or rare in the news. */
 const SHORT_WORDS: Partial<Record<Language, string>> = {
   en: 'the a and I you to in of my we it is on me so all day sun joy how',
   es: 'el la los las un y de que en mi tu yo te me con por no hoy voy muy sol mar luz día ya hay rey año ojo es euro deuda aun mucho',
@@ -30,6 +30,7 @@ const SHORT_WORDS: Partial<Record<Language, string>> = {
   pt: 'o a os as um e é de que em meu teu eu te com por não sol mar luz céu mãe põe sim bom foi vou rua só nós pé',
   fr: "le la les un une et de des que en mon ton je tu il on nous vous au du est c'est j'ai toi oui feu eau lui où",
   de: 'der die das ein und ich du wir ist im am zu mit auf dir mir dich nur so wo ja für neu tür tag uns wie aus',
+  hi: 'मैं है हूँ में तुम तेरा मेरी दिल और से की नहीं सफ़र ज़रा रोज़ सिर्फ़ पेड़ थोड़ा रंग आँखों हवा प्यार',
 };
 
 function tokensOf(words: Word[]): string {
@@ -50,7 +51,7 @@ function phonesAndPairs(tokens: string): string[] {
 }
 
 async function printLines(language: Language, count: number): Promise<void> {
-  const pronouncer = await PRONOUNCERS[language]!();
+  const pronouncer = await PRONOUNCERS[language]();
   const common = await commonWords(language);
   const short = SHORT_WORDS[language]?.split(' ');
   const random = createRandom(1, 'training', language);

@@ -5,6 +5,9 @@ import { wordTable } from './rewrite';
 const LONGEST_NUMBER = 6;
 const LONGEST_GROUPED_NUMBER = 15;
 
+/** Figures and signs, among the letters of a word. */
+export const FIGURE_RUN = /[\d&+=@#$£€¥₹₩][\d.,:⁄%°$£€¥₹₩]*/;
+
 export type Numerals = {
   cardinal(digits: string): string;
   /** A digit read by itself, where that differs from its number. */
@@ -24,7 +27,8 @@ export function figureReader(numerals: Numerals): (token: string) => string {
   const signs = wordTable(numerals.signs);
   const whole = `\\d+(?:(?:[${groupMark}]\\d\\d)*[${groupMark}]\\d{3}(?!\\d)|[.,]000(?!\\d))*`;
   const price = new RegExp(`(${whole})(?:[.,](\\d\\d?))?([$£€¥₹₩])`, 'g');
-  const number = new RegExp(`(${whole})(?:[.,](\\d+))?`, 'g');
+  const decimalMark = groupMark === ',' ? '[.]' : '[.,]';
+  const number = new RegExp(`(${whole})(?:${decimalMark}(\\d+))?`, 'g');
 
   const digitByDigit = (digits: string): string =>
     [...digits].map(each => digit(each)).join(' ');

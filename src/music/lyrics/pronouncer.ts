@@ -10,25 +10,29 @@ export type Pronouncer = {
 };
 
 /** A voice is trained on its language's pronouncer, so these don't wait for a singer. */
-export const PRONOUNCERS: Partial<Record<Language, () => Promise<Pronouncer>>> =
-  {
-    en: async () => (await import('./english/english')).english,
-    es: async () => (await import('./spanish/spanish')).spanish,
-    it: async () => (await import('./italian/italian')).italian,
-    pt: async () => (await import('./portuguese/portuguese')).portuguese,
-  };
+export const PRONOUNCERS: Record<Language, () => Promise<Pronouncer>> = {
+  en: async () => (await import('./english/english')).english,
+  es: async () => (await import('./spanish/spanish')).spanish,
+  fr: async () => (await import('./french/french')).french,
+  de: async () => (await import('./german/german')).german,
+  it: async () => (await import('./italian/italian')).italian,
+  pt: async () => (await import('./portuguese/portuguese')).portuguese,
+  ja: async () => (await import('./japanese/japanese')).japanese,
+  zh: async () => (await import('./chinese/chinese')).chinese,
+  ko: async () => (await import('./korean/korean')).korean,
+  hi: async () => (await import('./hindi/hindi')).hindi,
+};
 
 export const SUNG_LANGUAGES: readonly Language[] = (
   Object.keys(PRONOUNCERS) as Language[]
 ).filter(language => voicesFor(language).length > 0);
 
 export async function loadPronouncer(language: Language): Promise<Pronouncer> {
-  const load = SUNG_LANGUAGES.includes(language) && PRONOUNCERS[language];
-  if (!load) {
+  if (!SUNG_LANGUAGES.includes(language)) {
     throw new Problem('music.unsungLanguage', {
       language,
       languages: SUNG_LANGUAGES.join(', '),
     });
   }
-  return load();
+  return PRONOUNCERS[language]();
 }

@@ -11,6 +11,10 @@ export type Sound = Omit<Syllable, 'text'> & { at?: number };
 const PHONE = /[ˈ^]?.[\u0303ːʰʲᵝ]*/g;
 const VOWEL = /^ˈ?[aeiouyæɑɐɔəɚɛɜɪʊʌøœɨɯɤAIOWY]/;
 
+export function isNucleus(phone: string): boolean {
+  return VOWEL.test(phone);
+}
+
 export function splitPhones(said: string): string[] {
   return said.match(PHONE) ?? [];
 }
@@ -29,7 +33,7 @@ export function syllabify(
       .map(({ said }) => said)
       .join('');
   const nuclei = phones.flatMap(({ said }, index) =>
-    VOWEL.test(said) ? [index] : [],
+    isNucleus(said) ? [index] : [],
   );
   let end = 0;
   return nuclei.map((nucleus, index) => {
@@ -75,4 +79,30 @@ export function shifted(sounds: Sound[], letters: number): Sound[] {
   return sounds.map(sound =>
     sound.at === undefined ? sound : { ...sound, at: sound.at + letters },
   );
+}
+
+/**
+ * Reads a word that may mix scripts, each run of it by the first reader whose pattern fits.
+ * It has no sounds if any of it is left unread.
+ */
+export function readRuns(
+  spelling: string,
+  readers: readonly (readonly [run: RegExp, read: (run: string) => Sound[]])[],
+): Sound[] {
+  const sounds: Sound[] = [];
+  for (let at = 0; at < spelling.length;) {
+    const rest = spelling.slice(at);
+    const reader = readers.find(([pattern]) => rest.search(pattern) === 0);
+    if (!reader) {
+      return [];
+    }
+    const [run] = reader[0].exec(rest)!;
+    const own = reader[1](run).map((sound, index, all) => ({
+      ...sound,
+      at: sound.at ?? Math.ceil((index * run.length) / all.length),
+    }));
+    sounds.push(...shifted(own, at));
+    at += run.length;
+  }
+  return sounds;
 }

@@ -1,8 +1,6 @@
 /** Divides a word's phones, and its letters, into syllables. */
-import type { Syllable } from '../../score/score';
+import type { Sound } from '../sounds';
 import { isVowel, voiceSymbol, type Phones } from './arpabet';
-
-export type Sound = Omit<Syllable, 'text'>;
 
 /** Singers hold the vowel and give the next syllable every consonant that can start one. */
 const ONSET =
