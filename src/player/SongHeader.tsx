@@ -9,11 +9,14 @@ import { SIZE, SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
 import { useLargeText } from '../theme/type';
 import { Text } from '../ui/Text';
+import { VersionMenu } from './VersionMenu';
 
 /** A title with more characters than this is set a size smaller. */
 const LONG_TITLE = 30;
 
-export function SongHeader({ song }: { song: Song }): ReactElement {
+type Props = { song: Song; onVersion(songId: string): void };
+
+export function SongHeader({ song, onVersion }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const beside = !useLargeText();
@@ -37,6 +40,7 @@ export function SongHeader({ song }: { song: Song }): ReactElement {
         <Text type="note" tone="secondary">
           {t('player.particulars', { key: song.key, tempo: song.tempo })}
         </Text>
+        <VersionMenu song={song} onChange={onVersion} />
       </View>
     </View>
   );

@@ -1,90 +1,78 @@
-/** Song: the cover, the lyrics as they are sung, and the controls. It plays for as long as it is open. */
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+/** Song: its page, or the same song as the Notebook. It plays for as long as it is open. */
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffectEvent, useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Heart } from '../library/Heart';
 import { useSong } from '../library/queries';
 import type { ScreenProps } from '../navigation/routes';
+import { melodyLines } from '../notebook/melodyLines';
+import { Notebook } from '../notebook/Notebook';
 import type { WholeSong } from '../storage/records';
-import { Notice } from '../ui/Notice';
-import { useCramped, usePageStyle } from '../ui/page';
-import { Screen } from '../ui/Screen';
-import { ScrollBody } from '../ui/ScrollBody';
-import { ErrorState, LoadingState } from '../ui/states';
-import { TopBar } from '../ui/TopBar';
-import { Lyrics } from './Lyrics';
-import { lyricSheet } from './lyricSheet';
-import type { SheetLine } from './lyricSheet';
-import { player, usePlayer } from './playerStore';
-import { SongHeader } from './SongHeader';
-import { Transport } from './Transport';
+import { Opening } from './Opening';
+import { player } from './playerStore';
+import { SongPage } from './SongPage';
+import { useTurning } from './useTurning';
+
+function begin(song: WholeSong, line: number | undefined): void {
+  const alone =
+    line !== undefined &&
+    melodyLines(song.score).find(({ index }) => index === line);
+  if (alone) {
+    player.playPart(song, alone.cueSec, alone.stopSec);
+  } else {
+    player.play(song);
+  }
+}
 
 export function SongScreen({
   navigation,
   route,
 }: ScreenProps<'Song'>): ReactElement {
-  const { t } = useTranslation();
-  const { data: song, error, refetch } = useSong(route.params.songId);
-  if (song) {
-    return <OpenSong song={song} onBack={navigation.goBack} />;
-  }
-  return (
-    <Screen bar={<TopBar onBack={navigation.goBack} />}>
-      <ScrollBody>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState label={t('player.opening')} />
-        )}
-      </ScrollBody>
-    </Screen>
-  );
-}
-
-function OpenSong({
-  song,
-  onBack,
-}: {
-  song: WholeSong;
-  onBack(): void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const page = usePageStyle();
-  const cramped = useCramped();
-  const failed = usePlayer(state => state.status === 'failed');
-  const { id, audioPath, durationSec, score } = song;
-  const sheet = useMemo(() => lyricSheet(score), [score]);
-  const play = useCallback(
-    () => player.play({ id, audioPath, durationSec }),
-    [id, audioPath, durationSec],
-  );
-  const playFrom = useCallback(
-    (line: SheetLine) => {
-      player.seek(line.cueSec);
-      play();
+  const { songId, notebook = false, line } = route.params;
+  const { data: song, error, refetch } = useSong(songId);
+  const showNotebook = (shown: boolean): void =>
+    navigation.setParams({ notebook: shown });
+  const showVersion = (id: string): void =>
+    navigation.setParams({ songId: id, line: undefined });
+  const edit = useCallback(
+    (index: number, withIdea: boolean) => {
+      player.pause();
+      navigation.navigate('EditLine', { songId, line: index, withIdea });
     },
-    [play],
+    [navigation, songId],
   );
 
+  useTurning(landscape => navigation.isFocused() && showNotebook(landscape));
+  usePreventRemove(notebook && song !== undefined, ({ data: { action } }) =>
+    ['GO_BACK', 'POP'].includes(action.type)
+      ? showNotebook(false)
+      : navigation.dispatch(action),
+  );
+  const opened = useEffectEvent(() => song && begin(song, line));
   useLayoutEffect(() => {
-    play();
+    opened();
     return player.pause;
-  }, [play]);
+  }, [song?.id]);
 
-  const header = (
-    <>
-      <SongHeader song={song} />
-      {failed && <Notice kind="error" message={t('player.failed')} />}
-    </>
-  );
-  return (
-    <Screen
-      bar={<TopBar onBack={onBack} action={<Heart song={song} />} />}
-      footer={<Transport song={song} sheet={sheet} />}
-    >
-      {!cramped && <View style={page}>{header}</View>}
-      <Lyrics sheet={sheet} header={cramped && header} onPressLine={playFrom} />
-    </Screen>
+  if (!song) {
+    return (
+      <Opening error={error} onRetry={refetch} onBack={navigation.goBack} />
+    );
+  }
+  return notebook ? (
+    <Notebook
+      key={song.id}
+      song={song}
+      onClose={() => showNotebook(false)}
+      onEdit={edit}
+      onVersion={showVersion}
+    />
+  ) : (
+    <SongPage
+      key={song.id}
+      song={song}
+      onBack={navigation.goBack}
+      onNotebook={() => showNotebook(true)}
+      onVersion={showVersion}
+    />
   );
 }
