@@ -77,6 +77,7 @@ export const photoStep = {
     title: 'Title',
     titlePlaceholder: 'Taken from the words',
     label: 'Lines to sing',
+    found: 'Lines found',
     hint: 'Ticked lines are sung as they stand. Tap a line to fix it.',
     noneKept: 'None of this will be sung unless you tick it.',
     tick: 'Sing “{{text}}”',

@@ -14,7 +14,6 @@ import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Waiting } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import type { FoundLine } from '../page/readPage';
 import { whyNotSung } from '../songPhoto';
 import type { PhotoOffer, SongPhoto } from '../songPhoto';
 import { editPhoto } from './draftPhoto';
@@ -60,7 +59,7 @@ export function WordsPart({
           }}
         />
       )}
-      {stanzas.photo ? <Rewritten /> : <Lines lines={offer.lines} />}
+      {stanzas.photo ? <Rewritten /> : <Lines {...offer} />}
       <Select
         label={t('photoStep.words.language')}
         options={LANGUAGES.map(value => ({
@@ -74,13 +73,15 @@ export function WordsPart({
   );
 }
 
-function Lines({ lines }: { lines: FoundLine[] }): ReactElement {
+function Lines({ lines, singable }: PhotoOffer): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'photoStep.words' });
   return (
-    <Labelled label={t('label')}>
-      <Text type="note" tone="secondary">
-        {t(lines.some(line => line.kept) ? 'hint' : 'noneKept')}
-      </Text>
+    <Labelled label={t(singable ? 'label' : 'found')}>
+      {singable && (
+        <Text type="note" tone="secondary">
+          {t(lines.some(line => line.kept) ? 'hint' : 'noneKept')}
+        </Text>
+      )}
       <View>
         {lines.map((line, index) => (
           <LineRow
