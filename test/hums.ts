@@ -31,6 +31,9 @@ export const STEADY = {
   seed: 1,
 };
 
+// Jest's sandbox makes each look-up of a global slow.
+const { max, min, PI, sin } = Math;
+
 const EDGE_SEC = 0.3;
 const ATTACK_SEC = 0.05;
 const SCOOP_SEC = 0.1;
@@ -62,13 +65,13 @@ export function hum(melody: Melody, manner: Partial<typeof STEADY> = {}) {
       }
       const at = sample / how.rateHz;
       const bend =
-        how.vibrato * Math.sin(2 * Math.PI * VIBRATO_HZ * at) -
-        how.scoop * Math.max(0, 1 - at / SCOOP_SEC);
+        how.vibrato * sin(2 * PI * VIBRATO_HZ * at) -
+        how.scoop * max(0, 1 - at / SCOOP_SEC);
       const hz = 440 * 2 ** ((pitch + off + bend - 69) / 12);
-      phase += (2 * Math.PI * hz) / how.rateHz;
-      const open = Math.min(1, at / ATTACK_SEC, (seconds - at) / ATTACK_SEC);
+      phase += (2 * PI * hz) / how.rateHz;
+      const open = min(1, at / ATTACK_SEC, (seconds - at) / ATTACK_SEC);
       const wave = how.overtones.reduce(
-        (sum, size, below) => sum + size * Math.sin((below + 1) * phase),
+        (sum, size, below) => sum + size * sin((below + 1) * phase),
         0,
       );
       return how.level * (how.legato + (1 - how.legato) * open) * wave;

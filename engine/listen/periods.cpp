@@ -15,7 +15,7 @@ constexpr int kLowestHz = 63;
 constexpr int kHighestHz = 4400;
 constexpr size_t kCandidates = 6;
 /** What repeats every period also repeats every two, so a lower pitch must earn its place. */
-constexpr float kCostPerOctaveDown = 0.03f;
+constexpr float kCostPerOctaveDown = 0.06f;
 constexpr float kWeakest = 0.25f;
 /** The room is taken out with a margin, yet a share of each bin stays, or noise would ring. */
 constexpr float kRoomMargin = 2;

@@ -9,10 +9,11 @@ import {
   type TuneReading,
 } from '../score/tune';
 import type { Work } from '../work';
-import { meantNotes } from './notes';
+import { findNotes } from './notes';
 import { FRAMES_PER_SEC, framesIn, type PitchTrack } from './pitchTrack';
 import { findPlateaus, type Plateau } from './plateaus';
 import { findRhythm } from './pulse';
+import { mendedPitches } from './slips';
 import { findTuning } from './tuning';
 
 const SILENT_DB = -60;
@@ -61,10 +62,10 @@ export function onTheClock({ tempo, notes }: Tune): TimedNote[] {
 }
 
 export function* listen(track: PitchTrack): Work<TuneReading> {
-  const syllables = yield* findPlateaus(track);
-  const notes = meantNotes(syllables, track.pitches);
+  const plateaus = yield* findPlateaus(track);
+  const notes = yield* findNotes(track, plateaus);
   refuseUnlessTune(track, notes);
-  const { key, pitches } = yield* findTuning(notes.map(({ pitch }) => pitch));
+  const { key, pitches } = yield* findTuning(mendedPitches(notes));
   const { tempo, places } = yield* findRhythm(notes);
   const tune = {
     tempo,
@@ -76,7 +77,7 @@ export function* listen(track: PitchTrack): Work<TuneReading> {
   };
   return {
     tune,
-    heard: asHeard(syllables.flat(), track.pitches.length),
+    heard: asHeard(plateaus, track.pitches.length),
     sung: onTheClock(tune),
   };
 }

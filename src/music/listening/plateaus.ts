@@ -1,12 +1,17 @@
 /** Cuts a pitch track into syllables, and each syllable into the level stretches that fit it best. */
 import type { Work } from '../work';
 import { findDips } from './dips';
-import { framesIn, median, type Frames, type PitchTrack } from './pitchTrack';
+import { median, type Frames, type PitchTrack } from './pitchTrack';
 
-/** `pitch` is in MIDI semitones, with its fraction. */
-export type Plateau = Frames & { pitch: number };
+export type Plateau = Frames & {
+  /** In MIDI semitones, with its fraction. */
+  pitch: number;
+  /** How far the level dips as it starts: 0 within a syllable, and infinite after a silence. */
+  dipDb: number;
+};
 
-const SHORTEST_SYLLABLE = framesIn(0.04);
+type Syllable = Omit<Plateau, 'pitch'>;
+
 const STEPS_PER_SEMITONE = 4;
 /** In semitones: a frame this far off costs no more for being further. */
 const FARTHEST = 1.5;
@@ -14,25 +19,28 @@ const FARTHEST = 1.5;
 const COST_OF_CHANGE = 4.5;
 const FRAMES_PER_SLICE = 100;
 
-function findSyllables(track: PitchTrack): Frames[] {
-  const dips = findDips(track);
-  const syllables: Frames[] = [];
-  track.pitches.forEach((pitch, frame) => {
+function findSyllables(pitches: number[], dips: number[]): Syllable[] {
+  const syllables: Syllable[] = [];
+  pitches.forEach((pitch, frame) => {
     if (pitch === 0) {
       return;
     }
     const last = syllables[syllables.length - 1];
-    if (last?.to === frame && !dips[frame]) {
+    const dipDb = last?.to === frame ? dips[frame] : Infinity;
+    if (dipDb === 0) {
       last.to++;
     } else {
-      syllables.push({ from: frame, to: frame + 1 });
+      syllables.push({ from: frame, to: frame + 1, dipDb });
     }
   });
-  return syllables.filter(({ from, to }) => to - from >= SHORTEST_SYLLABLE);
+  return syllables;
 }
 
 /** Viterbi's method. Every change costs the same, so each frame need only remember where its best plateau began. */
-function* level(pitches: number[], { from, to }: Frames): Work<Plateau[]> {
+function* level(
+  pitches: number[],
+  { from, to, dipDb }: Syllable,
+): Work<Plateau[]> {
   const heights = [
     ...new Set(
       pitches
@@ -66,16 +74,16 @@ function* level(pitches: number[], { from, to }: Frames): Work<Plateau[]> {
       from: start,
       to: end,
       pitch: median(pitches.slice(start, end)),
+      dipDb: start === from ? dipDb : 0,
     });
   }
   return plateaus;
 }
 
-/** The plateaus of each syllable. */
-export function* findPlateaus(track: PitchTrack): Work<Plateau[][]> {
-  const found: Plateau[][] = [];
-  for (const syllable of findSyllables(track)) {
-    found.push(yield* level(track.pitches, syllable));
+export function* findPlateaus(track: PitchTrack): Work<Plateau[]> {
+  const found: Plateau[] = [];
+  for (const syllable of findSyllables(track.pitches, yield* findDips(track))) {
+    found.push(...(yield* level(track.pitches, syllable)));
     yield;
   }
   return found;

@@ -1,6 +1,6 @@
 /**
  * Finds the key that a singer had in mind, and each note's place in it. Untrained singers start
- * between keys, drift, and narrow their leaps, so the tonic is followed from note to note.
+ * between keys and drift, so the tonic is followed from note to note.
  */
 import { cheapest, mean, modulo, traceBack } from '../composer/arithmetic';
 import type { Key, Mode } from '../score/key';
@@ -8,16 +8,11 @@ import type { Work } from '../work';
 
 export type Tuning = { key: Key; pitches: number[] };
 
-/** In semitones: how far a note strays, and the key between notes. `reach` is the share of each interval that is sung. */
-type Singer = { stray: number; drift: number; reach: number; cost: number };
+/** In semitones: how far a note strays, and how far the key drifts between notes. */
+type Singer = { stray: number; drift: number };
 
-const SINGERS: Singer[] = [
-  { stray: 0.12, drift: 0.05, reach: 1, cost: 0 },
-  { stray: 0.32, drift: 0.13, reach: 1, cost: 0 },
-  { stray: 0.32, drift: 0.13, reach: 0.92, cost: 1 },
-  { stray: 0.32, drift: 0.13, reach: 0.84, cost: 3 },
-  { stray: 0.32, drift: 0.13, reach: 1.07, cost: 2 },
-];
+const TRAINED: Singer = { stray: 0.1, drift: 0.05 };
+const UNTRAINED: Singer = { stray: 0.24, drift: 0.13 };
 
 /** Roughly how many of a simple tune's thousand notes fall on each semitone above its tonic. */
 const SHARES: Record<Mode, number[]> = {
@@ -70,7 +65,7 @@ function* followTonic(
 ): Work<Tuning & { cost: number }> {
   const centre = mean(sung);
   const steps = sung.map(pitch =>
-    Math.round(((pitch - centre) / singer.reach) * STEPS_PER_SEMITONE),
+    Math.round((pitch - centre) * STEPS_PER_SEMITONE),
   );
   const readings = readingsOf(mode, singer);
   const costOfStep = 1 / (2 * (singer.drift * STEPS_PER_SEMITONE) ** 2);
@@ -115,18 +110,14 @@ function* followTonic(
   return {
     key: { tonic: TONICS[mode][modulo(home, 12)], mode },
     pitches: degrees.map(degree => home + degree),
-    cost:
-      Math.min(...totals) +
-      sung.length * Math.log(singer.reach) +
-      singer.cost +
-      COST_OF_MODE[mode],
+    cost: Math.min(...totals) + COST_OF_MODE[mode],
   };
 }
 
 export function* findTuning(sung: number[]): Work<Tuning> {
   const tunings = [];
   for (const mode of ['major', 'minor'] as const) {
-    for (const singer of SINGERS) {
+    for (const singer of [TRAINED, UNTRAINED]) {
       tunings.push(yield* followTonic(sung, mode, singer));
     }
   }
