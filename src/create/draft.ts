@@ -4,6 +4,7 @@
  */
 import { LENGTHS, MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Quality, SectionKind } from '../music/score/proposal';
+import type { Tune } from '../music/score/tune';
 import { briefWithPhoto, photoName } from '../photo/songPhoto';
 import type { SongPhoto } from '../photo/songPhoto';
 import { guessMood } from '../writing/brief';
@@ -23,6 +24,8 @@ export type Draft = {
   /** What the user brought: a sentence, or a whole poem. */
   text: string;
   photo?: SongPhoto;
+  /** The melody that the user brought, and its recording. */
+  hum?: { tune: Tune; path: string };
   chosen: Partial<
     Pick<Brief, 'format' | 'styleId' | 'mood' | 'language' | 'voiceId'>
   >;
@@ -81,9 +84,11 @@ export function hasWords(draft: Draft): boolean {
   return draftName(draft) !== '';
 }
 
-/** A photo that is only a cover has no words, and is still something to lose. */
+/** A hum, or a photo that is only a cover, has no words, and is still something to lose. */
 export function isStarted(draft: Draft): boolean {
-  return hasWords(draft) || draft.photo !== undefined;
+  return (
+    hasWords(draft) || draft.photo !== undefined || draft.hum !== undefined
+  );
 }
 
 /** Reads "90", "90 s" or "1:30". Nothing typed is undefined, and anything else is NaN. */

@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CreateScreen } from '../create/CreateScreen';
 import { GeneratingScreen } from '../create/generating/GeneratingScreen';
+import { HumScreen } from '../hum/screens/HumScreen';
 import { HomeScreen } from '../library/HomeScreen';
 import { EditLineScreen } from '../notebook/EditLineScreen';
 import { CameraScreen } from '../photo/screens/CameraScreen';
@@ -37,6 +38,7 @@ export function Navigator(): ReactElement {
           component={PhotoScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Hum" component={HumScreen} />
         <Stack.Screen name="Generating" component={GeneratingScreen} />
         <Stack.Screen name="Song" component={SongScreen} />
         <Stack.Screen name="EditLine" component={EditLineScreen} />

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { loadDraft } from '../create/draftStore';
+import { tidyDraftHums, useHumUpkeep } from '../hum/screens/draftHum';
 import { useFinishedSongs } from '../library/queries';
 import { tidyDraftPhotos, usePhotoUpkeep } from '../photo/screens/photoUpkeep';
 import type { Platform } from '../platform/platform';
@@ -23,6 +24,7 @@ export function Start({ platform }: { platform: Platform }): ReactElement {
     queryFn: async () => {
       await loadDraft();
       await tidyDraftPhotos(platform.files);
+      await tidyDraftHums(platform.files);
       return startServices(platform);
     },
   });
@@ -50,6 +52,7 @@ function Running(): ReactElement {
   useForeground();
   useFinishedSongs();
   usePhotoUpkeep();
+  useHumUpkeep();
   return (
     <>
       <Navigator />

@@ -6,6 +6,7 @@ export type Routes = {
   Create: undefined;
   Camera: undefined;
   Photo: undefined;
+  Hum: undefined;
   Generating: { jobId: string };
   /** With a `line`, as in `LineEdit`, the song opens by playing only that. */
   Song: { songId: string; notebook?: boolean; line?: number };

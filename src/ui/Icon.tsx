@@ -27,6 +27,8 @@ const PATHS = {
   idea: 'M9 17v-2.3a6 6 0 1 1 6 0V17zM10 20.5h4',
   info: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 11v5.5M12 7.7v.1',
   left: 'M15 5l-7 7 7 7',
+  microphone:
+    'M9 6a3 3 0 0 1 6 0v5.5a3 3 0 0 1-6 0zM5.5 11a6.5 6.5 0 0 0 13 0M12 17.5V21',
   next: 'M6 6v12l9.5-6zM18 6v12',
   notebook:
     'M12 7v13M12 7C10 5.3 7 4.8 3 5v13c4-.2 7 .3 9 2 2-1.7 5-2.2 9-2V5c-4-.2-7 .3-9 2',
@@ -34,6 +36,7 @@ const PATHS = {
   pencil: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',
   play: 'M8 5v14l11-7z',
   previous: 'M18 6v12l-9.5-6zM6 6v12',
+  stop: 'M6.5 6.5h11v11h-11z',
   subtract: 'M5 12h14',
   up: 'M6 15l6-6 6 6',
   wave: 'M4 10v4M8 6v12M12 9v6M16 4v16M20 10v4',

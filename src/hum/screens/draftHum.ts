@@ -1,0 +1,42 @@
+/** Keeps the draft's recording, and deletes every other. */
+import { useEffect } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useDraft } from '../../create/draftStore';
+import { useServices } from '../../navigation/servicesContext';
+import type { Files } from '../../platform/files';
+
+const FOLDER = 'draft-hum';
+
+export async function newHumPath(
+  files: Files,
+  extension: 'wav' | 'flac',
+): Promise<string> {
+  await files.makeFolder(FOLDER);
+  return `${FOLDER}/${uuid()}.${extension}`;
+}
+
+export function discardHumFile(files: Files, path: string): void {
+  // The next start tries again.
+  files.remove(path).catch(() => {});
+}
+
+/** For start-up: a crash can leave files that no draft holds. */
+export async function tidyDraftHums(files: Files): Promise<void> {
+  (await files.list(FOLDER))
+    .map(name => `${FOLDER}/${name}`)
+    .filter(path => path !== useDraft.getState().hum?.path)
+    .forEach(path => discardHumFile(files, path));
+}
+
+export function useHumUpkeep(): void {
+  const { files } = useServices().platform;
+  useEffect(
+    () =>
+      useDraft.subscribe(({ hum }, { hum: before }) => {
+        if (before?.path && before.path !== hum?.path) {
+          discardHumFile(files, before.path);
+        }
+      }),
+    [files],
+  );
+}
