@@ -61,7 +61,7 @@ export function DraftRow({ onOpen }: { onOpen(): void }): ReactElement | null {
             <BlankCover icon="pencil" />
           )
         }
-        title={name || t('photoStep.unnamed')}
+        title={name || t(photo ? 'photoStep.unnamed' : 'hum.source.name')}
         details={[t('library.draft.label')]}
         onPress={onOpen}
         action={
