@@ -1,10 +1,13 @@
 /** Real Scores for tests, from the real composer. */
+import { Note } from 'tonal';
 import { compose } from '../src/music/composer/compose';
 import { naturalLength } from '../src/music/composer/length';
 import { runAtOnce } from '../src/music/composer/runAtOnce';
 import { english } from '../src/music/lyrics/english/english';
+import { parseKey } from '../src/music/score/key';
 import type { Passage, Proposal } from '../src/music/score/proposal';
 import type { Score } from '../src/music/score/score';
+import type { Tune } from '../src/music/score/tune';
 
 export const CHORUS: Passage = {
   kind: 'chorus',
@@ -46,6 +49,20 @@ export const PASSAGES: Passage[] = [
   },
   CHORUS,
 ];
+
+/** Each note name lasts a beat, and one more for each dash after it. A dot is a beat's rest. */
+export function tuneOf(written: string, tempo = 120, key = 'C'): Tune {
+  let end = 0;
+  const notes = written.split(' ').flatMap(mark => {
+    const [name, ...held] = mark.split('-');
+    const note = { beat: end, beats: 1 + held.length };
+    end += note.beats;
+    return name === '.' ? [] : [{ ...note, pitchMidi: Note.midi(name)! }];
+  });
+  return { tempo, key: parseKey(key)!, notes };
+}
+
+export const TWINKLE = tuneOf('C4 C4 G4 G4 A4 A4 G4- F4 F4 E4 E4 D4 D4 C4-');
 
 /** A pop song of its natural length, unless `changes` says otherwise. */
 export function proposalWith(changes: Partial<Proposal> = {}): Proposal {

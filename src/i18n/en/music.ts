@@ -18,6 +18,10 @@ export const music = {
     'These words need {{needed}} seconds, and this format holds {{max}}. Cut some lines.',
   excessWords_one: "1 word doesn't fit; shorten the line",
   excessWords_other: "{{count}} words don't fit; shorten the line",
+  excessInLine_one:
+    "Line {{line}}, “{{start}}…”: 1 word doesn't fit; shorten the line",
+  excessInLine_other:
+    "Line {{line}}, “{{start}}…”: {{count}} words don't fit; shorten the line",
   unsungLanguage:
     'Linnet can’t sing in “{{language}}”. It sings in: {{languages}}.',
   unsingableWord:

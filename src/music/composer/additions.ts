@@ -25,6 +25,7 @@ export type Additions = {
 const INTRO_SEC = 5.5;
 const TURNAROUND_SEC = 5;
 const SOLO_SEC = 15;
+const BORROWED_BRIDGE_LINES = 2;
 
 /** A section with no more phrases than this is sung twice through. */
 const SHORT_PHRASES = { chorus: 2, verse: 1, bridge: 0, intro: 0, outro: 0 };
@@ -51,7 +52,7 @@ const append =
 export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
   const { format, metre, stanzas } = brief;
   const refrain = makePart({ kind: 'chorus', lyrics: refrainOf(brief) });
-
+  const bridge = stanzas.find(({ kind }) => kind === 'bridge');
   const verses = stanzas.filter(({ kind }) => kind === 'verse');
   const played = (
     kind: Part['kind'],
@@ -74,11 +75,13 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
         part =>
           isChorus(part) &&
           part.lyrics.length <= MOST_REPEATED_LINES &&
-          part.phrases[0].beat === 0,
+          part.phrases[0]?.beat === 0,
       ) ?? refrain;
 
   const doubled = (part: Part, index?: number): Part =>
-    isSung(part) && part.phrases.length <= SHORT_PHRASES[part.kind]
+    isSung(part) &&
+    !part.stretch &&
+    part.phrases.length <= SHORT_PHRASES[part.kind]
       ? makePart(
           { kind: part.kind, lyrics: [...part.lyrics, ...part.lyrics] },
           index === 0,
@@ -134,6 +137,28 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
     return doubled(makePart({ kind: 'verse', lyrics }));
   };
 
+  /** The written bridge, or the end of a verse in its place. */
+  const bridgeAgain = (index: number): SungPart => {
+    const { lyrics } = bridge ?? verses[index % verses.length] ?? refrain;
+    const lines = bridge ? MOST_REPEATED_LINES : BORROWED_BRIDGE_LINES;
+    return makePart({
+      kind: 'bridge',
+      lyrics: lyrics.filter(hasWords).slice(-lines),
+    });
+  };
+
+  /** With no time for a last chorus, its last line will do. */
+  const endOnRefrain: Addition = parts =>
+    parts.some(isChorus) && isVerse(parts.at(-1))
+      ? [
+          ...parts,
+          makePart({
+            kind: 'outro',
+            lyrics: refrain.lyrics.filter(hasWords).slice(-1),
+          }),
+        ]
+      : parts;
+
   const tag: Addition = parts => {
     const last = parts.filter(isSung).at(-1)!;
     const lyrics = last.lyrics.filter(hasWords).slice(-1);
@@ -159,11 +184,12 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
   }
 
   const hasChorus = stanzas.some(({ kind }) => kind === 'chorus');
-  const bridge = stanzas.find(({ kind }) => kind === 'bridge');
-  const hasOutro = stanzas.at(-1)!.kind === 'outro';
+  const tagOnce: Addition = parts =>
+    parts.filter(isSung).at(-1)!.kind === 'outro' ? parts : tag(parts);
   return {
     shape: [
       endOnChorus,
+      endOnRefrain,
       lengthenIntro,
       doubleShortSections,
       doubleShortSections,
@@ -184,11 +210,17 @@ export function additionsFor(brief: Brief, makePart: PartMaker): Additions {
       }
       const departures = [
         [turnaround, verseAgain(round - 1)],
-        bridge ? [solo, makePart(bridge)] : [solo],
+        [solo, bridgeAgain(round)],
         [shortSolo, verseAgain(round - 2)],
       ];
-      return [chorusAfter(...departures[(round - 1) % departures.length])];
+      const [lead, words] = departures[(round - 1) % departures.length];
+      return [
+        chorusAfter(
+          lead,
+          isSung(words) ? { ...words, variation: round } : words,
+        ),
+      ];
     },
-    finish: [chorusAfter(), ...(hasOutro ? [] : [tag])],
+    finish: [chorusAfter(), tagOnce],
   };
 }

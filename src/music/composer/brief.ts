@@ -2,6 +2,7 @@
 import type { Pronouncer } from '../lyrics/pronouncer';
 import type { Format, Proposal, SectionKind } from '../score/proposal';
 import type { Line, Word } from '../score/score';
+import type { Tune } from '../score/tune';
 import { findStyle } from '../styles/catalogue';
 import type { MelodyManner, Style } from '../styles/style';
 import type { Work } from '../work';
@@ -21,6 +22,7 @@ export type Brief = {
   metre: Metre;
   /** Each has at least one word. */
   stanzas: Stanza[];
+  tune?: Tune;
 };
 
 /** In syllables a second, whatever the style. */
@@ -100,14 +102,24 @@ export function* readStanzas(
 
 /** The style must be a known one. */
 export function briefFor(
-  { format, styleId, tempo }: Pick<Proposal, 'format' | 'styleId' | 'tempo'>,
+  {
+    format,
+    styleId,
+    tempo,
+    tune,
+  }: Pick<Proposal, 'format' | 'styleId' | 'tempo' | 'tune'>,
   stanzas: Stanza[],
 ): Brief {
   const style = findStyle(styleId)!;
   const { beatsPerBar, swing, melody } = style;
   const manner =
     format === 'lullaby'
-      ? { ...melody, syncopation: 0, pace: Math.min(melody.pace, LULLABY_PACE) }
+      ? {
+          ...melody,
+          syncopation: 0,
+          rap: false,
+          pace: Math.min(melody.pace, LULLABY_PACE),
+        }
       : melody;
   return {
     format,
@@ -115,5 +127,6 @@ export function briefFor(
     manner,
     metre: { tempo, beatsPerBar, swing },
     stanzas,
+    tune,
   };
 }

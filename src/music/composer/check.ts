@@ -14,8 +14,8 @@ import { findStyle } from '../styles/catalogue';
 import type { Work } from '../work';
 import { sum } from './arithmetic';
 import { briefFor, readStanzas, type Brief, type Stanza } from './brief';
-import { draftForm, fitDraft, secondsFor, type Draft } from './form';
-import { PACINGS } from './layout';
+import { fitDraft, secondsNeeded, type Draft } from './form';
+import { checkLinesFit } from './given/fit';
 import { runAtOnce } from './runAtOnce';
 
 export type Fault = { field: keyof Proposal; problem: Problem };
@@ -72,7 +72,7 @@ export function checkSettings(proposal: Proposal): Fault[] {
   return faults;
 }
 
-/** Throws a Problem for lyrics that are too long, empty or can't be sung. */
+/** Throws a Problem for lyrics that are too long, are empty, can't be sung or overrun their tune. */
 export function* readLyrics(
   proposal: Omit<Proposal, 'durationSec'>,
   pronouncer: Pronouncer,
@@ -87,6 +87,9 @@ export function* readLyrics(
   if (stanzas.length === 0) {
     throw new Problem('music.emptyLyrics');
   }
+  if (proposal.tune) {
+    checkLinesFit(proposal.tune, { format: proposal.format, stanzas });
+  }
   return stanzas;
 }
 
@@ -96,10 +99,7 @@ export function* fitLyrics(brief: Brief, seconds: number): Work<Draft> {
   if (draft) {
     return draft;
   }
-  const needed = secondsFor(
-    brief.metre,
-    draftForm(brief, PACINGS.at(-1)!).parts,
-  );
+  const needed = secondsNeeded(brief);
   const { max } = LENGTHS[brief.format];
   throw needed > max
     ? new Problem('music.tooManyWords', { needed, max })

@@ -10,13 +10,18 @@ import type { Work } from '../work';
 import { briefFor } from './brief';
 import { checkSettings, fitLyrics, readLyrics } from './check';
 import { planForm, type Form } from './form';
+import { setPartsToTune } from './given/sections';
 import { chooseChanges, cutAt } from './harmony';
 import { toBeats } from './metre';
-import { isSung } from './parts';
+import { holdLastNote } from './ornaments';
+import { holdsName, isSung } from './parts';
 import { playEnding, playHook, playSolo, type Played } from './playedSections';
 import { placeInVoice } from './scale';
-import { linesOf, setSungParts } from './sungSections';
+import { setSungParts, type SungParts } from './sungSections';
 import type { Song } from './theme';
+
+/** The slowest mood has this share more melisma, and the quickest this share less. */
+const MOOD_MELISMA = 0.25;
 
 function moved<T extends { beat: number }>(
   items: readonly T[],
@@ -39,6 +44,7 @@ function clearPickups(sections: Section[]): Section[] {
 function* writeSections(
   song: Song,
   { parts, closingBar }: Form,
+  { sung, hook }: SungParts,
   endBeat: number,
 ): Work<Pick<Score, 'sections' | 'chords'>> {
   const { beatsPerBar } = song.metre;
@@ -48,7 +54,6 @@ function* writeSections(
     beats: endBeat - closingBeat,
     symbol: song.changes.tonic,
   };
-  const { settings, hook } = yield* setSungParts(song, parts.filter(isSung));
   const sections: Section[] = [];
   const chords: Chord[] = [];
   let beat = 0;
@@ -59,8 +64,12 @@ function* writeSections(
     let lines: Section['lines'] = [];
     let played: Played;
     if (isSung(part)) {
-      const setting = settings.shift()!;
-      lines = linesOf(song, part, setting, beat);
+      const setting = sung.shift()!;
+      const start = beat;
+      lines = setting.lines.map(line => ({
+        ...line,
+        notes: moved(line.notes, start),
+      }));
       played = { tune: [], chords: setting.chords };
     } else if (part.plays === 'solo') {
       played = yield* playSolo(song, part, solos++);
@@ -80,10 +89,11 @@ function* writeSections(
     beat += beats;
     yield;
   }
-  return {
-    sections: clearPickups(sections),
-    chords: [...cutAt(chords, closingBeat), closing],
-  };
+  const closed = [...cutAt(chords, closingBeat), closing];
+  const held = holdsName(song, 'chorus')
+    ? sections
+    : holdLastNote(song.metre, sections, closed);
+  return { sections: clearPickups(held), chords: closed };
 }
 
 /** Throws a Problem for a proposal that `checkProposal` refuses. */
@@ -107,7 +117,10 @@ export function* compose(
   const song: Song = {
     ...brief,
     seed,
-
+    key,
+    melisma:
+      (style.melody.melisma ?? style.vocal.scoop) *
+      (1 + MOOD_MELISMA * (1 - 2 * MOOD_MANNERS[mood].pace)),
     tessitura: placeInVoice(
       key,
       findVoice(voiceId)!.range,
@@ -121,9 +134,14 @@ export function* compose(
     ),
   };
   yield;
+  const parts = form.parts.filter(isSung);
+  const sung = yield* brief.tune
+    ? setPartsToTune(song, brief.tune, parts)
+    : setSungParts(song, parts);
   const music = yield* writeSections(
     song,
     form,
+    sung,
     Math.floor(toBeats(metre, durationSec)),
   );
   return { ...settings, seed, key, ...metre, ...music };

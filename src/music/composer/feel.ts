@@ -10,7 +10,7 @@ import { sungStresses, type Feel, type RhythmRequest } from './rhythmCosts';
 
 /** Verses tend to come in after the downbeat and talk on; choruses start on it and dwell. Places are shares of a phrase. */
 const HABITS: Record<
-  Role,
+  Role | 'rap',
   { entries: number[]; landings: number[]; dwells: number }
 > = {
   verse: {
@@ -20,6 +20,7 @@ const HABITS: Record<
   },
   chorus: { entries: [0], landings: [1 / 2, 1 / 2, 5 / 8], dwells: 0.75 },
   bridge: { entries: [0, 1 / 8, 1 / 4], landings: [1 / 2, 3 / 4], dwells: 0.5 },
+  rap: { entries: [0, 1 / 8, 1 / 8], landings: [3 / 4], dwells: 0 },
 };
 const HABIT_STRENGTH = 0.45;
 const ANTICIPATION_COSTS = { liked: -1.1, other: 0.7, foreign: 2.5 };
@@ -27,25 +28,28 @@ const ANTICIPATION_COSTS = { liked: -1.1, other: 0.7, foreign: 2.5 };
 const LONGEST_ANTICIPATION_SEC = 0.46;
 /** In a memorable rhythm about this share of notes differ in length from the one before. */
 const VARIETY = 0.55;
+/** In syllables a second. */
+const RAP_PACE = 7;
 const HASTY_NOTE_SEC = 0.2;
 
 function drawFeel(
   { metre, manner, format }: Brief,
   { step }: Grid,
-  role: Role,
+  role: Role | 'rap',
   random: Random,
 ): Feel {
   const places = Array.from(
     { length: metre.beatsPerBar / step },
     (_, index) => index * step,
   );
-  const lilts = metre.beatsPerBar === 3 || format === 'lullaby';
+  const spoken = role === 'rap';
+  const lilts = !spoken && (metre.beatsPerBar === 3 || format === 'lullaby');
   const { entries, landings, dwells } = HABITS[role];
   return {
     starts: places.map(
       place =>
         random.between(-HABIT_STRENGTH, HABIT_STRENGTH) +
-        (place % (lilts ? 1 : 0.5) ? HABIT_STRENGTH : 0),
+        (!spoken && place % (lilts ? 1 : 0.5) ? HABIT_STRENGTH : 0),
     ),
     anticipations: places.map(place => {
       const ahead = Math.ceil(place) - place;
@@ -67,7 +71,8 @@ function drawFeel(
     landing: random.pick(landings),
     dwells: !lilts && random.chance(dwells),
     lilts,
-    pace: manner.pace,
+    spoken,
+    pace: spoken ? RAP_PACE : manner.pace,
   };
 }
 
@@ -76,6 +81,7 @@ function dullness(
   { metre, manner }: Brief,
   request: RhythmRequest,
   onsets: number[],
+  spoken: boolean,
 ): number {
   const stresses = sungStresses(request.accents);
   const notes = onsets.map((beat, index) => ({
@@ -94,7 +100,7 @@ function dullness(
   return (
     Math.abs(mean(anticipated) - manner.syncopation) +
     Math.abs(mean(changes) - VARIETY) +
-    mean(hasty)
+    (spoken ? 0 : mean(hasty))
   );
 }
 
@@ -105,16 +111,18 @@ export function* chooseFeel(
     grid,
     role,
     phrases,
+    spoken = false,
   }: {
     grid: Grid;
     role: Role;
     phrases: readonly Omit<RhythmRequest, 'model'>[];
+    spoken?: boolean;
   },
   count: number,
   random: Random,
 ): Work<Feel> {
   const feels = Array.from({ length: count }, () =>
-    drawFeel(brief, grid, role, random),
+    drawFeel(brief, grid, spoken ? 'rap' : role, random),
   );
   const costs: number[] = [];
   for (const feel of feels) {
@@ -123,7 +131,12 @@ export function* chooseFeel(
         phrases
           .slice(0, 2)
           .map(phrase =>
-            dullness(brief, phrase, fitRhythm(brief.metre, grid, feel, phrase)),
+            dullness(
+              brief,
+              phrase,
+              fitRhythm(brief.metre, grid, feel, phrase),
+              spoken,
+            ),
           ),
       ),
     );

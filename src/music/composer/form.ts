@@ -3,8 +3,9 @@ import { countSyllables } from '../lyrics/rhyme';
 import type { Work } from '../work';
 import { additionsFor, type Addition } from './additions';
 import type { Brief } from './brief';
+import { createTunePartMaker, FITTINGS } from './given/parts';
 import { withChorus, withHookPlaced } from './hook';
-import { PACINGS, type Pacing } from './layout';
+import { PACINGS } from './layout';
 import { barSeconds, barsNear, type Metre } from './metre';
 import {
   countBars,
@@ -39,9 +40,11 @@ export function secondsFor(metre: Metre, parts: readonly Part[]): number {
 }
 
 /** The words once through, after the shortest intro. */
-export function draftForm(brief: Brief, pacing: Pacing): Draft {
-  const makePart = createPartMaker(brief, pacing);
-  const hasIntro = pacing.packing === 'regular';
+function draftForm(
+  brief: Brief,
+  makePart: PartMaker,
+  hasIntro: boolean,
+): Draft {
   const sung = brief.stanzas.map((stanza, index) =>
     makePart(stanza, index === 0 && !hasIntro),
   );
@@ -57,6 +60,7 @@ function fits(metre: Metre, parts: Part[], seconds: number): boolean {
   const bars = countBars(parts);
   const closesItself =
     isSung(last) &&
+    !last.stretch &&
     last.phrases.every(
       ({ beat, beats }) => (beat + beats) % (2 * metre.beatsPerBar) === 0,
     ) &&
@@ -64,24 +68,51 @@ function fits(metre: Metre, parts: Part[], seconds: number): boolean {
   return bars <= barsWithin(metre, seconds) + Number(closesItself);
 }
 
+/** The ways to lay the words out that might fit `seconds`, from the most comfortable to the tightest. */
+function draftersFor(
+  { metre, stanzas, tune }: Brief,
+  seconds: number,
+): ((brief: Brief) => Draft)[] {
+  if (tune) {
+    return FITTINGS.map(
+      fitting => brief =>
+        draftForm(brief, createTunePartMaker(brief, tune, fitting), true),
+    );
+  }
+  const syllables = countSyllables(
+    stanzas.flatMap(({ lyrics }) => lyrics.flatMap(({ words }) => words)),
+  );
+  const introFits = barSeconds(metre) <= seconds * MOST_INTRO_SHARE;
+  return PACINGS.filter(
+    ({ packing, rate }) =>
+      syllables <= rate * seconds && (introFits || packing !== 'regular'),
+  ).map(
+    pacing => brief =>
+      draftForm(
+        brief,
+        createPartMaker(brief, pacing),
+        pacing.packing === 'regular',
+      ),
+  );
+}
+
+/** The shortest length that holds the words. */
+export function secondsNeeded(brief: Brief): number {
+  const tightest = draftersFor(brief, Infinity).at(-1)!;
+  return secondsFor(brief.metre, tightest(withChorus(brief)).parts);
+}
+
 /** The most comfortable draft that the length holds, if any does. The hook gives up its place before a word goes unsung. */
 export function* fitDraft(
   written: Brief,
   seconds: number,
 ): Work<Draft | undefined> {
-  const { metre, stanzas } = written;
-  const syllables = countSyllables(
-    stanzas.flatMap(({ lyrics }) => lyrics.flatMap(({ words }) => words)),
-  );
-  const introFits = barSeconds(metre) <= seconds * MOST_INTRO_SHARE;
-  const pacings = PACINGS.filter(
-    ({ packing, rate }) =>
-      syllables <= rate * seconds && (introFits || packing !== 'regular'),
-  );
+  const { metre } = written;
+  const drafters = draftersFor(written, seconds);
   const plain = withChorus(written);
   for (const brief of new Set([withHookPlaced(plain), plain])) {
-    for (const pacing of pacings) {
-      const draft = draftForm(brief, pacing);
+    for (const drafter of drafters) {
+      const draft = drafter(brief);
       if (fits(metre, draft.parts, seconds)) {
         return draft;
       }
@@ -162,7 +193,7 @@ function contrastVerses(parts: Part[]): Part[] {
   }
   let count = 0;
   return parts.map(part =>
-    isSung(part) && part.role === 'verse' && count++ % 2
+    isSung(part) && part.role === 'verse' && !part.spoken && count++ % 2
       ? { ...part, role: 'chorus' }
       : part,
   );

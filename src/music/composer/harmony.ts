@@ -22,9 +22,18 @@ export type Changes = Record<Role, string[][]> & {
 const CHORD_SEC = { min: 1.25, max: 4.2 };
 const SUBDOMINANT = /^(IV|II(?!I)|bVI(?!I))/;
 
-function spell({ tonic }: Key, numeral: string): string {
+export function spell({ tonic }: Key, numeral: string): string {
   const [symbol] = Progressions.fromRomanNumerals(tonic, [numeral]);
   return symbol.replace(/^[A-G](##+|bb+)/, root => Notes.simplify(root));
+}
+
+export function spellAll(
+  key: Key,
+  progressions: readonly Progression[],
+): string[][][] {
+  return progressions.map(bars =>
+    bars.map(bar => bar.split(' ').map(numeral => spell(key, numeral))),
+  );
 }
 
 const rootOf = (symbol: string): string | null => Chords.get(symbol).tonic;
@@ -39,9 +48,7 @@ export function chooseChanges(
     options: readonly Progression[],
     before?: string[][],
   ): string[][] => {
-    const spelled = options.map(bars =>
-      bars.map(bar => bar.split(' ').map(numeral => spell(key, numeral))),
-    );
+    const spelled = spellAll(key, options);
     const fresh = spelled.filter(
       bars => !before || rootOf(bars[0][0]) !== rootOf(before[0][0]),
     );

@@ -55,7 +55,7 @@ const RUSH_WEIGHT = 2.5;
 const SPLIT_COST = 0.15;
 const FIRST_NOTE_SEC = 0.4;
 
-const isHurried = (pacing: Pacing): boolean =>
+export const isHurried = (pacing: Pacing): boolean =>
   pacing.packing !== 'regular' || pacing.hurry > 1;
 
 function capacity(

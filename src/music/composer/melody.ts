@@ -43,7 +43,7 @@ const PEAK_COSTS = {
   leadingNote: 3,
   chance: 2.5,
 };
-const CADENCE_NOTES = 3;
+export const CADENCE_NOTES = 3;
 
 const isTonic = ({ degree }: Option): boolean =>
   modulo(degree, DEGREES_PER_OCTAVE) === 0;
@@ -57,7 +57,7 @@ function narrowed(
 }
 
 /** Draws the notes around `index` to within a degree a note of `degree`, so that the tune walks there. */
-function drawnTo(
+export function drawnTo(
   outline: number[],
   index: number,
   degree: number,

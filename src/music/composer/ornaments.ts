@@ -1,36 +1,8 @@
-/** Last touches to a section's lines, made on their notes. */
-import type { Line, SungNote } from '../score/score';
-import { beatsNear, feltBeat, toSeconds, type Metre } from './metre';
+/** Last touches to the lengths of notes that must be heard: a name, and the song's last word. */
+import type { Chord, Line, Section } from '../score/score';
+import { toBeats, toSeconds, type Metre } from './metre';
 
-const SUSPENSION_SEC = 0.3;
-const SHORTEST_RESOLUTION_SEC = 0.6;
-const WIDEST_FALL_SEMITONES = 3;
-
-/** A melisma: where a phrase steps down to its last note, that syllable starts on the note before and falls. */
-export function suspendEnding(
-  metre: Metre,
-  notes: readonly SungNote[],
-): SungNote[] {
-  const [before, last] = notes.slice(-2);
-  if (!last) {
-    return [...notes];
-  }
-  const fall = before.pitchMidi - last.pitchMidi;
-  const beat = feltBeat(last) + beatsNear(metre, SUSPENSION_SEC);
-  const beats = last.beat + last.beats - beat;
-  if (
-    fall <= 0 ||
-    fall > WIDEST_FALL_SEMITONES ||
-    toSeconds(metre, beats) < SHORTEST_RESOLUTION_SEC
-  ) {
-    return [...notes];
-  }
-  return [
-    ...notes.slice(0, -1),
-    { ...last, beats: beat - last.beat, pitchMidi: before.pitchMidi },
-    { ...last, beat, beats },
-  ];
-}
+const LAST_NOTE_SEC = { clipped: 0.8, held: 1.4 };
 
 /** Shortens whatever would outlast a name. `featured` holds the index of its word in each line. */
 export function giveNameLongestNote(
@@ -50,5 +22,41 @@ export function giveNameLongestNote(
         ? note
         : { ...note, beats: Math.min(note.beats, limit) },
     ),
+  }));
+}
+
+/** Holds the song's last word for as long as the tonic lasts, if it would be clipped. The band's tune waits for it. */
+export function holdLastNote(
+  metre: Metre,
+  sections: readonly Section[],
+  chords: readonly Chord[],
+): Section[] {
+  const last = sections
+    .flatMap(({ lines }) => lines.flatMap(({ notes }) => notes))
+    .at(-1)!;
+  if (toSeconds(metre, last.beats) >= LAST_NOTE_SEC.clipped) {
+    return [...sections];
+  }
+  const closing = chords.at(-1)!;
+  const away = chords.find(
+    ({ beat, symbol }) =>
+      beat >= last.beat + last.beats && symbol !== closing.symbol,
+  );
+  const end = Math.min(
+    Math.ceil(last.beat + toBeats(metre, LAST_NOTE_SEC.held)),
+    Math.max(
+      last.beat + last.beats,
+      away?.beat ?? closing.beat + Math.floor(closing.beats / 2),
+    ),
+  );
+  return sections.map(section => ({
+    ...section,
+    lines: section.lines.map(line => ({
+      ...line,
+      notes: line.notes.map(note =>
+        note === last ? { ...note, beats: end - note.beat } : note,
+      ),
+    })),
+    tune: section.tune.filter(({ beat }) => beat < last.beat || beat >= end),
   }));
 }

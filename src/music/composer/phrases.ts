@@ -55,7 +55,7 @@ export function cuesOf({ text, words, featured }: Lyric): Cue[] {
 const isWeakWord = ({ stressed, word }: Cue): boolean =>
   !stressed && word.syllables.length === 1;
 
-function breathCost(before: Cue, after: Cue): number {
+export function breathCost(before: Cue, after: Cue): number {
   if (!before.endsWord) {
     return BREATH_COSTS.inWord;
   }

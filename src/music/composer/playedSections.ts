@@ -7,7 +7,7 @@ import { followMotif } from './melody';
 import { barsNear, gridFor } from './metre';
 import type { PlayedPart, Role } from './parts';
 import { optionsOver } from './pitches';
-import { inventTheme, type Song, type Theme, type ThemeNote } from './theme';
+import { inventTheme, type Hook, type Song, type ThemeNote } from './theme';
 
 /** Beats count from the section's start. */
 export type Played = { tune: Note[]; chords: Chord[] };
@@ -74,7 +74,7 @@ export function* playSolo(
 /** The theme's items from its start, round again if need be, for `beats`. */
 function quote<T extends { beat: number; beats: number }>(
   items: T[],
-  theme: Theme,
+  theme: Hook,
   beats: number,
 ): T[] {
   const rounds = Array.from(
@@ -112,11 +112,7 @@ function fitToChords(
 }
 
 /** The start of the hook, turned towards what follows. A single bar only sets the key. */
-export function playHook(
-  song: Song,
-  { bars }: PlayedPart,
-  hook: Theme,
-): Played {
+export function playHook(song: Song, { bars }: PlayedPart, hook: Hook): Played {
   const { metre, changes } = song;
   const beats = bars * metre.beatsPerBar;
   const chords =
@@ -138,7 +134,7 @@ export function playHook(
 export function playEnding(
   song: Song,
   { bars }: PlayedPart,
-  hook: Theme,
+  hook: Hook,
   ring: number,
 ): Played {
   const { metre, changes, format } = song;

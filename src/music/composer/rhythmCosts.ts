@@ -21,6 +21,8 @@ export type Feel = {
   dwells: boolean;
   /** Stresses are long and the syllables between them short. */
   lilts: boolean;
+  /** Rap: syllables are clipped, stresses fall between the beats too, and no ending is held. */
+  spoken: boolean;
   /** The usual pace, in syllables a second. */
   pace: number;
 };
@@ -55,11 +57,14 @@ const CLEAR_SEC = { vowel: 0.15, consonant: 0.03, stress: 0.04 };
 /** Only a phrase this short has time to hold both its last stress and the weak syllable after it. */
 const SHORT_PHRASE_SYLLABLES = 4;
 const PULSE_SEC = 0.55;
-const GOOD_ENDING_SEC = 1.65;
+const GOOD_ENDING_SEC = { sung: 1.65, spoken: 0.6 };
+/** Speech is clear in this share of the time that singing needs. */
+const SPOKEN_SHARE = 0.7;
+/** A rapped rhyme's place matters this many times as much. */
+const SPOKEN_RHYME_WEIGHT = 3;
 
 export const COSTS = {
   length: 0.9,
-
   perSecondRushed: 22,
   misstressInWord: 6,
   misstressBetweenWords: 2.2,
@@ -183,9 +188,10 @@ export function lengthCosts(
   );
   return accents.map(({ stressed, consonants }, index) => {
     const clearSec =
-      CLEAR_SEC.vowel +
-      consonants * CLEAR_SEC.consonant +
-      (stressed ? CLEAR_SEC.stress : 0);
+      (feel.spoken ? SPOKEN_SHARE : 1) *
+      (CLEAR_SEC.vowel +
+        consonants * CLEAR_SEC.consonant +
+        (stressed ? CLEAR_SEC.stress : 0));
     return NOTE_STEPS.map(
       steps =>
         COSTS.length *
@@ -204,7 +210,10 @@ export function placeCosts(
   stresses: boolean[],
 ): (index: number, start: Start) => number {
   const { beats, model, rhymeOnset, restsEarly } = request;
-  const pulse = Math.min(1, beatsNear(metre, PULSE_SEC));
+  const pulse =
+    Math.min(1, beatsNear(metre, PULSE_SEC)) / (feel.spoken ? 2 : 1);
+  const endingSec = GOOD_ENDING_SEC[feel.spoken ? 'spoken' : 'sung'];
+  const rhymeWeight = feel.spoken ? SPOKEN_RHYME_WEIGHT : 1;
   const [entry, landing] = [stresses.indexOf(true), stresses.lastIndexOf(true)];
   return (index, { onset, felt, strength, anticipates, cost: habit }) => {
     let cost = habit;
@@ -224,14 +233,18 @@ export function placeCosts(
     if (index === landing) {
       cost +=
         COSTS.weakLanding * (2 - strength) +
-        COSTS.landingDistance * Math.abs(felt / beats - feel.landing) +
+        rhymeWeight *
+          COSTS.landingDistance *
+          Math.abs(felt / beats - feel.landing) +
         (restsEarly ? COSTS.lateRest * Math.max(0, felt / beats - 0.5) : 0);
     }
     if (index === stresses.length - 1) {
       cost +=
         COSTS.crampedEnding *
-          Math.max(0, GOOD_ENDING_SEC - toSeconds(metre, beats - onset)) +
-        (rhymeOnset === undefined || onset === rhymeOnset ? 0 : COSTS.offRhyme);
+          Math.max(0, endingSec - toSeconds(metre, beats - onset)) +
+        (rhymeOnset === undefined || onset === rhymeOnset
+          ? 0
+          : rhymeWeight * COSTS.offRhyme);
     }
     return cost;
   };

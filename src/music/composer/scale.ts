@@ -19,7 +19,7 @@ export type ChordScale = { tones: number[]; scale: number[] };
 
 export const DEGREES_PER_OCTAVE = 7;
 
-const SCALES: Record<Mode, number[]> = {
+export const SCALES: Record<Mode, number[]> = {
   major: [0, 2, 4, 5, 7, 9, 11],
   minor: [0, 2, 3, 5, 7, 8, 10],
 };
@@ -112,4 +112,17 @@ export function pitchOf(
 /** Not rounded. */
 export function degreeOf({ home }: Tessitura, pitch: number): number {
   return ((pitch - home) * DEGREES_PER_OCTAVE) / 12;
+}
+
+/** A pitch between two degrees counts as the lower one, raised. */
+export function nearestDegree(
+  { home, mode }: Tessitura,
+  pitch: number,
+): number {
+  const tone = modulo(pitch - home, 12);
+  return (
+    Math.floor((pitch - home) / 12) * DEGREES_PER_OCTAVE +
+    SCALES[mode].filter(each => each <= tone).length -
+    1
+  );
 }

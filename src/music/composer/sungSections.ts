@@ -1,18 +1,27 @@
 /** Sets the sung parts: one theme for each role, which the role's other sections follow. The same words get the same notes. */
 import { createRandom } from '../random';
-import type { Line } from '../score/score';
+import type { Chord, Line } from '../score/score';
 import type { Work } from '../work';
 import type { Phrase } from './layout';
+import { drawGraces, embellish } from './melisma';
 import type { Motif } from './motif';
-import { giveNameLongestNote, suspendEnding } from './ornaments';
+import { giveNameLongestNote } from './ornaments';
 import { holdsName, type Role, type SungPart } from './parts';
+import { speak } from './rap';
 import {
   followTheme,
   inventTheme,
+  varied,
+  type Hook,
   type Song,
   type Strain,
   type Theme,
 } from './theme';
+
+/** Beats count from the section's start. */
+export type Sung = { lines: Line[]; chords: Chord[] };
+
+export type SungParts = { sung: Sung[]; hook: Hook };
 
 /** How many notes each search may try. */
 const EFFORT: Record<Role, number> = {
@@ -31,13 +40,14 @@ const soundOf = ({ cues }: Phrase): string =>
 
 function strainOf(
   song: Song,
-  { kind, role, phrases, bars, grid }: SungPart,
+  { kind, role, phrases, bars, grid, spoken }: SungPart,
   closes: boolean,
 ): Strain {
   return {
     role,
     grid,
     closes,
+    spoken,
     beats: bars * song.metre.beatsPerBar,
     phrases: phrases.map(({ beat, beats, cues }, index) => ({
       beat,
@@ -67,7 +77,7 @@ function motifsFor({ kind, phrases }: SungPart, { motifs }: Theme): Motif[] {
 export function* setSungParts(
   song: Song,
   parts: readonly SungPart[],
-): Work<{ settings: Theme[]; hook: Theme }> {
+): Work<SungParts> {
   const themes: Partial<Record<Role, Theme>> = {};
   const known = new Map<string, Theme>();
   const settings: Theme[] = [];
@@ -79,64 +89,73 @@ export function* setSungParts(
     ...entries.filter(entry => !isIntro(entry)),
     ...entries.filter(isIntro),
   ]) {
-    const { kind, role, phrases } = part;
+    const { kind, role, phrases, variation = 0 } = part;
     const closes =
       index === parts.length - 1 || (role === 'chorus' && kind !== 'intro');
     const key = [
       role,
+      variation,
       closes,
       ...phrases.map(phrase => phrase.beat + soundOf(phrase)),
     ].join('/');
     let setting = known.get(key);
     if (!setting) {
       const strain = strainOf(song, part, closes);
-      const theme = themes[role];
+      const departs = role === 'bridge' && variation > 0;
+      const theme = departs ? undefined : themes[role];
+      const here = varied(song, role, variation);
       setting = yield* theme
-        ? followTheme(song, strain, motifsFor(part, theme), theme.feel)
+        ? followTheme(here, strain, motifsFor(part, theme), theme.feel)
         : inventTheme(
-            song,
+            here,
             strain,
             EFFORT[role],
-            createRandom(song.seed, 'theme', role),
+            createRandom(song.seed, 'theme', departs ? variation : role),
           );
       themes[role] ??= setting;
       known.set(key, setting);
     }
     settings[index] = setting;
   }
-  return { settings, hook: themes.chorus ?? settings[0] };
+  return {
+    sung: settings.map((setting, index) => ({
+      lines: linesOf(song, parts[index], setting),
+      chords: setting.chords,
+    })),
+    hook: themes.chorus ?? settings[0],
+  };
 }
 
-/** The part's lines with their notes, for a section that starts at `start`. */
-export function linesOf(
-  song: Song,
-  part: SungPart,
-  setting: Theme,
-  start: number,
-): Line[] {
-  const { kind, role, lyrics, phrases, grid } = part;
+function linesOf(song: Song, part: SungPart, setting: Theme): Line[] {
+  const { kind, role, lyrics, phrases, grid, spoken } = part;
   const lines = lyrics.map(({ text, words }): Line => ({
     text,
     words,
     notes: [],
+    ...(spoken && { spoken }),
   }));
   const random = createRandom(song.seed, 'melisma', role);
+  // Phrases that answer each other are graced alike, and the second of a pair more often.
+  const graces = [song.melisma ** 2, song.melisma].map(amount =>
+    drawGraces(amount, random),
+  );
   const peak = Math.max(
     ...setting.phrases.flat().map(({ pitchMidi }) => pitchMidi),
   );
   phrases.forEach(({ lineIndex, cues }, index) => {
     const notes = cues.map(({ wordIndex, syllableIndex }, at) => {
       const { beat, beats, pitchMidi } = setting.phrases[index][at];
-      return { beat: start + beat, beats, pitchMidi, wordIndex, syllableIndex };
+      return { beat, beats, pitchMidi, wordIndex, syllableIndex };
     });
-    const { stressed, featured } = cues.at(-1)!;
-    const falls =
-      random.chance(song.style.vocal.scoop) &&
-      stressed &&
-      !featured &&
-      notes.at(-2)?.pitchMidi !== peak;
     lines[lineIndex].notes.push(
-      ...(falls ? suspendEnding(song.metre, notes) : notes),
+      ...(spoken
+        ? speak(song.tessitura, cues, notes)
+        : embellish(
+            { song, chords: setting.chords, peak },
+            cues,
+            notes,
+            graces[index % graces.length],
+          )),
     );
   });
   return holdsName(song, kind)

@@ -1,10 +1,11 @@
 /** Sets a run of phrases to music: rhythm first, then chords, then pitches. The result can be sung again to other words. */
 import type { Random } from '../random';
+import type { Key } from '../score/key';
 import type { Chord, Note } from '../score/score';
 import type { Work } from '../work';
 import type { Brief } from './brief';
 import { chooseFeel } from './feel';
-import { closeAt, leadTo, loopChords, type Changes } from './harmony';
+import { closeAt, leadTo, loopChords, spellAll, type Changes } from './harmony';
 import type { Aim } from './judge';
 import { followMotif, motifOf, searchTune, type Frame } from './melody';
 import { feltBeat, type Grid } from './metre';
@@ -16,7 +17,14 @@ import { chooseScheme } from './scheme';
 import { timePhrases, type PhraseToTime, type Stroke } from './timing';
 
 /** What all of a song's sections share. */
-export type Song = Brief & Palette & { changes: Changes; seed: number };
+export type Song = Brief &
+  Palette & {
+    key: Key;
+    changes: Changes;
+    seed: number;
+    /** The style's amount, as the mood changes it. */
+    melisma: number;
+  };
 
 export type Strain = {
   role: Role;
@@ -25,6 +33,7 @@ export type Strain = {
   grid: Grid;
   /** It ends on the tonic. */
   closes: boolean;
+  spoken?: boolean;
 };
 
 export type ThemeNote = Note & Stroke & { degree: number };
@@ -37,6 +46,9 @@ export type Theme = {
   beats: number;
   feel: Feel;
 };
+
+/** What the band quotes of the theme that a song is known by. */
+export type Hook = Pick<Theme, 'phrases' | 'chords' | 'beats'>;
 
 const AIMS: Record<Role | 'lullaby', Omit<Aim, 'centre'>> = {
   verse: { span: 9, leaps: 0.1 },
@@ -53,6 +65,18 @@ const REACH: Record<Role | 'lullaby', { below: number; above: number }> = {
 };
 
 const EFFORT_PER_FEEL = 400;
+
+/** The song with a later one of its style's progressions for a role. */
+export function varied(song: Song, role: Role, variation = 0): Song {
+  const { style, key, changes } = song;
+  if (variation === 0) {
+    return song;
+  }
+  const options = spellAll(key, style.harmony[key.mode][role]);
+  const others = options.filter(bars => `${bars}` !== `${changes[role]}`);
+  const progression = others[variation % others.length] ?? changes[role];
+  return { ...song, changes: { ...changes, [role]: progression } };
+}
 
 function* framePhrases(
   song: Song,

@@ -23,7 +23,7 @@ export type PhraseToTime = {
 };
 
 const BREATH_SEC = 0.45;
-const HOLD_SEC = { weak: 0.8, usual: 1.35, long: 2.6 };
+const HOLD_SEC = { spoken: 0.45, weak: 0.8, usual: 1.35, long: 2.6 };
 /** How many phrases back a rhyme is still heard. */
 const RHYME_MEMORY = 3;
 
@@ -97,8 +97,9 @@ export function* timePhrases(
       index + 1 < phrases.length
         ? phrases[index + 1].beat + rhythms[index + 1][0]
         : sectionBeats - grid.pickup;
-    const holdSec =
-      HOLD_SEC[restsEarly ? 'long' : stresses.at(-1) ? 'usual' : 'weak'];
+    const holdSec = feel.spoken
+      ? HOLD_SEC.spoken
+      : HOLD_SEC[restsEarly ? 'long' : stresses.at(-1) ? 'usual' : 'weak'];
     return rhythms[index].map((onset, at, onsets) => ({
       beat: beat + onset,
       beats:

@@ -1,6 +1,13 @@
 import { Chord } from 'tonal';
-import { CHORUS, composeScore, PASSAGES } from '../../../../test/scores';
+import {
+  CHORUS,
+  composeScore,
+  PASSAGES,
+  proposalWith,
+} from '../../../../test/scores';
+import { expectWholeSong, slurredSyllables } from '../../../../test/wholeSong';
 import { secondsAt } from '../../score/time';
+import { findStyle } from '../../styles/catalogue';
 import { mean } from '../arithmetic';
 import { chordAt } from '../harmony';
 import { movesOf } from '../judge';
@@ -192,4 +199,101 @@ test('a chord from outside the key bends the scale', () => {
   expect(chordScale({ home: 60, mode: 'major' }, 'E7').scale).toEqual([
     0, 2, 4, 5, 8, 9, 11,
   ]);
+});
+
+describe('a style’s manner', () => {
+  const { melody } = findStyle('pop');
+  const composeWith = (manner, changes = {}) => {
+    findStyle('pop').melody = { ...melody, ...manner };
+    const proposal = proposalWith(changes);
+    const score = composeScore(proposal);
+    expectWholeSong(proposal, score);
+    return score;
+  };
+  afterEach(() => {
+    findStyle('pop').melody = melody;
+  });
+
+  test('sets how many stressed syllables move over several notes', () => {
+    const [none, some, many] = [0, 0.4, 1].map(melisma =>
+      sung(composeWith({ melisma }, { tempo: 84 }))
+        .flatMap(({ lines }) => lines)
+        .flatMap(slurredSyllables),
+    );
+    expect(none).toEqual([]);
+    expect(many.length).toBeGreaterThan(Math.max(some.length, 10));
+    expect(many.filter(({ stressed }) => !stressed)).toEqual([]);
+  });
+
+  test.each([40, 88, 100, 140, 220])(
+    'raps the verses at %i BPM, and sings the rest',
+    tempo => {
+      const score = composeWith({ rap: true }, { tempo });
+      for (const { kind, lines } of sung(score)) {
+        expect(lines.map(({ spoken = false }) => spoken)).toEqual(
+          lines.map(() => kind === 'verse'),
+        );
+      }
+    },
+  );
+
+  test('raps in sixteenths, with rhymes on one beat of the bar', () => {
+    const [{ lines }] = sung(composeWith({ rap: true }, { tempo: 92 }));
+    const lengths = lines.flatMap(({ notes }) =>
+      notes.map(({ beats }) => beats),
+    );
+    expect(mean(lengths.map(beats => Number(beats === 0.25)))).toBeGreaterThan(
+      0.5,
+    );
+    const [late, hill, gate, still] = lines.map(
+      ({ notes }) => notes.at(-1).beat % 4,
+    );
+    expect([gate, still]).toEqual([late, hill]);
+  });
+});
+
+test('a six-minute song brings its words back over new chords, and as new bridges', () => {
+  const score = composeScore({
+    durationSec: 360,
+    passages: PASSAGES.slice(0, 2),
+  });
+  const chordsOf = ({ beat, beats }) =>
+    score.chords
+      .filter(chord => chord.beat >= beat && chord.beat < beat + beats)
+      .map(({ symbol }) => symbol)
+      .join();
+  const bridges = sung(score, 'bridge').map(section => `${pitchesOf(section)}`);
+  expect(new Set(sung(score, 'verse').map(chordsOf)).size).toBeGreaterThan(2);
+  expect(bridges.length).toBeGreaterThan(0);
+  expect(new Set(bridges).size).toBe(bridges.length);
+});
+
+test('a lullaby has no quick notes', () => {
+  const score = composeScore({
+    format: 'lullaby',
+    styleId: 'music-box',
+    tempo: 80,
+    passages: PASSAGES.slice(0, 2),
+  });
+  const lengths = sung(score)
+    .flatMap(notesOf)
+    .map(({ beats }) => secondsAt(score, beats));
+  expect(Math.min(...lengths)).toBeGreaterThan(0.29);
+});
+
+test('a crowded jingle still holds its last note', () => {
+  const score = composeScore({
+    format: 'jingle15',
+    tempo: 120,
+    answer: 'Nolan Tyres',
+    passages: [
+      verse(
+        'Got a flat on the way to town',
+        'We will never let you down',
+        'We keep you rolling',
+        'Nolan Tyres',
+      ),
+    ],
+  });
+  expect(notesOf(sung(score).at(-1)).at(-1).beats).toBeGreaterThanOrEqual(2);
 });
