@@ -41,6 +41,7 @@ const USUAL_MOODS: Record<Format, Mood> = {
   forSomeone: 'warm',
   lullaby: 'calm',
 };
+const MINOR_TUNE_MOOD = 'nostalgic';
 const USUAL_STYLES: Partial<Record<Format, readonly string[]>> = {
   lullaby: ['music-box'],
 };
@@ -153,7 +154,10 @@ export function guessBrief(
   const cues = cuesFor(language);
   const text = sentence.slice(0, MAX_SENTENCE_LENGTH);
   const format = chosen.format ?? guessFormat(text, cues);
-  const mood = chosen.mood ?? guessMood(text, language) ?? USUAL_MOODS[format];
+  const mood =
+    chosen.mood ??
+    guessMood(text, language) ??
+    (chosen.tune?.key.mode === 'minor' ? MINOR_TUNE_MOOD : USUAL_MOODS[format]);
   return {
     ...chosen,
     sentence,

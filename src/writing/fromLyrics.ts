@@ -1,11 +1,12 @@
 /** Completes a proposal around lyrics that are already written. It needs no language model. */
 import { i18n } from '../i18n';
+import { keyAndVoiceFor, tempoFor } from '../music/composer/given/defaults';
 import { naturalLength } from '../music/composer/length';
 import { loadPronouncer } from '../music/lyrics/pronouncer';
 import { createRandom } from '../music/random';
-import { keyName, type Mode } from '../music/score/key';
+import { keyName, parseKey, type Mode } from '../music/score/key';
 import type { Passage, Proposal } from '../music/score/proposal';
-import { defaultVoice } from '../music/singer/voices';
+import { defaultVoice, findVoice, voicesFor } from '../music/singer/voices';
 import { findStyle } from '../music/styles/catalogue';
 import { MOOD_MANNERS } from '../music/styles/moods';
 import { Problem } from '../problem';
@@ -32,7 +33,7 @@ export async function proposalFromLyrics(
   seed: number,
   fixed: Fixed = {},
 ): Promise<Proposal> {
-  const { format, answer, styleId, mood, language } = brief;
+  const { format, answer, styleId, mood, language, tune } = brief;
   const style = findStyle(styleId);
   if (!style) {
     throw new Problem('music.unknownStyle', { id: styleId });
@@ -44,6 +45,15 @@ export async function proposalFromLyrics(
     (1 - TEMPO_CHANCE) *
       Math.min(pace, format === 'lullaby' ? LULLABY_MOST_PACE : 1) +
     TEMPO_CHANCE * random.next();
+  const usual = defaultVoice(language, style.vocal.register);
+  const chosen = findVoice(brief.voiceId ?? '');
+  const { key, voice } = tune
+    ? keyAndVoiceFor(
+        tune,
+        chosen ? [chosen] : [usual, ...voicesFor(language)],
+        parseKey(fixed.key ?? ''),
+      )
+    : { key: { tonic, mode }, voice: usual };
   const song = {
     title:
       brief.title?.trim() ||
@@ -52,14 +62,19 @@ export async function proposalFromLyrics(
     format,
     answer,
     styleId,
-    voiceId: brief.voiceId ?? defaultVoice(language, style.vocal.register).id,
+    voiceId: brief.voiceId ?? voice.id,
     mood,
     language,
-    key: fixed.key ?? keyName({ tonic, mode }),
+    key: fixed.key ?? keyName(key),
     tempo:
       fixed.tempo ??
-      Math.round(style.tempo.min + speed * (style.tempo.max - style.tempo.min)),
+      (tune
+        ? tempoFor(tune, style)
+        : Math.round(
+            style.tempo.min + speed * (style.tempo.max - style.tempo.min),
+          )),
     passages,
+    ...(tune && { tune }),
   };
   return {
     ...song,

@@ -54,7 +54,10 @@ export function questionFor(
 }
 
 /** A line with a word that can't be sung has none. */
-function sungWords({ pronouncer }: Desk, line: string): Word[] {
+export function sungWords(
+  { pronouncer }: Pick<Desk, 'pronouncer'>,
+  line: string,
+): Word[] {
   try {
     return pronouncer.words(line);
   } catch (error) {

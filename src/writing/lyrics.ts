@@ -1,12 +1,14 @@
 /** Writes a song's lyrics and title, a stanza at a time, to its format's plan. */
+import { fitStanzas } from '../music/composer/given/fit';
 import type { Passage, SectionKind } from '../music/score/proposal';
+import { findStyle } from '../music/styles/catalogue';
 import { Problem } from '../problem';
 import { askIfAble } from './ask';
 import type { Brief } from './brief';
 import { cleanLines, isRefusal } from './clean';
 import { givenWords } from './givenWords';
-import { questionFor, type Desk } from './lines';
-import { BRIDGE, PLANS, VERSE_LINES } from './plans';
+import { questionFor, syllablesIn, type Desk } from './lines';
+import { BRIDGE, PLANS, RAP_SYLLABLES, VERSE_LINES } from './plans';
 import { titleTask } from './prompts';
 import { writeStanza } from './stanza';
 import { titleFromLine } from './title';
@@ -25,12 +27,37 @@ function chooseForm({ format, durationSec }: Brief): SectionKind[] {
   return forms.filter(form => form.length <= stanzas).at(-1) ?? forms[0];
 }
 
+/** On a given tune, the notes for each line of the stanza at `place`, after those that are `written`. */
+function notesAt(
+  desk: Desk,
+  brief: Brief,
+  written: Passage[][],
+  place: number,
+): number[] | undefined {
+  const { tune, format } = brief;
+  const lineCounts: Partial<Record<SectionKind, number>> = {
+    chorus: PLANS[format].chorusLines,
+    bridge: BRIDGE.lineCount,
+  };
+  const outlines = chooseForm(brief).map((kind, at) => ({
+    kind,
+    text: kind === 'chorus' ? '' : String(at),
+    counts:
+      written[at]?.[0]?.lines.map(line => syllablesIn(desk, line)) ??
+      Array.from<undefined>({ length: lineCounts[kind] ?? VERSE_LINES }),
+  }));
+  return (
+    tune && fitStanzas(tune, outlines)[place].shares.map(({ notes }) => notes)
+  );
+}
+
 async function writeChorus(desk: Desk, brief: Brief): Promise<string[]> {
   const { angles, chorus, chorusLines, syllables } = PLANS[brief.format];
   const request = {
     part: `${chorus} ${angles[desk.seed % angles.length]}`,
     lineCount: chorusLines,
     syllables,
+    notes: notesAt(desk, brief, [], chooseForm(brief).indexOf('chorus')),
     known: [],
   } as const;
   const given = givenWords(brief);
@@ -63,6 +90,7 @@ export async function writeLyrics(
     lines: await writeChorus(desk, brief),
   };
   const { verses, syllables } = PLANS[brief.format];
+  const raps = findStyle(brief.styleId)?.melody.rap;
   const places = form.map(kind => (kind === 'chorus' ? [chorus] : []));
   onProgress?.([chorus]);
   for (const [at, kind] of form.entries()) {
@@ -77,7 +105,8 @@ export async function writeLyrics(
               part: `a verse about ${verses[versesBefore]}`,
               lineCount: VERSE_LINES,
             }),
-        syllables,
+        syllables: raps && kind === 'verse' ? RAP_SYLLABLES : syllables,
+        notes: notesAt(desk, brief, places, at),
         known: places.flat().flatMap(passage => passage.lines),
       }).catch(leaveOutIfMalformed);
       places[at] = lines ? [{ kind, lines }] : [];

@@ -21,7 +21,19 @@ export type Plan = {
 };
 
 export const VERSE_LINES = 4;
+export const RAP_SYLLABLES = 11;
 export const BRIDGE = { part: 'a quiet confession', lineCount: 2 };
+
+/** What a song is about when the user brought only a tune. */
+export const OPEN_SUBJECTS = [
+  'a tune that stays in my head all day',
+  'walking home in the evening',
+  'an old friend I have not seen for years',
+  'the first warm morning of the year',
+  'rain on the window',
+  'leaving town on the early train',
+  'dancing in the kitchen',
+];
 
 const KINDS: Record<string, SectionKind> = {
   V: 'verse',

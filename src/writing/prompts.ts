@@ -3,6 +3,7 @@
  * so a model that keeps what it has read only reads the end.
  */
 import { common } from '../i18n/en/common';
+import { mean } from '../music/composer/arithmetic';
 import type { Brief } from './brief';
 import { PLANS } from './plans';
 import { typedWords } from './words';
@@ -46,6 +47,8 @@ export type StanzaRequest = {
   part: string;
   lineCount: number;
   syllables: number;
+  /** On a given tune, the notes that each line has. */
+  notes?: readonly number[];
   /** Lines that the song already has. The model isn't shown them: that is slow, and it copies them. */
   known: readonly string[];
   /** Its first line, if that is given. */
@@ -58,11 +61,15 @@ export function stanzaTask({
   part,
   lineCount,
   syllables,
+  notes,
   name,
 }: StanzaRequest): string {
-  const words = Math.round(syllables * WORDS_PER_SYLLABLE);
+  // A model overshoots, and on a tune a short line is better than a long one.
+  const aim = notes ? mean(notes) - 1 : syllables;
+  const words = Math.round(aim * WORDS_PER_SYLLABLE);
+  const limits = notes ? ` At most ${notes.join(', ')} syllables.` : '';
   const naming = name ? `, with the name ${quote(name)}` : '';
-  return `Write ${part}${naming}: ${lineCount} rhyming lines of about ${words} words each.`;
+  return `Write ${part}${naming}: ${lineCount} rhyming lines of about ${words} words each.${limits}`;
 }
 
 export function titleTask(hook: string): string {

@@ -10,6 +10,8 @@ import { suitedStyles, type Brief } from './brief';
 import { proposalFromLyrics, type Fixed } from './fromLyrics';
 import { givenWords } from './givenWords';
 import { writeLyrics, writeTitle } from './lyrics';
+import { withinTune } from './onTune';
+import { OPEN_SUBJECTS } from './plans';
 import { describeSong } from './prompts';
 import { holdsPhrase } from './words';
 
@@ -21,19 +23,20 @@ export type ProposeOptions = {
   fixed?: Fixed;
 };
 
-function checkBrief({
-  sentence,
-  subject = '',
-  answer,
-  title = '',
-}: Brief): void {
+/** A tune alone is given something to be about. */
+function withSubject(brief: Brief, seed: number): Brief {
+  const { sentence, subject = '', answer, title = '' } = brief;
   const texts = [sentence, subject, answer, title];
   if (texts.some(text => text.length > MAX_SENTENCE_LENGTH)) {
     throw new Problem('writing.briefTooLong', { max: MAX_SENTENCE_LENGTH });
   }
-  if (!texts.join('').trim()) {
+  if (texts.join('').trim()) {
+    return brief;
+  }
+  if (!brief.tune) {
     throw new Problem('writing.nothingToWriteAbout');
   }
+  return { ...brief, subject: OPEN_SUBJECTS[seed % OPEN_SUBJECTS.length] };
 }
 
 /** Our own lyrics less one stanza, or less one line of a lone chorus. The user's words are never cut. */
@@ -62,7 +65,7 @@ export async function propose(
   asked: Brief,
   { seed, signal, onProgress, fixed }: ProposeOptions,
 ): Promise<Proposal> {
-  checkBrief(asked);
+  const song = describeSong(withSubject(asked, seed));
   const brief = asked.styleIsOpen
     ? {
         ...asked,
@@ -70,7 +73,10 @@ export async function propose(
       }
     : asked;
   const pronouncer = await loadPronouncer(brief.language);
-  const given = givenWords(brief);
+  const { tune } = brief;
+  const fitted = (lines: string[]): string[] =>
+    tune ? lines.flatMap(line => withinTune(line, tune, pronouncer)) : lines;
+  const given = fitted(givenWords(brief));
 
   // What no lyrics could put right is reported before the model is troubled.
   const bare = await proposalFromLyrics(
@@ -89,7 +95,6 @@ export async function propose(
     throw new Problem('writing.unavailable');
   }
 
-  const song = describeSong(brief);
   const desk = {
     model,
     signal,
@@ -98,7 +103,9 @@ export async function propose(
     song,
     seed,
   };
-  let passages = await writeLyrics(desk, brief, onProgress);
+  let passages = (await writeLyrics(desk, brief, onProgress)).map(
+    ({ kind, lines }) => ({ kind, lines: fitted(lines) }),
+  );
   const title =
     brief.title?.trim() || (await writeTitle(desk, brief, passages));
   for (;;) {

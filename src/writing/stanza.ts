@@ -20,6 +20,8 @@ const RHYME_WORTH_SYLLABLES = 3;
 /** A line that is still longer than this is sung as two. */
 const BREATH_SYLLABLES = 14;
 const TRIES_PER_REPAIR = 2;
+/** On a given tune a line may have this many spare notes, and one syllable too many is worse than no rhyme. */
+const ON_TUNE = { spareNotes: 2, overrun: RHYME_WORTH_SYLLABLES };
 
 function draft(desk: Desk, request: StanzaRequest): Promise<string[]> {
   const { lineCount, known, opening } = request;
@@ -39,49 +41,76 @@ function draft(desk: Desk, request: StanzaRequest): Promise<string[]> {
   });
 }
 
+function lengthMiss(
+  { syllables, notes }: StanzaRequest,
+  index: number,
+  count: number,
+): number {
+  if (!notes) {
+    return Math.max(0, Math.abs(count - syllables) - SYLLABLE_LEEWAY);
+  }
+  const spare = notes[index] - count;
+  return spare < 0
+    ? ON_TUNE.overrun - spare
+    : Math.max(0, spare - ON_TUNE.spareNotes);
+}
+
 /** Judges lines for one place. A rhyme that the place has must be kept, and the last line needs one. */
 function judgeFor(
   desk: Desk,
   lines: string[],
   index: number,
-  syllables: number,
+  request: StanzaRequest,
 ): (line: string) => number {
   const others = lines.filter((_, at) => at !== index);
   const hasRhyme = (line: string): boolean =>
     others.some(other => linesRhyme(desk, line, other));
   const needsRhyme = index === lines.length - 1 || hasRhyme(lines[index]);
   return line =>
-    Math.max(
-      0,
-      Math.abs(syllablesIn(desk, line) - syllables) - SYLLABLE_LEEWAY,
-    ) + (needsRhyme && !hasRhyme(line) ? RHYME_WORTH_SYLLABLES : 0);
+    line === request.opening
+      ? 0
+      : lengthMiss(request, index, syllablesIn(desk, line)) +
+        (needsRhyme && !hasRhyme(line) ? RHYME_WORTH_SYLLABLES : 0);
 }
 
-async function repairWorstLine(
+async function repairLine(
   desk: Desk,
   lines: string[],
+  index: number,
   request: StanzaRequest,
 ): Promise<string[]> {
-  const judges = lines.map((_, index) =>
-    judgeFor(desk, lines, index, request.syllables),
-  );
-  const misses = lines.map((line, index) =>
-    line === request.opening ? 0 : judges[index](line),
-  );
-  const worst = misses.lastIndexOf(Math.max(...misses));
-  if (misses[worst] === 0) {
-    return lines;
-  }
+  const missOf = judgeFor(desk, lines, index, request);
   const other = await suggestLine(desk, {
     task: stanzaTask(request),
-    above: lines.slice(0, worst),
+    above: lines.slice(0, index),
     known: [...request.known, ...lines],
     tries: TRIES_PER_REPAIR,
-    missOf: judges[worst],
+    missOf,
   });
-  return other && judges[worst](other) < misses[worst]
-    ? lines.map((line, index) => (index === worst ? other : line))
+  return other && missOf(other) < missOf(lines[index])
+    ? lines.map((line, at) => (at === index ? other : line))
     : lines;
+}
+
+/** Asks again for the worst line, and for any that overruns its notes. */
+async function repair(
+  desk: Desk,
+  drafted: string[],
+  request: StanzaRequest,
+): Promise<string[]> {
+  const misses = drafted.map((line, index) =>
+    judgeFor(desk, drafted, index, request)(line),
+  );
+  const worst = misses.lastIndexOf(Math.max(1, ...misses));
+  let lines = drafted;
+  for (const [index, line] of drafted.entries()) {
+    const overruns =
+      syllablesIn(desk, line) > (request.notes?.[index] ?? Infinity);
+    if (index === worst || overruns) {
+      lines = await repairLine(desk, lines, index, request);
+    }
+  }
+  return lines;
 }
 
 function inBreaths(desk: Desk, line: string): string[] {
@@ -108,11 +137,7 @@ export async function writeStanza(
   desk: Desk,
   request: StanzaRequest,
 ): Promise<string[]> {
-  const repaired = await repairWorstLine(
-    desk,
-    await draft(desk, request),
-    request,
-  );
+  const repaired = await repair(desk, await draft(desk, request), request);
   const lines = repaired.flatMap(line =>
     line === request.opening
       ? line
