@@ -2,8 +2,8 @@
 import { MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Language, Mood } from '../music/score/proposal';
 import type { Tune } from '../music/score/tune';
-import { STYLES } from '../music/styles/catalogue';
 import { MOOD_MANNERS } from '../music/styles/moods';
+import { askedStyles } from './askedStyles';
 import { cuesFor, type Cues } from './cues/cues';
 import { findBrand, findName, findQuoted, findRelation } from './names';
 import { findPhrase, plainWords } from './words';
@@ -135,8 +135,7 @@ export function suitedStyles({
         .some(word => cues.musicWords.includes(word));
     return after > 0 && isAboutMusic && mentions(words, [phrase], cues);
   };
-  const named = STYLES.find(style => asksFor(style.name));
-  const hinted = STYLES.find(style => style.keywords.some(asksFor));
+  const { named, hinted } = askedStyles(asksFor);
   if (named) {
     return [named.id];
   }

@@ -68,7 +68,9 @@ function* playPart(
   const notes: PlayedNote[] = [];
   for (const phrase of phrases) {
     yield;
-    notes.push(...perform(chart, band, player, phrase, play(phrase)));
+    if (phrase.roles?.includes(player.role) ?? true) {
+      notes.push(...perform(chart, band, player, phrase, play(phrase)));
+    }
   }
   yield;
   return {

@@ -6,6 +6,7 @@ import type { Instrument, PlayedNote } from './bandClip';
 import type { Chart, Stroke } from './chart';
 import { foldInto } from './pitches';
 import type { Phrase } from './plan';
+import { ROUNDING_BEATS } from './steps';
 
 /** The velocity of a plain stroke. The few who play a breakdown have to carry it. */
 const VELOCITIES: Record<Energy, number> = {
@@ -38,6 +39,12 @@ function lilted(beat: number, { lilt }: Band, stretch: number): number {
   return eighth * secondsAt({ tempo: 60, swing: lilt }, beat / eighth);
 }
 
+/** A triplet is uneven already, so swing leaves it where it is. */
+function isTriplet(beat: number): boolean {
+  const twelfths = Math.round(beat * 12);
+  return Math.abs(beat - twelfths / 12) < ROUNDING_BEATS && twelfths % 3 !== 0;
+}
+
 /** Chance is seeded by the part and the beat, so a note added or taken away moves no other beat's notes. */
 export function perform(
   chart: Chart,
@@ -50,7 +57,9 @@ export function perform(
   const { sound, name = sound.name } = player;
   const loose = LOOSENESS[sound.instrument.kind];
   const clock = (beat: number): number =>
-    secondsAt(score, lilted(beat, band, stretch));
+    isTriplet(beat)
+      ? beat * secondsAt(score, 1)
+      : secondsAt(score, lilted(beat, band, stretch));
   const releaseSec = clock(phrases[phrases.length - 1].end);
   const swell =
     phrase.exit === 'bigFill' || phrase.exit === 'break' ? SWELL : 0;

@@ -1,7 +1,7 @@
 /** The song's rise and fall: cuts it into phrases, and gives each its energy and its way out. */
 import type { SectionKind } from '../score/proposal';
 import type { Score, Section } from '../score/score';
-import type { Energy } from '../styles/band';
+import type { Energy, Player, Steps } from '../styles/band';
 
 const PHRASE_BARS = 4;
 /** Players keep a pattern for this many phrases, and the drummer marks the turn. */
@@ -56,6 +56,10 @@ export type Phrase = {
   exit: 'plain' | 'smallFill' | 'bigFill' | 'break';
   /** The last chord, which everyone strikes once. */
   isEnding: boolean;
+  /** A rhythm that everyone strikes in place of their own. */
+  tag?: Steps;
+  /** The only roles that play, where the rest of the band has yet to come in. */
+  roles?: readonly Player['role'][];
 };
 
 type Draft = Pick<Phrase, 'beat' | 'end' | 'energy' | 'take'> & {

@@ -13,9 +13,12 @@ const FORCES: Record<string, number> = {
   m: 0.85,
   B: 1.08,
   a: 0.92,
+  c: 0.92,
 };
 /** In the band's beats. */
 const BREAK_BEATS = 2;
+/** Triplets add up to a hair over their beat. */
+export const ROUNDING_BEATS = 1e-6;
 
 export type Step = {
   beat: number;

@@ -20,6 +20,8 @@ export const DRUM_KEYS = {
   rim: 37,
   snare: 38,
   clap: 39,
+  /** On the brush kit only. */
+  swirl: 40,
   floorTom: 43,
   hat: 42,
   pedal: 44,
@@ -28,12 +30,25 @@ export const DRUM_KEYS = {
   highTom: 48,
   crash: 49,
   ride: 51,
+  rideBell: 53,
   tambourine: 54,
+  cowbell: 56,
+  highBongo: 60,
+  lowBongo: 61,
+  mutedConga: 62,
   highConga: 63,
   lowConga: 64,
   timbale: 65,
+  lowTimbale: 66,
+  highAgogo: 67,
+  lowAgogo: 68,
   cabasa: 69,
   shaker: 70,
+  guiro: 73,
+  longGuiro: 74,
+  claves: 75,
+  highBlock: 76,
+  lowBlock: 77,
   triangle: 81,
 };
 
@@ -78,11 +93,19 @@ export type Drummer = {
   trimDb?: Partial<Record<Drum, number>>;
 };
 
-/** Strikes play the root; `3`, `5` and `8` those degrees; `a` approaches the next chord. */
+/**
+ * Strikes play the root, and `2`, `3` and `5` to `8` those degrees above it. `a` approaches the
+ * next chord within the key, and `c` by a semitone.
+ */
 export type Bassist = { role: 'bass' } & Patterned & Pitched;
 
 /** Strikes play the chord; `1` to `9` one voice, counted upwards and on into the next octave. */
-export type Keyboardist = { role: 'keys'; voicing: Voicing } & Patterned &
+export type Keyboardist = {
+  role: 'keys';
+  voicing: Voicing;
+  /** Single voices are doubled an octave up. */
+  inOctaves?: boolean;
+} & Patterned &
   Pitched;
 export type Voicing = 'triad' | 'close' | 'open';
 
@@ -113,6 +136,10 @@ export type Band = {
   lilt?: number;
   /** Whether it opens and closes quietly even in a lively mood. */
   isGentle?: boolean;
+  /** Who plays the first bars of a lively intro, with the tune. Without it, everyone does. */
+  openers?: readonly Player['role'][];
+  /** A rhythm that the whole band strikes together, on its way into the last chord. */
+  tag?: Steps;
   /** The small band, which every quality has. Whoever plays the tune belongs here. */
   core: readonly Player[];
   /** The rest, most wanted first: a sparse mood saves the later ones for the song's peak. */

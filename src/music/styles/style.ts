@@ -43,7 +43,12 @@ export type VocalManner = {
 export type Style = {
   id: string;
   name: string;
-  /** Other words that people use for it, for search and for reading a sentence. */
+  /** A few words for someone who doesn't know the name. */
+  about: string;
+  /**
+   * Other words that people use for it, for search and for reading a sentence. A name or keyword
+   * with an ordinary meaning too belongs among the `everydayWords` of the writing's cues.
+   */
   keywords: readonly string[];
   tempo: { min: number; max: number };
   beatsPerBar: 3 | 4;

@@ -1,6 +1,5 @@
 import type { Cues } from './cues';
-
-const list = (text: string): string[] => text.split(/,\s+/);
+import { list } from './list';
 
 export const ENGLISH: Cues = {
   formats: [
@@ -97,7 +96,17 @@ export const ENGLISH: Cues = {
     tiktok, instagram, youtube`),
   everydayWords:
     list(`house, rock, trap, pop, folk, country, island, baby, sleep, nursery, club, band,
-    beat, radio, chart, lounge, slow, loud, dance, latin, strings, soul, metal, swing, garage, march`),
+    beat, radio, chart, lounge, slow, loud, dance, latin, strings, soul, metal, swing, garage, march,
+    blues, funk, punk, disco, gospel, salsa, drill, trance, ambient, calypso, piano, guitar, dub,
+    electronic, 808, fifties, sixties, seventies, eighties, 50s, 60s, 70s, 80s, 1950s, 1980s, oldies,
+    hardcore, thrash, boogie, jive, jig, shanty, pirate, sailor, cowboy, western, nashville,
+    broadway, funky, groovy, soulful, worship, spiritual, praise, church, old school, freestyle,
+    grime, rave, new wave, new age, jungle, two-step, two-tone, meditation, atmospheric, ethereal,
+    tropical, carnival, afro, anime, epic, trailer, soundtrack, orchestra, ballroom, fairy tale,
+    fanfare, military, parade, kids, children, toddler, preschool, cartoon, sing-along, celtic,
+    irish, scottish, appalachian, brazilian, cuban, colombian, mexican, argentine, jamaican,
+    caribbean, african, west african, south african, nigerian, ghanaian, congolese, korean,
+    japanese, chinese, indian, desi, viennese`),
   musicWords: list(
     `song, track, tune, music, style, beat, vibe, number, ballad, anthem, jingle, lullaby, roll`,
   ),
@@ -105,4 +114,8 @@ export const ENGLISH: Cues = {
     list(`a, an, the, my, your, his, her, our, their, its, and, or, but, so, of, in, on, at, to,
     for, from, with, by, about, as, like, into, under, over, through, who, that, which, when, where,
     while, because, if, i, we, is, are`),
+  commonWords:
+    list(`this, these, they, be, been, am, was, were, have, has, had, do, don, did, will, can,
+    all, what, how, why, there, here, up, down, out, just, now, go, come, get, got, make, write, sing,
+    want, know, love, good, little, old, new, day, night, time, life, man, oh`),
 };

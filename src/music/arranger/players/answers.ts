@@ -17,6 +17,8 @@ const NOTE_SEC = 0.22;
 /** The share of rests that are answered, in the sparsest mood and the densest. */
 const CHANCE = { min: 0.5, max: 0.8 };
 const FADE_PER_NOTE = 0.04;
+/** The share of its length that a note sounds for, so that no later note cuts it short. */
+const GATE = 0.92;
 
 /** Rungs on the chord's tones. Any opening of one is a figure too, for when the singer comes back early. */
 const FIGURES: readonly (readonly number[])[] = [
@@ -70,7 +72,7 @@ function answer(
       const tones = stackFrom(chord.classes, centre - OCTAVE / 2);
       return {
         beat,
-        beats: end - beat,
+        beats: (end - beat) * GATE,
         pitchMidi: climb(tones, rung),
         force: 1 - FADE_PER_NOTE * order,
       };

@@ -8,11 +8,18 @@ import { accompany, strike, type Hit } from './comping';
 /** How far the last root draws the next one away from the part's centre, from 0 to 1. */
 const FOLLOWING = 0.3;
 
-/** The note of the key next to the coming root, on the side that the line comes from. */
+/** The sizes that a passing degree comes in, in semitones, the usual one first. */
+const PASSING_DEGREES: Record<string, readonly number[]> = {
+  2: [2, 1],
+  6: [9, 8],
+  7: [10, 11],
+};
+
+/** A note next to the coming root, on the side that the line comes from. */
 function approach(
   { changes, scale, stretch }: Chart,
   hit: Hit,
-  root: number,
+  from: number,
   target: (bass: number) => number,
 ): number | undefined {
   const next = changeAt(changes, hit.beat + stretch);
@@ -20,22 +27,37 @@ function approach(
     return undefined;
   }
   const goal = target(next.bass);
-  const side = Math.sign(root - goal);
+  const side = Math.sign(from - goal) || -1;
   return [side, 2 * side, -side, -2 * side]
     .map(step => goal + step)
-    .find(pitch => pitch !== root && scale.includes(classOf(pitch)));
+    .filter(pitch => pitch !== from)
+    .find(pitch =>
+      hit.symbol === 'c'
+        ? Math.abs(pitch - goal) === 1
+        : scale.includes(classOf(pitch)),
+    );
+}
+
+/** The chord decides a degree's size if it holds that degree, and otherwise the key does. */
+function passingNote({ scale }: Chart, hit: Hit, root: number): number {
+  const choices = PASSING_DEGREES[hit.symbol].map(size => root + size);
+  const among = (classes: number[]): number | undefined =>
+    choices.find(pitch => classes.includes(classOf(pitch)));
+  return among(hit.chord.classes) ?? among(scale) ?? choices[0];
 }
 
 export function playBass(chart: Chart, player: Bassist): Playing {
   const { centre } = player;
   let root = centre;
+  let last = centre;
   const target = (bass: number): number =>
     nearest(bass, centre + FOLLOWING * (root - centre));
 
   function pitchOf(hit: Hit): number {
     const fifth = atOrAbove(hit.chord.fifth, root);
-    // Notes that ring together need room, so only a detached line drops to the fifth below.
-    const nearFifth = root > centre && !player.touch ? fifth - OCTAVE : fifth;
+    // Notes that ring together need room, and a line that has climbed stays up.
+    const drops = root > centre && !player.touch && last <= root;
+    const nearFifth = drops ? fifth - OCTAVE : fifth;
     switch (hit.symbol) {
       case '3':
         return atOrAbove(hit.chord.third, root);
@@ -43,8 +65,13 @@ export function playBass(chart: Chart, player: Bassist): Playing {
         return nearFifth;
       case '8':
         return root + OCTAVE;
+      case '2':
+      case '6':
+      case '7':
+        return passingNote(chart, hit, root) - (last < root ? OCTAVE : 0);
       case 'a':
-        return approach(chart, hit, root, target) ?? nearFifth;
+      case 'c':
+        return approach(chart, hit, last, target) ?? nearFifth;
       default:
         return root;
     }
@@ -54,6 +81,7 @@ export function playBass(chart: Chart, player: Bassist): Playing {
     if (hit.arrives) {
       root = target(hit.chord.bass);
     }
-    return strike(hit, [hit.arrives ? root : pitchOf(hit)]);
+    last = hit.arrives ? root : pitchOf(hit);
+    return strike(hit, [last]);
   });
 }

@@ -7,6 +7,7 @@ import {
   layOut,
   patternFor,
   readSteps,
+  ROUNDING_BEATS,
   stepOf,
   stopOf,
   type Step,
@@ -16,8 +17,6 @@ import {
 const PUSH_BEATS = 0.5;
 /** The share of its length that a detached note sounds for. */
 const GATE = 0.92;
-/** Triplets add up to a hair over their beat. */
-const ROUNDING_BEATS = 1e-6;
 
 type Accompanist = Bassist | Guitarist | Keyboardist;
 
@@ -90,7 +89,7 @@ function hitsOf(
   const stop = stopOf(chart, phrase);
   const steps = phrase.isEnding
     ? [stepOf('X', phrase.beat, stop - phrase.beat)]
-    : layOut(chart, written, phrase.beat, stop);
+    : layOut(chart, phrase.tag ?? written, phrase.beat, stop);
   const hits = fitToChords(chart, steps, stop);
   if (touch === 'ring') {
     letRing(hits, stop);

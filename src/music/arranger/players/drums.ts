@@ -4,6 +4,7 @@ import {
   DRUM_KEYS,
   type Drum,
   type Drummer,
+  type Fills,
   type Groove,
 } from '../../styles/band';
 import type { Chart, Playing, Stroke } from '../chart';
@@ -62,6 +63,11 @@ function fillFor(
   );
 }
 
+/** The drum that the player lands on, and the one that their fills start from. */
+function tagDrums({ landing, small }: Fills): Drum[] {
+  return [...new Set([landing[0], Object.keys(small[0])[0] as Drum])];
+}
+
 export function playDrums(chart: Chart, player: Drummer): Playing {
   return phrase => {
     const { beat, end } = phrase;
@@ -73,6 +79,12 @@ export function playDrums(chart: Chart, player: Drummer): Playing {
         : [];
     if (phrase.isEnding) {
       return landing;
+    }
+    if (phrase.tag) {
+      const drums = groove && player.fills ? tagDrums(player.fills) : [];
+      return layOut(chart, phrase.tag, beat, end).flatMap(step =>
+        drums.map(drum => hit(player, drum, step)),
+      );
     }
     const fill = fillFor(chart, player, phrase, groove !== undefined);
     const fillBeats = Math.max(

@@ -1,7 +1,7 @@
 /** Keyboards, pads and sections: led chords, whole or broken. */
 import type { Keyboardist } from '../../styles/band';
 import type { Chart, Playing } from '../chart';
-import { classOf, climb, stackFrom } from '../pitches';
+import { classOf, climb, OCTAVE, stackFrom } from '../pitches';
 import { leadVoices } from '../voicing';
 import { accompany, strike } from './comping';
 
@@ -28,7 +28,8 @@ export function playKeys(chart: Chart, player: Keyboardist): Playing {
     }
     const voice = Number(hit.symbol);
     if (voice) {
-      return strike(hit, [voiceOf(hand, voice - 1)]);
+      const pitch = voiceOf(hand, voice - 1);
+      return strike(hit, player.inOctaves ? [pitch, pitch + OCTAVE] : [pitch]);
     }
     const gapSec = isEnding ? LAST_ROLL_SEC : SPREAD_SEC;
     return strike(hit, hand, player.touch === 'ring' ? gapSec : 0);

@@ -1,12 +1,9 @@
 /** Drum and percussion grooves that styles share, each at several energies. */
 import type { ByEnergy, Groove } from '../band';
+import { BACKBEAT, FOUR_ON_THE_FLOOR, HALF_TIME, OFF_BEATS } from './rhythms';
 
-const BACKBEAT = '. X . X';
-const FOUR_ON_THE_FLOOR = 'X X X X';
 const EIGHTHS = 'xo xo xo xo';
 const SIXTEENTHS = 'xoxo xoxo xoxo xoxo';
-const OFF_BEATS = '.x .x .x .x';
-const HALF_TIME = '. . X .';
 const BOSSA_CLAVE = 'x. .x .. x. | .. x. .x ..';
 const SURDO = 'x. .o x. .o';
 const TRAP_KICK = 'X. .. .. .x | .. X. .. .. | X. .. .. x. | .. .X .. x.';

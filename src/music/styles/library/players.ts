@@ -1,11 +1,41 @@
 /** Players who do the same job in many bands. A style spreads one and changes what it needs. */
-import type { Player } from '../band';
+import type { Player, Sound } from '../band';
 import { GROOVES } from './grooves';
+import { HELD } from './rhythms';
 import { KITS, SOUNDS } from './sounds';
 import { SYNTHS } from './synths';
 
-/** Struck on every beat and tied, so that it lasts as long as its chord in any metre. */
-export const HELD = 'x';
+/** A lead instrument stands where the singer would, and an answer a step behind. */
+const LEAD_DB = 2.5;
+const ANSWERS_DB = -2;
+
+export function lead(
+  sound: Sound,
+  centre: number,
+  channel?: Sound['channel'],
+): Player {
+  return {
+    role: 'tune',
+    name: `${sound.name} melody`,
+    sound,
+    centre,
+    channel: { gainDb: LEAD_DB, ...channel },
+  };
+}
+
+export function answers(
+  sound: Sound,
+  centre: number,
+  channel?: Sound['channel'],
+): Player {
+  return {
+    role: 'answers',
+    name: `${sound.name} answers`,
+    sound,
+    centre,
+    channel: { gainDb: ANSWERS_DB, pan: 0.3, ...channel },
+  };
+}
 
 export const PLAYERS = {
   pad: {

@@ -1,66 +1,10 @@
-/** The synthesiser patches that styles choose from. */
-import type { Envelope, SynthPatch } from '../../arranger/bandClip';
+/** The pads, keys and leads that styles choose from. */
 import type { Sound } from '../band';
+import { envelope, synth } from './patch';
 
-const LOW = [26, 55] as const;
 const WIDE = [43, 100] as const;
 
-function envelope(
-  attackSec: number,
-  decaySec: number,
-  sustain: number,
-  releaseSec: number,
-): Envelope {
-  return { attackSec, decaySec, sustain, releaseSec };
-}
-
-function synth({
-  name,
-  program,
-  range,
-  channel,
-  ...patch
-}: Omit<Sound, 'instrument'> & SynthPatch): Sound {
-  return {
-    name,
-    program,
-    range,
-    channel,
-    instrument: { kind: 'synth', patch },
-  };
-}
-
 export const SYNTHS = {
-  /** Driven, so that its overtones carry the line on a phone's speaker. */
-  boomBass: synth({
-    name: '808 bass',
-    program: 38,
-    range: LOW,
-    channel: { drive: 0.35, lowPassHz: 1200 },
-    oscillators: [
-      { wave: 'sine', level: 1 },
-      { wave: 'triangle', level: 0.25, semitones: 12 },
-    ],
-    amp: envelope(0.003, 1.6, 0.35, 0.07),
-    bend: { semitones: 7, sec: 0.03 },
-  }),
-  clubBass: synth({
-    name: 'Synth bass',
-    program: 39,
-    range: LOW,
-    channel: { highPassHz: 32 },
-    oscillators: [
-      { wave: 'saw', level: 0.7 },
-      { wave: 'sine', level: 1 },
-    ],
-    amp: envelope(0.003, 0.25, 0.6, 0.04),
-    filter: {
-      cutoffHz: 260,
-      resonance: 0.25,
-      sweepOctaves: 2.5,
-      sweepSec: 0.12,
-    },
-  }),
   warmPad: synth({
     name: 'Pad',
     program: 89,
@@ -160,6 +104,57 @@ export const SYNTHS = {
       sweepSec: 0.2,
     },
     bend: { semitones: -0.7, sec: 0.06 },
+  }),
+  glassPad: synth({
+    name: 'Glass pad',
+    program: 92,
+    range: WIDE,
+    channel: { highPassHz: 160, reverb: 0.55 },
+    oscillators: [
+      { wave: 'triangle', level: 1, unison: 2, detuneCents: 12 },
+      { wave: 'saw', level: 0.2, semitones: 12 },
+    ],
+    amp: envelope(0.5, 1, 0.9, 0.7),
+    filter: { cutoffHz: 3000, resonance: 0.1, sweepOctaves: 0, sweepSec: 1 },
+  }),
+  synthBrass: synth({
+    name: 'Synth brass',
+    program: 62,
+    range: WIDE,
+    channel: { highPassHz: 170, reverb: 0.3 },
+    oscillators: [{ wave: 'saw', level: 1, unison: 2, detuneCents: 16 }],
+    amp: envelope(0.015, 0.6, 0.7, 0.15),
+    filter: {
+      cutoffHz: 1500,
+      resonance: 0.15,
+      sweepOctaves: 1.5,
+      sweepSec: 0.45,
+    },
+    bend: { semitones: -0.3, sec: 0.05 },
+  }),
+  squareLead: synth({
+    name: 'Square lead',
+    program: 80,
+    range: WIDE,
+    channel: { highPassHz: 220, reverb: 0.35, echo: 0.35 },
+    oscillators: [{ wave: 'square', level: 1, unison: 2, detuneCents: 9 }],
+    amp: envelope(0.006, 0.5, 0.6, 0.12),
+    filter: { cutoffHz: 2200, resonance: 0.15, sweepOctaves: 1, sweepSec: 0.2 },
+    bend: { semitones: -1, sec: 0.05 },
+  }),
+  /** A pedal steel: each chord swells in and slides up a tone to its place. */
+  steelSlide: synth({
+    name: 'Steel guitar',
+    program: 27,
+    range: WIDE,
+    channel: { highPassHz: 250, reverb: 0.4, chorus: 0.25 },
+    oscillators: [
+      { wave: 'triangle', level: 1 },
+      { wave: 'saw', level: 0.4 },
+    ],
+    amp: envelope(0.14, 2.5, 0.3, 0.25),
+    filter: { cutoffHz: 2000, resonance: 0.25, sweepOctaves: 0.6, sweepSec: 1 },
+    bend: { semitones: -2, sec: 0.22 },
   }),
   riser: synth({
     name: 'Riser',

@@ -1,0 +1,27 @@
+/** Which style a sentence means, when its words fit several. */
+import { STYLES } from '../music/styles/catalogue';
+import type { Style } from '../music/styles/style';
+import { holdsPhrase } from './words';
+
+/**
+ * A phrase inside a longer one doesn't count, so "k-pop" is not pop. The catalogue opens with its
+ * broadest styles, so of two hints the later wins: "upbeat jazz" is jazz.
+ */
+export function askedStyles(asksFor: (phrase: string) => boolean): {
+  named?: Style;
+  hinted?: Style;
+} {
+  const asked = STYLES.flatMap(({ name, keywords }) => [
+    name,
+    ...keywords,
+  ]).filter(asksFor);
+  const isMeant = (phrase: string): boolean =>
+    asked.includes(phrase) &&
+    !asked.some(
+      other => other.length > phrase.length && holdsPhrase(other, phrase),
+    );
+  return {
+    named: STYLES.find(({ name }) => isMeant(name)),
+    hinted: STYLES.filter(({ keywords }) => keywords.some(isMeant)).pop(),
+  };
+}
