@@ -33,7 +33,7 @@ const SHORT_WORDS: Partial<Record<Language, string>> = {
   hi: 'मैं है हूँ में तुम तेरा मेरी दिल और से की नहीं सफ़र ज़रा रोज़ सिर्फ़ पेड़ थोड़ा रंग आँखों हवा प्यार',
 };
 
-function tokensOf(words: Word[]): string {
+function tokensOf(words: Word[], language: Language): string {
   const notes = words
     .flatMap(({ syllables }, wordIndex) =>
       syllables.map((_, syllableIndex) => ({ wordIndex, syllableIndex })),
@@ -41,6 +41,7 @@ function tokensOf(words: Word[]): string {
     .map((place, beat) => ({ ...place, beat, beats: 1, pitchMidi: 60 }));
   const [phrase] = phrasesOf(
     timeNotes({ tempo: 120, swing: 0.5 }, { text: '', words, notes }, 1),
+    language,
   );
   return phrase.tokens.map(({ symbol }) => symbol).join('');
 }
@@ -74,7 +75,9 @@ async function printLines(language: Language, count: number): Promise<void> {
         }
       }
     }
-    return countSyllables(words) > SYLLABLES.max ? drawLine() : tokensOf(words);
+    return countSyllables(words) > SYLLABLES.max
+      ? drawLine()
+      : tokensOf(words, language);
   }
 
   const heard = new Map<string, number>();

@@ -1,7 +1,8 @@
 /** Breaks prose into lines that can be sung in one breath. No word changes. */
+import { chineseWords, simplified } from '../music/lyrics/chinese/words';
 import type { Language } from '../music/score/proposal';
 import { cuesFor } from './cues/cues';
-import { typedWords } from './words';
+import { trimPunctuation, typedWords } from './words';
 
 const BEST_WORDS = 5;
 const MOST_WORDS = 8;
@@ -14,19 +15,61 @@ const BREAK_COST = {
   afterLeaningWord: 25,
 };
 
+/** What one character takes to sing, in English words. */
+const WORTH = { hanzi: 0.55, kanji: 0.7, kana: 0.38, hangul: 0.5 };
+
+/** A Japanese phrase runs on through its kana and its punctuation. */
+const JAPANESE_PHRASE =
+  /[「『]?(?:[おご](?=[一-鿿]))?[^ぁ-ゖ、。！？「『]{0,12}(?:(?![おご][一-鿿])[ぁ-ゖー](?<!を.)){0,12}[、。！？」』]*/gu;
+
+/** The words of a text that has no spaces. */
+function piecesOf(typed: string): string[] {
+  if (/[ぁ-ヺ]/.test(typed)) {
+    return typed.match(JAPANESE_PHRASE)!.filter(Boolean);
+  }
+  const plain = simplified(typed);
+  const starts = [...plain.matchAll(/[一-鿿]+/g)].flatMap(({ 0: run, index }) =>
+    chineseWords(run).map(([from]) => index! + from),
+  );
+  return [...new Set([0, ...starts])].map((from, at, all) =>
+    typed.slice(from, all[at + 1]),
+  );
+}
+
+function lengthOf(word: string, language: Language): number {
+  const count = (script: RegExp): number =>
+    word.normalize('NFC').match(script)?.length ?? 0;
+  return (
+    count(/[一-鿿]/g) * (language === 'ja' ? WORTH.kanji : WORTH.hanzi) +
+      count(/[ぁ-ー]/g) * WORTH.kana +
+      count(/[가-힣]/g) * WORTH.hangul || 1
+  );
+}
+
 export function breakIntoLines(text: string, language: Language): string[] {
-  const words = typedWords(text);
+  const pieces = typedWords(text).flatMap(typed =>
+    piecesOf(typed).map((word, at, all) => ({
+      word,
+      space: at === all.length - 1 ? ' ' : '',
+      length: lengthOf(word, language),
+    })),
+  );
+  const words = pieces.map(({ word }) => word);
+  const { leaningWords, trailingWords = [] } = cuesFor(language);
   const leans = (word: string): boolean =>
-    cuesFor(language).leaningWords.includes(word.toLowerCase());
+    leaningWords.includes(word.toLowerCase());
+  // French sets its ! and ? after a space.
+  const trails = (word: string): boolean =>
+    /^[!?:;»।]/.test(word) || trailingWords.includes(trimPunctuation(word));
 
   function costOfBreakBefore(at: number): number {
-    if (at === words.length || /[.!?…]["”’]?$/.test(words[at - 1])) {
+    if (at === words.length || /[.!?…。！？।]["”’」]?$/.test(words[at - 1])) {
       return BREAK_COST.sentenceEnd;
     }
-    if (/[,;:—–]$/.test(words[at - 1])) {
+    if (/[,;:—–，、；：]$/.test(words[at - 1])) {
       return BREAK_COST.clauseEnd;
     }
-    if (leans(words[at - 1])) {
+    if (leans(words[at - 1]) || trails(words[at])) {
       return BREAK_COST.afterLeaningWord;
     }
     return leans(words[at]) ? BREAK_COST.beforePhrase : BREAK_COST.midPhrase;
@@ -37,8 +80,12 @@ export function breakIntoLines(text: string, language: Language): string[] {
   for (let to = 1; to <= words.length; to++) {
     best[to] = { cost: Infinity, from: 0 };
     const breakCost = costOfBreakBefore(to);
-    for (let from = Math.max(0, to - MOST_WORDS); from < to; from++) {
-      const cost = best[from].cost + (to - from - BEST_WORDS) ** 2 + breakCost;
+    for (let from = to - 1, length = 0; from >= 0; from--) {
+      length += pieces[from].length;
+      if (length > MOST_WORDS && from < to - 1) {
+        break;
+      }
+      const cost = best[from].cost + (length - BEST_WORDS) ** 2 + breakCost;
       if (cost < best[to].cost) {
         best[to] = { cost, from };
       }
@@ -46,7 +93,13 @@ export function breakIntoLines(text: string, language: Language): string[] {
   }
   const lines: string[] = [];
   for (let to = words.length; to > 0; to = best[to].from) {
-    lines.push(words.slice(best[to].from, to).join(' '));
+    lines.push(
+      pieces
+        .slice(best[to].from, to)
+        .map(({ word, space }) => word + space)
+        .join('')
+        .trimEnd(),
+    );
   }
   return lines.reverse();
 }

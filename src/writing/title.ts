@@ -14,7 +14,7 @@ import {
 export function titleFromLine(line: string, language: Language): string {
   const [opening = ''] = breakIntoLines(unquote(line), language);
   const words = typedWords(opening);
-  const wasCut = words.length < typedWords(line).length;
+  const wasCut = plainWords(opening).length < plainWords(line).length;
   while (
     wasCut &&
     words.length > 1 &&

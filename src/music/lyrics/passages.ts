@@ -7,24 +7,26 @@ const MOST_LINES = 8;
 /** Two lines that come back together are a refrain; one may be chance. */
 const FEWEST_REFRAIN_LINES = 2;
 
-const HEADING_KINDS: Record<string, SectionKind> = {
-  intro: 'intro',
-  verse: 'verse',
-  stanza: 'verse',
-  prechorus: 'verse',
-  chorus: 'chorus',
-  postchorus: 'chorus',
-  refrain: 'chorus',
-  hook: 'chorus',
-  bridge: 'bridge',
-  outro: 'outro',
-  coda: 'outro',
+/** Each as its `wordsKey`. */
+const HEADINGS: Record<string, string> = {
+  intro: 'intro イントロ 前奏 인트로',
+  verse: `verse stanza prechorus verso estrofa precoro couplet prérefrain strophe strofa preritornello
+    estrofe prérefrão aメロ bメロ 主歌 벌스 अंतरा अन्तरा`,
+  chorus: `chorus postchorus refrain hook estribillo coro ritornello refrão サビ 大サビ 副歌 후렴 코러스
+    मुखड़ा कोरस`,
+  bridge: 'bridge puente pont ponte cメロ 桥段 橋段 브릿지',
+  outro: 'outro coda アウトロ 尾奏 아웃트로',
 };
+const HEADING_KINDS = Object.fromEntries(
+  Object.entries(HEADINGS).flatMap(([kind, words]) =>
+    words.split(/\s+/).map(word => [word, kind as SectionKind]),
+  ),
+);
 /** Matched against a line's `wordsKey`. */
 const HEADING = new RegExp(
-  '^(?:repeat|first|second|third|fourth|last|final|\\d(?:st|nd|rd|th))?' +
-    `(${Object.keys(HEADING_KINDS).join('|')})` +
-    '(?:\\d{1,2}|one|two|three|four|five|i{1,3}|iv|vi{0,3})??' +
+  '^(?:repeat|first|second|third|fourth|last|final|\\d(?:st|nd|rd|th)?)?' +
+    `(${Object.keys(HEADING_KINDS).join('|')}|(?<=\\d)[番절])` +
+    '(?:\\d{1,2}|one|two|three|four|five|i{1,3}|iv|vi{0,3}|[一二三四])??' +
     '(?:repeat)?(?:x([1-9])|([1-9])x)?$',
 );
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
@@ -53,7 +55,7 @@ function readHeading(line: string): Heading | undefined {
   // "bridge," is the end of a sentence that was wrapped.
   return match && !/^\s*\p{Ll}.*[,.;!?]\s*$/u.test(line)
     ? {
-        kind: HEADING_KINDS[match[1]],
+        kind: HEADING_KINDS[match[1]] ?? 'verse',
         times: Number(match[2] ?? match[3] ?? 1),
       }
     : undefined;

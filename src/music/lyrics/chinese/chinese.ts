@@ -1,13 +1,11 @@
 /** Mandarin, in simplified or traditional characters, each read in its context. */
 import { toCardinal } from 'n2words/zh-Hans-CN';
 import { pinyin } from 'pinyin-pro';
-import packed from '../../../../assets/dictionaries/zh.json';
 import type { Word } from '../../score/score';
 import { borrower, LATIN_RUN } from '../borrowed';
 import { FIGURE_RUN, figureReader } from '../figures';
 import type { Pronouncer } from '../pronouncer';
 import { rewriter } from '../rewrite';
-import { entriesAt, valueOf } from '../sortedLines';
 import { unplaced, type Sound } from '../sounds';
 import {
   checkLength,
@@ -17,6 +15,7 @@ import {
   type Token,
 } from '../tokens';
 import { pinyinSound } from './pinyin';
+import { chineseWords, simplified } from './words';
 
 const RUN = new RegExp(
   `(${FIGURE_RUN.source})|(${LATIN_RUN.source})|\\p{Script=Han}+|[^'\\d\\p{Script=Han}]+`,
@@ -93,41 +92,28 @@ function sayFigures(figure: string, next: string): Sound[] {
   return unplaced(soundsOf(readingsOf(spoken.replace(/\P{L}/gu, ''))));
 }
 
-/** Cuts a run of characters into the longest words that the list has. */
 function wordsOfRun(run: Token): Word[] {
   const readings = readingsOf(run.spelling);
-  const words = [];
-  for (let from = 0; from < readings.length;) {
-    const to =
-      entriesAt(packed.words, run.spelling, from).at(-1)?.to ??
-      from + (readings[from + 1] === '-' ? 2 : 1);
-    words.push(
-      wordOf(sliceToken(run, from, to), soundsOf(readings.slice(from, to))),
-    );
-    from = to;
-  }
-  return words;
-}
-
-function simplified(letter: string): string {
-  const usual = letter.normalize('NFKC');
-  return valueOf(packed.simplified, usual) ?? usual;
+  return chineseWords(run.spelling).map(([from, to]) =>
+    wordOf(sliceToken(run, from, to), soundsOf(readings.slice(from, to))),
+  );
 }
 
 export const chinese: Pronouncer = {
   words: line =>
-    tokensOf(line, simplified).flatMap(token =>
-      [...token.spelling.matchAll(RUN)].flatMap(match => {
-        const [letters, figure, latin] = match;
-        const [from, to] = [match.index!, match.index! + letters.length];
-        const run = sliceToken(token, from, to);
-        if (!figure && !latin) {
-          return wordsOfRun(run);
-        }
-        checkLength(run);
-        const next =
-          token.spelling[from - 1] === '第' ? '' : token.spelling.charAt(to);
-        return wordOf(run, latin ? borrow(latin) : sayFigures(figure, next));
-      }),
+    tokensOf(line, letter => simplified(letter.normalize('NFKC'))).flatMap(
+      token =>
+        [...token.spelling.matchAll(RUN)].flatMap(match => {
+          const [letters, figure, latin] = match;
+          const [from, to] = [match.index!, match.index! + letters.length];
+          const run = sliceToken(token, from, to);
+          if (!figure && !latin) {
+            return wordsOfRun(run);
+          }
+          checkLength(run);
+          const next =
+            token.spelling[from - 1] === '第' ? '' : token.spelling.charAt(to);
+          return wordOf(run, latin ? borrow(latin) : sayFigures(figure, next));
+        }),
     ),
 };
