@@ -25,7 +25,8 @@ export type Draft = {
   text: string;
   photo?: SongPhoto;
   /** The melody that the user brought, and its recording. */
-  hum?: { tune: Tune; path: string };
+  /** A job with a photo keeps the tune but not its recording, so one that is cancelled gives back no `path`. */
+  hum?: { tune: Tune; path?: string };
   chosen: Partial<
     Pick<Brief, 'format' | 'styleId' | 'mood' | 'language' | 'voiceId'>
   >;
@@ -110,7 +111,9 @@ function readNumber(typed: string, unit: RegExp): number | undefined {
     : undefined;
 }
 
-export function briefOf({ text, photo, chosen, answers, typed }: Draft): Brief {
+export function briefOf(draft: Draft): Brief {
+  const { text, photo, hum, answers, typed } = draft;
+  const chosen = { ...draft.chosen, ...(hum && { tune: hum.tune }) };
   // A poem is the lyrics and not a request, so it suggests a mood and nothing more.
   const guess = isPoem(text)
     ? briefWithPhoto('', photo, {

@@ -28,12 +28,16 @@ function offeredTitle(
 }
 
 /** A field that was left empty, or emptied, takes the value that suits the song. */
-export function proposalOf(draft: Draft, mode: LyricsMode): Promise<Proposal> {
+export async function proposalOf(
+  draft: Draft,
+  mode: LyricsMode,
+): Promise<Proposal> {
   const { typed, seed } = draft;
   const title = typed.title?.trim() || offeredTitle(draft, mode);
+  const brief = { ...briefOf(draft), title };
   return proposalFromLyrics(
-    { ...briefOf(draft), title },
-    toPassages(stanzasOf(draft, mode)),
+    brief,
+    toPassages(stanzasOf(draft, mode, await loadPronouncer(brief.language))),
     seed,
     {
       key: typed.key?.trim() || undefined,
@@ -60,12 +64,18 @@ export async function orderOf(
   draft: Draft,
   mode: LyricsMode,
 ): Promise<SongOrder> {
-  const { quality, seed, text, photo } = draft;
+  const { quality, seed, text, photo, hum } = draft;
+  const { source, coverSquare } = broughtWith(text, photo);
   return {
     proposal: await proposalOf(draft, mode),
     quality,
     seed,
-    ...broughtWith(text, photo),
+    // The cover is cut from the source's file, so a photo outranks a recording.
+    source:
+      hum && !photo
+        ? { ...source, kind: 'hum', mediaPath: hum.path ?? null }
+        : source,
+    coverSquare,
     photo,
   };
 }
@@ -74,10 +84,14 @@ export async function orderOf(
 export async function draftFromOrder(
   { proposal, quality, seed, source }: SongOrder,
   photo?: SongPhoto,
+  hum?: Draft['hum'],
 ): Promise<Draft> {
   const { format, styleId, mood, language, voiceId, answer, passages } =
     proposal;
-  const brought = withText({ ...emptyDraft(seed), photo }, source.text ?? '');
+  const brought = withText(
+    { ...emptyDraft(seed), photo, hum },
+    source.text ?? '',
+  );
   const asPhotographed =
     JSON.stringify(toPassages(stanzasOf(brought, 'photo'))) ===
     JSON.stringify(passages);

@@ -14,7 +14,7 @@ import type { Rect } from '../platform/images';
 
 /** What the user brought. */
 export type Source = {
-  kind: 'text' | 'photo';
+  kind: 'text' | 'photo' | 'hum';
   text: string | null;
   mediaPath: string | null;
   ocrText: string | null;

@@ -1,4 +1,4 @@
-/** Resume, Try again and Cancel. Cancelling turns the job back into the draft, so that no word or photo is lost. */
+/** Resume, Try again and Cancel. Cancelling turns the job back into the draft, so that no word, photo or hum is lost. */
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -15,6 +15,7 @@ import { SideBySide } from '../../ui/SideBySide';
 import { isStarted } from '../draft';
 import { replaceDraft, useDraft } from '../draftStore';
 import { draftFromOrder } from '../order';
+import { reclaimHum } from './reclaimHum';
 
 export function JobActions({
   job,
@@ -36,7 +37,8 @@ export function JobActions({
     mutationFn: async () => {
       if (order) {
         const photo = await reclaimPhoto(platform.files, order);
-        replaceDraft(await draftFromOrder(order, photo));
+        const hum = await reclaimHum(platform.files, order);
+        replaceDraft(await draftFromOrder(order, photo, hum));
       }
       await jobs.cancel(job.id);
     },

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
 import type { Stanza } from '../draft';
 import { editDraft, useDraft } from '../draftStore';
+import { StanzaLines } from './FittedLines';
 import { StanzaHeading } from './StanzaHeading';
-import { stanzasOf } from './stanzas';
+import { useTuneFit } from './useTuneFit';
 
 export function FoundStanzas({
   mode,
@@ -16,7 +16,7 @@ export function FoundStanzas({
 }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'create.lyrics' });
   const draft = useDraft();
-  const stanzas = stanzasOf(draft, mode);
+  const { stanzas, fits } = useTuneFit(draft, mode);
   const relabel = (at: number, stanza: Stanza): void =>
     editDraft({
       stanzas: {
@@ -37,7 +37,7 @@ export function FoundStanzas({
               number={index + 1}
               onChange={changed => relabel(index, changed)}
             />
-            <Text type="writing">{stanza.text}</Text>
+            <StanzaLines text={stanza.text} fit={fits?.[index]} />
           </View>
         ))}
       </View>

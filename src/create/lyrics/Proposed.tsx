@@ -7,15 +7,17 @@ import { Confirm } from '../../ui/Confirm';
 import { Labelled } from '../../ui/Labelled';
 import { Notice } from '../../ui/Notice';
 import { Waiting } from '../../ui/states';
-import { Text } from '../../ui/Text';
 import type { Stanza } from '../draft';
 import { editDraft, useDraft } from '../draftStore';
-import { awaitsProposal, stanzasOf, toStanzas } from './stanzas';
+import { StanzaLines } from './FittedLines';
+import { awaitsProposal, toStanzas } from './stanzas';
+import { useTuneFit, type StanzaFit } from './useTuneFit';
 import type { Writer } from './useWriter';
 
 export function Proposed({ writer }: { writer: Writer }): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft();
+  const fitted = useTuneFit(draft, 'propose');
   const { start } = writer;
   useLayoutEffect(() => {
     if (awaitsProposal(useDraft.getState())) {
@@ -38,7 +40,7 @@ export function Proposed({ writer }: { writer: Writer }): ReactElement {
           }}
         />
       )}
-      <Stanzas stanzas={stanzasOf(draft, 'propose')} />
+      <Stanzas {...fitted} />
     </>
   );
 }
@@ -79,11 +81,17 @@ export function ProposeButton({ writer }: { writer: Writer }): ReactElement {
   );
 }
 
-function Stanzas({ stanzas }: { stanzas: Stanza[] }): ReactElement[] {
+function Stanzas({
+  stanzas,
+  fits,
+}: {
+  stanzas: Stanza[];
+  fits?: StanzaFit[];
+}): ReactElement[] {
   const { t } = useTranslation();
   return stanzas.map(({ kind, text }, index) => (
     <Labelled key={index} label={t(`common.sections.${kind}`)}>
-      <Text type="writing">{text}</Text>
+      <StanzaLines text={text} fit={fits?.[index]} />
     </Labelled>
   ));
 }

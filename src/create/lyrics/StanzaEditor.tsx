@@ -10,12 +10,14 @@ import { IconButton } from '../../ui/IconButton';
 import { Input } from '../../ui/Input';
 import type { LyricsMode, Stanza } from '../draft';
 import { editDraft, useDraft } from '../draftStore';
+import { FitSummary } from './FittedLines';
 import { StanzaHeading } from './StanzaHeading';
-import { stanzasOf, withStanzas } from './stanzas';
+import { withStanzas } from './stanzas';
+import { useTuneFit } from './useTuneFit';
 
 export function StanzaEditor({ mode }: { mode: LyricsMode }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'create.lyrics' });
-  const stanzas = stanzasOf(useDraft(), mode);
+  const { stanzas, fits } = useTuneFit(useDraft(), mode);
   const [removing, setRemoving] = useState<number>();
   const [added, setAdded] = useState<number>();
   const chorus = stanzas
@@ -68,6 +70,7 @@ export function StanzaEditor({ mode }: { mode: LyricsMode }): ReactElement {
             value={stanza.text}
             onChangeText={text => change(index, { ...stanza, text })}
           />
+          {fits && <FitSummary fit={fits[index]} />}
         </View>
       ))}
       <View style={styles.actions}>

@@ -1,9 +1,11 @@
 /** The draft's lyrics in each mode, and the edits that are made to them. */
 import { splitPoem } from '../../music/lyrics/passages';
+import type { Pronouncer } from '../../music/lyrics/pronouncer';
 import { MAX_LYRICS_LENGTH } from '../../music/score/limits';
 import type { Passage, Proposal } from '../../music/score/proposal';
 import { briefAsLyrics, offerOf } from '../../photo/songPhoto';
 import type { SongPhoto } from '../../photo/songPhoto';
+import { wordsForTune } from '../../writing/onTune';
 import { briefOf, hasWords, isPoem } from '../draft';
 import type { Draft, LyricsMode, Stanza } from '../draft';
 
@@ -11,11 +13,15 @@ export function toStanzas(passages: Passage[]): Stanza[] {
   return passages.map(({ kind, lines }) => ({ kind, text: lines.join('\n') }));
 }
 
+export function linesIn(text: string): string[] {
+  return (text.match(/.+/g) ?? []).filter(line => line.trim());
+}
+
 export function toPassages(stanzas: Stanza[]): Passage[] {
   return stanzas
     .map(({ kind, text }) => ({
       kind,
-      lines: (text.match(/.+/g) ?? []).filter(line => line.trim()),
+      lines: linesIn(text),
     }))
     .filter(({ lines }) => lines.length > 0);
 }
@@ -48,22 +54,34 @@ export function modeOf(draft: Draft, hasModel: boolean): LyricsMode {
   if (photoLyrics(draft)) {
     return 'photo';
   }
-  return hasModel && hasWords(draft) ? 'propose' : 'steps';
+  return hasModel && (hasWords(draft) || draft.hum) ? 'propose' : 'steps';
 }
 
 export function poemOf({ text, poem }: Draft): string {
   return isPoem(text) ? text : poem;
 }
 
-/** Until something is written step by step, that page holds the user's sentence and the photo's subject. */
-export function stanzasOf(draft: Draft, mode: LyricsMode): Stanza[] {
+function unwrittenLyrics(draft: Draft, pronouncer?: Pronouncer): string {
+  const brief = briefOf(draft);
+  const text = briefAsLyrics(brief);
+  return brief.tune
+    ? wordsForTune(text, brief.tune, brief, pronouncer).join('\n')
+    : text;
+}
+
+/** Until something is written step by step, that page holds the user's sentence and the photo's subject, which a `pronouncer` fits to the tune. */
+export function stanzasOf(
+  draft: Draft,
+  mode: LyricsMode,
+  pronouncer?: Pronouncer,
+): Stanza[] {
   if (mode === 'photo') {
     return draft.stanzas.photo ?? findStanzas(photoLyrics(draft));
   }
   return (
     draft.stanzas[mode] ??
     (mode === 'steps'
-      ? [{ kind: 'verse', text: briefAsLyrics(briefOf(draft)) }]
+      ? [{ kind: 'verse', text: unwrittenLyrics(draft, pronouncer) }]
       : [])
   );
 }
@@ -134,8 +152,17 @@ export function withStanzas(
 
 /** The parts of the brief that the model's words depend on. */
 function basisOf(draft: Draft): string {
-  const { sentence, subject, format, answer, mood, language } = briefOf(draft);
-  return JSON.stringify([sentence, subject, format, answer, mood, language]);
+  const { sentence, subject, format, answer, mood, language, tune } =
+    briefOf(draft);
+  return JSON.stringify([
+    sentence,
+    subject,
+    format,
+    answer,
+    mood,
+    language,
+    ...(tune?.notes ?? []),
+  ]);
 }
 
 export function withProposal(

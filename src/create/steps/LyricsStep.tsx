@@ -46,6 +46,7 @@ export function LyricsStep({
       {availability !== 'available' && mode === 'steps' && (
         <Notice kind="info" message={t(`noModel.${availability}`)} />
       )}
+      {draft.hum && <Notice kind="info" message={t('onTune')} />}
       {errors.passages && !writer.error && (
         <Notice kind="error" message={errors.passages} />
       )}

@@ -15,7 +15,7 @@ export const create = {
     placeholder: 'A lullaby for my niece, who loves the sea',
     hint: 'Say who or what it is for, or paste your own words.',
     poemHint: 'These lines will be sung as they are.',
-    empty: 'Type a sentence, paste a poem or add a photo to begin.',
+    empty: 'Type a sentence, paste a poem, hum a tune or add a photo to begin.',
   },
   format: {
     name: 'Format',
@@ -122,6 +122,14 @@ export const create = {
     section: 'Section {{number}}',
     words: 'Words of section {{number}}',
     wordsPlaceholder: 'Each line is sung as a phrase',
+    onTune:
+      'Each note of your tune takes one syllable. A short line stretches its words, and a long one takes two phrases.',
+    syllablesOf_one: '{{syllables}} of 1 note',
+    syllablesOf_other: '{{syllables}} of {{count}} notes',
+    firstLineWants_one: 'The first line wants 1 syllable.',
+    firstLineWants_other: 'The first line wants {{count}} syllables.',
+    nextLineWants_one: 'The next line wants 1 syllable.',
+    nextLineWants_other: 'The next line wants {{count}} syllables.',
     add: 'Add a section',
     repeatChorus: 'Repeat the chorus',
     remove: 'Remove section {{number}}',

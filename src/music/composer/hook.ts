@@ -11,7 +11,10 @@ export const opensOnHook = ({ format }: Brief): boolean =>
   format === 'striking' || format === 'shortVideo';
 
 /** The written chorus or, where there is none, the lines that will serve as one. */
-export function refrainOf({ stanzas, format }: Brief): Lyric[] {
+export function refrainOf({
+  stanzas,
+  format,
+}: Pick<Brief, 'format' | 'stanzas'>): Lyric[] {
   const chorus = stanzas.find(({ kind }) => kind === 'chorus');
   if (chorus && chorus.lyrics.length <= MOST_REPEATED_LINES) {
     return chorus.lyrics;

@@ -1,0 +1,17 @@
+/** A job's hum, copied for a draft, since cancelling the job deletes its own recording. */
+import { newHumPath } from '../../hum/screens/draftHum';
+import type { Files } from '../../platform/files';
+import type { SongOrder } from '../../storage/records';
+import type { Draft } from '../draft';
+
+export async function reclaimHum(
+  files: Files,
+  { proposal: { tune }, source }: SongOrder,
+): Promise<Draft['hum']> {
+  if (!tune || source.kind !== 'hum' || !source.mediaPath) {
+    return tune && { tune };
+  }
+  const path = await newHumPath(files, 'wav');
+  await files.copy(source.mediaPath, path);
+  return { tune, path };
+}
