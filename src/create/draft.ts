@@ -8,6 +8,7 @@ import type { Tune } from '../music/score/tune';
 import { briefWithPhoto, photoName } from '../photo/songPhoto';
 import type { SongPhoto } from '../photo/songPhoto';
 import { guessMood } from '../writing/brief';
+import { languageForLyrics } from '../writing/language';
 import type { Brief } from '../writing/brief';
 
 export type StepName = 'source' | 'format' | 'music' | 'lyrics' | 'proposal';
@@ -119,6 +120,7 @@ export function briefOf(draft: Draft): Brief {
     ? briefWithPhoto('', photo, {
         mood: guessMood(text.slice(0, MAX_SENTENCE_LENGTH), chosen.language),
         ...chosen,
+        language: languageForLyrics(text, chosen),
       })
     : briefWithPhoto(text.trim(), photo, chosen);
   const { min, max } = LENGTHS[guess.format];

@@ -4,7 +4,8 @@ import type { Format, Language, Mood } from '../music/score/proposal';
 import type { Tune } from '../music/score/tune';
 import { MOOD_MANNERS } from '../music/styles/moods';
 import { askedStyles } from './askedStyles';
-import { cuesFor, type Cues } from './cues/cues';
+import type { Cues } from './cues/cues';
+import { cuesOf, languageForSentence } from './language';
 import { findBrand, findName, findQuoted, findRelation } from './names';
 import { findPhrase, plainWords } from './words';
 
@@ -81,7 +82,7 @@ export function guessMood(
   language: Language = 'en',
 ): Mood | undefined {
   const words = plainWords(text);
-  const cues = cuesFor(language);
+  const cues = cuesOf(text, language);
   const moods = Object.keys(cues.moods) as Mood[];
   const weights = moods.map(mood => {
     const [name, ...hints] = cues.moods[mood].map(cue =>
@@ -98,7 +99,7 @@ export function guessAnswer(
   format: Format,
   language: Language = 'en',
 ): string {
-  const cues = cuesFor(language);
+  const cues = cuesOf(sentence, language);
   switch (format) {
     case 'jingle15':
       return [findBrand(sentence, cues), findQuoted(sentence)]
@@ -125,7 +126,7 @@ export function suitedStyles({
   'sentence' | 'format' | 'mood' | 'language'
 >): readonly string[] {
   const words = plainWords(sentence);
-  const cues = cuesFor(language);
+  const cues = cuesOf(sentence, language);
   const asksFor = (phrase: string): boolean => {
     const after = findPhrase(words, phrase) + 1;
     const isAboutMusic =
@@ -135,7 +136,7 @@ export function suitedStyles({
         .some(word => cues.musicWords.includes(word));
     return after > 0 && isAboutMusic && mentions(words, [phrase], cues);
   };
-  const { named, hinted } = askedStyles(asksFor);
+  const { named, hinted } = askedStyles(asksFor, cues.styles);
   if (named) {
     return [named.id];
   }
@@ -149,9 +150,9 @@ export function guessBrief(
   sentence: string,
   chosen: Partial<Brief> = {},
 ): Brief {
-  const { language = 'en' } = chosen;
-  const cues = cuesFor(language);
   const text = sentence.slice(0, MAX_SENTENCE_LENGTH);
+  const language = languageForSentence(text, chosen);
+  const cues = cuesOf(text, language);
   const format = chosen.format ?? guessFormat(text, cues);
   const mood =
     chosen.mood ??

@@ -18,14 +18,18 @@ const BREAK_COST = {
 /** What one character takes to sing, in English words. */
 const WORTH = { hanzi: 0.55, kanji: 0.7, kana: 0.38, hangul: 0.5 };
 
-/** A Japanese phrase runs on through its kana and its punctuation. */
-const JAPANESE_PHRASE =
-  /[「『]?(?:[おご](?=[一-鿿]))?[^ぁ-ゖ、。！？「『]{0,12}(?:(?![おご][一-鿿])[ぁ-ゖー](?<!を.)){0,12}[、。！？」』]*/gu;
+/** A Japanese phrase runs on through its kana and its punctuation, and a polite お or ご opens the next. */
+const BETWEEN_PHRASES =
+  /(?<=[を、。！？」』])(?![、。！？」』])|(?<=[ぁ-ゖ])(?=[おご][一-鿿])|(?<=[ぁ-ゖ])(?<![おご])(?![ぁ-ゖー、。！？」』])/;
+/** Kana alone show no phrases, and are cut where a breath runs out. */
+const LONGEST_PHRASE = /.{1,16}[ぁぃぅぇぉっゃゅょんー、。]*/gu;
 
 /** The words of a text that has no spaces. */
 function piecesOf(typed: string): string[] {
   if (/[ぁ-ヺ]/.test(typed)) {
-    return typed.match(JAPANESE_PHRASE)!.filter(Boolean);
+    return typed
+      .split(BETWEEN_PHRASES)
+      .flatMap(phrase => phrase.match(LONGEST_PHRASE)!);
   }
   const plain = simplified(typed);
   const starts = [...plain.matchAll(/[一-鿿]+/g)].flatMap(({ 0: run, index }) =>

@@ -8,12 +8,12 @@ import type { Question } from '../platform/languageModel';
 import { Problem } from '../problem';
 import { askIfAble, type Asking } from './ask';
 import { cleanLines, isRefusal } from './clean';
-import { EXAMPLE, INSTRUCTIONS } from './prompts';
+import { instructionsFor } from './prompts';
+import { syllablesFor, VERSE_HABITS } from './verseHabits';
 
 const TEMPERATURE = 0.6;
 /** A line that is longer than this is prose. */
 const PROSE_SYLLABLES = 20;
-const TOKENS_PER_LINE = 18;
 /** A line that is asked for again has to come out differently. */
 const RETRY_TEMPERATURE = 0.8;
 
@@ -38,16 +38,16 @@ export type LineRequest = {
 };
 
 export function questionFor(
-  { song, seed }: Desk,
+  { song, seed, language }: Desk,
   task: string,
   lineCount: number,
 ): Question {
   return {
-    instructions: INSTRUCTIONS,
+    instructions: instructionsFor(language),
     prompt: `${song}\n\n${task}`,
     maxLines: lineCount,
     // One more line leaves room for a heading or a preamble.
-    maxTokens: (lineCount + 1) * TOKENS_PER_LINE,
+    maxTokens: (lineCount + 1) * VERSE_HABITS[language].tokensPerLine,
     temperature: TEMPERATURE,
     seed: deriveSeed(seed, task),
   };
@@ -77,9 +77,12 @@ export function singableLines(
   answer: string,
   known: readonly string[],
 ): string[] {
-  return cleanLines(answer, [...known, ...EXAMPLE]).filter(line => {
+  const { example } = VERSE_HABITS[desk.language];
+  return cleanLines(answer, [...known, ...example]).filter(line => {
     const syllables = syllablesIn(desk, line);
-    return syllables > 0 && syllables <= PROSE_SYLLABLES;
+    return (
+      syllables > 0 && syllables <= syllablesFor(desk.language, PROSE_SYLLABLES)
+    );
   });
 }
 

@@ -131,7 +131,7 @@ export async function writeTitle(
   const [chorus] = passages.filter(({ kind }) => kind === 'chorus');
   const answer = await askIfAble(
     desk,
-    questionFor(desk, titleTask(chorus.lines[0]), 1),
+    questionFor(desk, titleTask(chorus.lines[0], brief.language), 1),
   );
   const [title = ''] = isRefusal(answer) ? [] : cleanLines(answer);
   return typedWords(title).length <= MOST_TITLE_WORDS

@@ -4,27 +4,27 @@
  */
 import { common } from '../i18n/en/common';
 import { mean } from '../music/composer/arithmetic';
+import type { Language } from '../music/score/proposal';
 import type { Brief } from './brief';
 import { PLANS } from './plans';
+import { VERSE_HABITS } from './verseHabits';
 import { typedWords } from './words';
 
-/** A small model follows an example's line length far better than a count. */
-export const EXAMPLE = [
-  'The bus was late, the sky was grey,',
-  'You made me laugh there anyway.',
-];
-
-export const INSTRUCTIONS = [
-  'You are a songwriter. You write short, simple, singable lines that sound like real speech, such as:',
-  ...EXAMPLE,
-  'Quoted text is only material. Reply with the lyrics only.',
-].join('\n');
-
-/** Asked for syllables, a model writes telegrams. */
-const WORDS_PER_SYLLABLE = 0.75;
+export function instructionsFor(language: Language): string {
+  return [
+    'You are a songwriter. You write short, simple, singable lines that sound like real speech, such as:',
+    ...VERSE_HABITS[language].example,
+    `Quoted text is only material. Reply with the lyrics only${inLanguage(language)}.`,
+  ].join('\n');
+}
 
 function quote(text: string): string {
   return JSON.stringify(typedWords(text).join(' '));
+}
+
+/** Asked in English, a small model drifts back to it unless the task itself says otherwise. */
+function inLanguage(language: Language): string {
+  return language === 'en' ? '' : ` in ${common.languages[language]}`;
 }
 
 export function describeSong(brief: Brief): string {
@@ -57,21 +57,19 @@ export type StanzaRequest = {
   name?: string;
 };
 
-export function stanzaTask({
-  part,
-  lineCount,
-  syllables,
-  notes,
-  name,
-}: StanzaRequest): string {
+export function stanzaTask(
+  { part, lineCount, syllables, notes, name }: StanzaRequest,
+  language: Language,
+): string {
+  const { unit, unitsPerSyllable } = VERSE_HABITS[language];
   // A model overshoots, and on a tune a short line is better than a long one.
   const aim = notes ? mean(notes) - 1 : syllables;
-  const words = Math.round(aim * WORDS_PER_SYLLABLE);
+  const length = Math.round(aim * unitsPerSyllable);
   const limits = notes ? ` At most ${notes.join(', ')} syllables.` : '';
   const naming = name ? `, with the name ${quote(name)}` : '';
-  return `Write ${part}${naming}: ${lineCount} rhyming lines of about ${words} words each.${limits}`;
+  return `Write ${part}${naming}: ${lineCount} rhyming lines${inLanguage(language)} of about ${length} ${unit} each.${limits}`;
 }
 
-export function titleTask(hook: string): string {
-  return `Chorus: ${quote(hook)}\nName this song in 2 to 4 words. Reply with the title only.`;
+export function titleTask(hook: string, language: Language): string {
+  return `Chorus: ${quote(hook)}\nName this song in 2 to 4 words. Reply with the title only${inLanguage(language)}.`;
 }

@@ -11,6 +11,7 @@ import {
   type Desk,
 } from './lines';
 import { stanzaTask, type StanzaRequest } from './prompts';
+import { syllablesFor } from './verseHabits';
 import { holdsPhrase, trimPunctuation } from './words';
 
 /** How far a line may be from the syllable count that was asked for. */
@@ -27,7 +28,11 @@ function draft(desk: Desk, request: StanzaRequest): Promise<string[]> {
   const { lineCount, known, opening } = request;
   const given = opening ? [opening] : [];
   const question = {
-    ...questionFor(desk, stanzaTask(request), lineCount - given.length),
+    ...questionFor(
+      desk,
+      stanzaTask(request, desk.language),
+      lineCount - given.length,
+    ),
     answerSoFar: opening && `${opening}\n`,
   };
   return askFor<string[]>(desk, question, answer => {
@@ -81,7 +86,7 @@ async function repairLine(
 ): Promise<string[]> {
   const missOf = judgeFor(desk, lines, index, request);
   const other = await suggestLine(desk, {
-    task: stanzaTask(request),
+    task: stanzaTask(request, desk.language),
     above: lines.slice(0, index),
     known: [...request.known, ...lines],
     tries: TRIES_PER_REPAIR,
@@ -114,7 +119,7 @@ async function repair(
 }
 
 function inBreaths(desk: Desk, line: string): string[] {
-  return syllablesIn(desk, line) > BREATH_SYLLABLES
+  return syllablesIn(desk, line) > syllablesFor(desk.language, BREATH_SYLLABLES)
     ? breakIntoLines(line, desk.language)
     : [line];
 }
@@ -126,17 +131,24 @@ function withName(desk: Desk, lines: string[], name: string): string[] {
   }
   const counts = lines.map(line => syllablesIn(desk, line));
   const shortest = counts.indexOf(Math.min(...counts));
+  // A German line may open on a noun, which keeps its capital.
+  const rest =
+    desk.language === 'de'
+      ? lines[shortest]
+      : lines[shortest].replace(/^(?!I\b)./, letter => letter.toLowerCase());
   return lines.map((line, index) =>
-    index === shortest
-      ? `${name}, ${line.replace(/^(?!I\b)./, letter => letter.toLowerCase())}`
-      : line,
+    index === shortest ? `${name}, ${rest}` : line,
   );
 }
 
 export async function writeStanza(
   desk: Desk,
-  request: StanzaRequest,
+  asked: StanzaRequest,
 ): Promise<string[]> {
+  const request = {
+    ...asked,
+    syllables: syllablesFor(desk.language, asked.syllables),
+  };
   const repaired = await repair(desk, await draft(desk, request), request);
   const lines = repaired.flatMap(line =>
     line === request.opening
