@@ -14,7 +14,7 @@ import {
   type Respelling,
 } from '../../src/music/versions/soundsLike';
 import { Problem } from '../../src/problem';
-import { suggestIdea } from '../../src/writing/idea';
+import { suggestIdea, type IdeaRequest } from '../../src/writing/idea';
 import { openLanguageModel } from '../languageModel/languageModel';
 import { wholeNumber } from './options';
 import { openParent } from './parentFolder';
@@ -48,6 +48,14 @@ async function checkRespellings(score: Score, change: LineEdit): Promise<void> {
   }
 }
 
+async function findIdea(request: IdeaRequest): Promise<string> {
+  const model = openLanguageModel();
+  if ((await model.availability(request.score.language)) !== 'available') {
+    throw new Problem('notebook.cli.noModel');
+  }
+  return suggestIdea(model, request);
+}
+
 async function edit(from: string, options: Options): Promise<void> {
   const { idea, soundsLike = [], seed = newSeed() } = options;
   if (options.text === undefined && !idea && soundsLike.length === 0) {
@@ -58,15 +66,15 @@ async function edit(from: string, options: Options): Promise<void> {
   const { score, about } = parent;
   const line = options.line - 1;
   const text = idea
-    ? await suggestIdea(openLanguageModel(), { score, about, line, seed })
+    ? await findIdea({ score, about, line, seed })
     : (options.text ?? sungLine(score, line).text);
   const change: LineEdit = { kind: 'lineEdit', line, text, soundsLike };
 
   await checkRespellings(score, change);
-  if (idea) {
-    console.error(i18n.t('notebook.cli.idea', { text }));
-  }
   await folder.makeVersion(parent, change, options.stems);
+  if (idea) {
+    console.error(i18n.t('notebook.cli.idea', { number: options.line, text }));
+  }
 }
 
 export function addEdit(program: Command): void {

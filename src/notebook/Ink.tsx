@@ -23,6 +23,11 @@ export type Sound = { levels: number[]; durationSec: number };
 
 type Builder = ReturnType<typeof Skia.PathBuilder.Make>;
 
+/** A thin line is sharp when it runs down the middle of a pixel. */
+function crisp(place: number): number {
+  return Math.floor(place) + STROKE.outline / 2;
+}
+
 function drawn(draw: (path: Builder) => void): SkPath {
   const path = Skia.PathBuilder.Make();
   draw(path);
@@ -34,9 +39,18 @@ function drawRules({ left, width }: Stave, paper: Paper): SkPath {
     for (let rule = 0; rule < RULES; rule++) {
       const y =
         paper.melodyMiddle + paper.pitchHeight * (rule / (RULES - 1) - 0.5);
-      path.moveTo(left, y).lineTo(left + width, y);
+      path.moveTo(left, crisp(y)).lineTo(left + width, crisp(y));
     }
   });
+}
+
+/** It runs on to the stave's end, for as long as the last note is held. */
+function drawContour({ dots, left, width }: Stave, paper: Paper): string {
+  const held = { ...dots[dots.length - 1], x: left + width };
+  return curveThrough<PlacedDot>(
+    dot => dot.x,
+    dot => paper.melodyMiddle - dot.rise,
+  ).curve(curveMonotoneX)([...dots, held])!;
 }
 
 function drawDots(dots: PlacedDot[], paper: Paper, radius: number): SkPath {
@@ -75,7 +89,7 @@ function drawWave(stave: Stave, paper: Paper, sound: Sound): SkPath {
   const middle = paper.lyricsTop + paper.lyricsHeight + paper.waveHeight / 2;
   return drawn(path => {
     const end = stave.left + stave.width;
-    for (let x = Math.round(stave.dots[0].x); x < end; x += BAR_PITCH) {
+    for (let x = crisp(stave.dots[0].x); x < end; x += BAR_PITCH) {
       const at = Math.floor((timeAt(stave, x) / durationSec) * levels.length);
       const reach = Math.max(
         STROKE.outline,
@@ -96,10 +110,6 @@ type Props = {
 };
 
 function LineInk({ staves, top, paper, palette, sound }: Props): ReactElement {
-  const contour = curveThrough<PlacedDot>(
-    dot => dot.x,
-    dot => paper.melodyMiddle - dot.rise,
-  ).curve(curveMonotoneX);
   return (
     <>
       {staves.map((stave, nth) => (
@@ -109,7 +119,11 @@ function LineInk({ staves, top, paper, palette, sound }: Props): ReactElement {
         >
           <Group style="stroke" strokeWidth={STROKE.outline}>
             <Path path={drawRules(stave, paper)} color={palette.rule} />
-            <Path path={contour(stave.dots)!} color={palette.ink} />
+            <Path
+              path={drawContour(stave, paper)}
+              color={palette.ink}
+              strokeWidth={STROKE.pen}
+            />
             <Path path={drawJoins(stave, paper)} color={palette.secondary} />
             {sound && paper.waveHeight > 0 && (
               <Path

@@ -82,14 +82,6 @@ export function LineEditor({
       {busy && <ProgressBar label={t('saving')} progress={progress} />}
     </>
   );
-  const preview = (
-    <LinePreview
-      score={trial.score}
-      index={line}
-      paper={paper}
-      width={last.width}
-    />
-  );
   return (
     <Screen
       bar={
@@ -119,7 +111,7 @@ export function LineEditor({
         ]}
       >
         <View style={[styles.column, { width: first.width }]}>
-          {open ? outcome : preview}
+          {open && outcome}
           <View style={styles.words}>
             <Field
               wraps
@@ -140,7 +132,12 @@ export function LineEditor({
           />
         </View>
         <View style={[styles.column, { width: last.width }]}>
-          {open && preview}
+          <LinePreview
+            score={trial.score}
+            index={line}
+            paper={paper}
+            width={last.width}
+          />
           {trial.words.length > 0 && (
             <SoundsLike
               words={trial.words}

@@ -21,6 +21,8 @@ import { usePaper } from './usePaper';
 
 /** How many windows' worth of lines are kept mounted. */
 const WINDOWS_MOUNTED = 5;
+/** A narrower bar has no room for the versions, which the song's page also has. */
+const VERSION_MENU_WIDTH = 360;
 
 type Props = {
   song: WholeSong;
@@ -37,7 +39,7 @@ export function Notebook({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const paper = usePaper();
-  const roomy = !useLargeText() && paper.pages.length > 1;
+  const roomy = !useLargeText() && paper.width >= VERSION_MENU_WIDTH;
   const tileHeight = Math.ceil(useWindowDimensions().height);
   const [tile, setTile] = useState(0);
   const failed = usePlayer(state => state.status === 'failed');

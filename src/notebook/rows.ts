@@ -51,7 +51,7 @@ export function layOutRows(
     const staves = engrave(line.dots, paper);
     const headingHeight = line.opens ? heading : 0;
     const height =
-      headingHeight + actionsHeight + heightOf(staves, paper) + SPACE.md;
+      headingHeight + actionsHeight + heightOf(staves, paper) + SPACE.sm;
     const top = bottom;
     bottom += height;
     return { line, staves, top, height, headingHeight, stacked, actionsHeight };

@@ -51,6 +51,9 @@ export function useFollowing(
   );
 
   useEffect(() => {
+    if (height === 0) {
+      return;
+    }
     const opening = settledAt.current !== height;
     settledAt.current = height;
     // A line that is played alone stays under the finger that chose it.

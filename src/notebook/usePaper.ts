@@ -10,6 +10,7 @@ import { middleFold, pagesOf, type Fold } from './spread';
 
 const PITCH_HEIGHT = SPACE.xxl;
 const WAVE_HEIGHT = SPACE.xl;
+const SYSTEM_GAP_EMS = 0.4;
 
 /** A system is its melody, its lyrics and, on two pages, its waveform. Heights count from its top. */
 export type Paper = Setting & {
@@ -59,7 +60,11 @@ export function usePaper(fold?: Fold): Paper {
       lyricsTop,
       lyricsHeight: lineHeight,
       waveHeight,
-      systemHeight: lyricsTop + lineHeight + waveHeight + SPACE.xs,
+      systemHeight:
+        lyricsTop +
+        lineHeight +
+        waveHeight +
+        Math.round(SYSTEM_GAP_EMS * fontSize),
     };
   }, [width, margin, fold, fontScale]);
 }

@@ -12,6 +12,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useSize } from '../motion/useSize';
+import { mean } from '../music/composer/arithmetic';
 import { SIZE, SPACE, STROKE } from '../theme/measures';
 import { usePalette } from '../theme/palette';
 import { clockTime } from '../ui/figures';
@@ -38,17 +39,21 @@ function step(command: string): void {
 
 function drawBars(levels: number[], width: number): SkPath {
   const count = Math.floor(width / BAR_PITCH);
+  const means = Array.from({ length: count }, (_, bar) =>
+    mean(
+      levels.slice(
+        Math.floor((bar * levels.length) / count),
+        Math.ceil(((bar + 1) * levels.length) / count),
+      ),
+    ),
+  );
+  const scale = (HEIGHT / 2 - SPACE.xs) / (Math.max(...means) || 1);
   const bars = Skia.PathBuilder.Make();
-  for (let bar = 0; bar < count; bar++) {
-    const span = levels.slice(
-      Math.floor((bar * levels.length) / count),
-      Math.ceil(((bar + 1) * levels.length) / count),
-    );
-    const level = span.reduce((sum, each) => sum + each / span.length, 0);
-    const reach = Math.max(STROKE.outline, level * (HEIGHT / 2 - SPACE.xs));
+  means.forEach((level, bar) => {
+    const reach = Math.max(STROKE.outline, level * scale);
     const x = ((bar + 0.5) * width) / count;
     bars.moveTo(x, HEIGHT / 2 - reach).lineTo(x, HEIGHT / 2 + reach);
-  }
+  });
   return bars.build();
 }
 

@@ -98,6 +98,7 @@ export const reports = {
     });
     if (stopSec !== null && getState().positionSec >= stopSec) {
       player.pause();
+      player.seek(stopSec);
     }
   },
 

@@ -12,6 +12,7 @@ import { describeSong } from './prompts';
 
 /** How far an idea's syllables may be from the number of notes. */
 const LEEWAY = 2;
+const MISSES = { noRhyme: 2, looseFit: 1 };
 /** After each round, the length that is asked for is corrected by what came back. */
 const ROUNDS = 3;
 const TRIES_PER_ROUND = 3;
@@ -110,7 +111,11 @@ export async function suggestIdea(
             return Infinity;
           }
           const { rhyme } = setting;
-          return rhyme && !linesRhyme(desk, text, rhyme) ? 1 : 0;
+          const loose = Math.abs(count - notes.length) === LEEWAY;
+          return (
+            (rhyme && !linesRhyme(desk, text, rhyme) ? MISSES.noRhyme : 0) +
+            (loose ? MISSES.looseFit : 0)
+          );
         },
       },
     );

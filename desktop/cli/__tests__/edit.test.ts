@@ -1,9 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { Command } from 'commander';
 import { expectOnlyLineDiffers } from '../../../test/edits';
 import { filesUnder, newFolder } from '../../../test/folders';
 import { linnet } from '../../../test/linnet';
 import { decode, rms } from '../../../test/sound';
+import { addEdit } from '../edit';
+
+// This reaches only the command that runs in this process.
+jest.mock('../../languageModel/languageModel', () => ({
+  openLanguageModel: () =>
+    require('../../../dev/standIns/languageModel').scriptedLanguageModel(
+      'good',
+    ),
+}));
 
 const LYRICS =
   'The kettle sings at seven\nThe cat is on the chair\n\nCome in and close the door\nThere is plenty here to share\n';
@@ -64,13 +74,16 @@ test('one line changes, in the text, the song and every stem', () => {
   }
 });
 
-test('an edit can be edited with an idea, and gets the stems that its parent lacks', () => {
+test('an edit can be edited with an idea, and gets the stems that its parent lacks', async () => {
   const first = edit(song, LINE_2).out;
-  const { out, status } = edit(first, ['--line', '4', '--idea', '--stems'], {
-    LINNET_LANGUAGE_MODEL: 'stand-in:good',
-  });
+  const out = path.join(newFolder(), 'edited');
+  const program = new Command();
+  addEdit(program);
+  await program.parseAsync(
+    ['edit', first, '--line', '4', '--idea', '--stems', '--out', out],
+    { from: 'user' },
+  );
 
-  expect(status).toBe(0);
   expect(linesIn(out)[3].text).not.toBe(linesIn(first)[3].text);
   expect(linesIn(out).toSpliced(3, 1)).toEqual(linesIn(first).toSpliced(3, 1));
   expectOnlyLineDiffers(

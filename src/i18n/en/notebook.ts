@@ -68,6 +68,8 @@ export const notebook = {
     noChange:
       'There is nothing to change. Give --text, --idea or --sounds-like.',
     noSuchWord: '--sounds-like names “{{word}}”, which is not in “{{text}}”.',
-    idea: 'An idea: {{text}}',
+    noModel:
+      '--idea needs a language model for this song’s language, and there is none. Give --text instead.',
+    idea: 'Line {{number}} is now: {{text}}',
   },
 } as const;

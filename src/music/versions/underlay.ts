@@ -21,6 +21,8 @@ const COSTS = {
   misstressBetweenWords: 3,
   perSecondRushed: 20,
   slurOnWeakSyllable: 1.5,
+  /** For each halving of the beat that a split needs. */
+  splitOffBeat: 0.4,
   breathInWord: 12,
   slurOverBreath: 16,
 };
@@ -88,8 +90,10 @@ function judge(
     const misstress = endsWord
       ? COSTS.misstressBetweenWords
       : COSTS.misstressInWord;
+    const halvings = Math.max(0, -strengthAt(metre, next.beat));
     return (
       alone +
+      (next.opensNote ? 0 : COSTS.splitOffBeat * halvings) +
       (rise !== 0 && rise * lift <= 0 ? misstress : 0) +
       (next.afterBreath && !endsWord ? COSTS.breathInWord : 0)
     );

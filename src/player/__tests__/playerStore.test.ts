@@ -56,3 +56,17 @@ test('a song that has ended plays again from its start', () => {
     jump: { seconds: 0 },
   });
 });
+
+test('a part stops at its end, and playing on goes past it', () => {
+  player.playPart(TRACK, 10, 10.3);
+  reports.position(10);
+  expect(positionAfter(500)).toBe(10.3);
+  expect(usePlayer.getState().status).toBe('paused');
+
+  player.play(TRACK);
+  reports.position(10.5);
+  expect(usePlayer.getState()).toMatchObject({
+    status: 'playing',
+    positionSec: 10.5,
+  });
+});
