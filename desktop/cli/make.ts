@@ -10,19 +10,24 @@ import { Problem } from '../../src/problem';
 import { choice, readLyrics, wholeNumber } from './options';
 import { writeOrder, type Choices } from './order';
 import { readPhotoFile } from './readPhoto';
+import { readTuneFile } from './readTune';
 import { openSongFolder } from './songFolder';
 
 type Options = Choices & {
   text?: string;
   lyrics?: string;
   photo?: string;
+  hum?: string;
   stems: boolean;
   out: string;
 };
 
 async function make(options: Options): Promise<void> {
   const { text = '' } = options;
-  if (!text.trim() && (options.lyrics ?? options.photo) === undefined) {
+  if (
+    !text.trim() &&
+    (options.lyrics ?? options.photo ?? options.hum) === undefined
+  ) {
     throw new Problem('cli.noSource');
   }
   if (text.length > MAX_SENTENCE_LENGTH) {
@@ -30,6 +35,10 @@ async function make(options: Options): Promise<void> {
   }
   const lyrics =
     options.lyrics === undefined ? undefined : await readLyrics(options.lyrics);
+  const tune =
+    options.hum === undefined
+      ? undefined
+      : (await readTuneFile(options.hum)).tune;
   const folder = openSongFolder(options.out);
   const reading =
     options.photo === undefined
@@ -41,7 +50,7 @@ async function make(options: Options): Promise<void> {
           options.language,
         );
   const { order, warnings } = await writeOrder(
-    { text, lyrics, reading },
+    { text, lyrics, reading, tune },
     options,
   );
   await checkOrder(folder.studio, order);
@@ -58,6 +67,10 @@ export function addMake(program: Command): void {
     .option(
       '--photo <image>',
       'gives the subject, the mood, the cover and any verse written on it',
+    )
+    .option(
+      '--hum <audio>',
+      'a hummed, sung or whistled tune, which becomes the melody',
     )
     .addOption(
       choice('--format <format>', 'its shape; guessed from --text', FORMATS),

@@ -1,8 +1,10 @@
 /** From what `linnet make` was given to an order. An option outranks the sentence, and the sentence the photo. */
 import { i18n } from '../../src/i18n';
 import { splitPoem } from '../../src/music/lyrics/passages';
+import { loadPronouncer } from '../../src/music/lyrics/pronouncer';
 import { newSeed } from '../../src/music/random';
-import type { Quality } from '../../src/music/score/proposal';
+import type { Passage, Quality } from '../../src/music/score/proposal';
+import type { Tune } from '../../src/music/score/tune';
 import type { PhotoReading } from '../../src/photo/readPhoto';
 import {
   briefAsLyrics,
@@ -18,6 +20,7 @@ import { Problem } from '../../src/problem';
 import type { SongOrder } from '../../src/storage/records';
 import type { Brief } from '../../src/writing/brief';
 import { proposalFromLyrics, type Fixed } from '../../src/writing/fromLyrics';
+import { wordsForTune } from '../../src/writing/onTune';
 import { propose } from '../../src/writing/propose';
 import { openLanguageModel } from '../languageModel/languageModel';
 
@@ -34,6 +37,7 @@ type Brought = {
   text: string;
   lyrics?: string;
   reading?: PhotoReading & { picture: Picture };
+  tune?: Tune;
 };
 
 /** Why a photo gives less than it might. */
@@ -49,8 +53,26 @@ function shortfall({
   return subject || lyrics ? [] : [i18n.t('cli.blankPhoto')];
 }
 
+function noModelWarning(brief: Brief): string {
+  if (brief.tune && !briefAsLyrics(brief)) {
+    return i18n.t('cli.noModelForHum');
+  }
+  return i18n.t(brief.subject ? 'cli.noModelForPhoto' : 'cli.noModel');
+}
+
+/** What is sung when there are no lyrics and no model to write them. */
+async function passagesFrom(brief: Brief): Promise<Passage[]> {
+  const { tune, language } = brief;
+  const text = briefAsLyrics(brief);
+  if (!tune) {
+    return splitPoem(text);
+  }
+  const lines = wordsForTune(text, tune, brief, await loadPronouncer(language));
+  return [{ kind: 'verse', lines }];
+}
+
 export async function writeOrder(
-  { text, lyrics: given, reading }: Brought,
+  { text, lyrics: given, reading, tune }: Brought,
   choices: Choices,
 ): Promise<{ order: SongOrder; warnings: string[] }> {
   const {
@@ -84,8 +106,9 @@ export async function writeOrder(
     styleId: choices.style,
     voiceId: choices.voice,
     durationSec: choices.seconds,
+    tune,
   });
-  if (lyrics === undefined && !text.trim() && !brief.subject) {
+  if (lyrics === undefined && !text.trim() && !brief.subject && !tune) {
     throw new Problem('cli.coverOnly', { cause: warnings.join(' ') });
   }
 
@@ -95,15 +118,13 @@ export async function writeOrder(
     lyrics === undefined &&
     (await model.availability(brief.language)) === 'available';
   if (lyrics === undefined && !proposing) {
-    warnings.push(
-      i18n.t(brief.subject ? 'cli.noModelForPhoto' : 'cli.noModel'),
-    );
+    warnings.push(noModelWarning(brief));
   }
   const proposal = proposing
     ? await propose(model, brief, { seed, fixed })
     : await proposalFromLyrics(
         brief,
-        splitPoem(lyrics ?? briefAsLyrics(brief)),
+        lyrics === undefined ? await passagesFrom(brief) : splitPoem(lyrics),
         seed,
         fixed,
       );

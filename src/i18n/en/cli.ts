@@ -1,5 +1,6 @@
 export const cli = {
-  noSource: 'There is nothing to sing. Give --text, --lyrics or --photo.',
+  noSource:
+    'There is nothing to sing. Give --text, --lyrics, --photo or --hum.',
   sentenceTooLong:
     '--text takes up to {{max}} characters. Put longer words in a file and give --lyrics.',
   lyricsTooLong: '{{file}} is too long: lyrics take up to {{max}} characters.',
@@ -10,6 +11,7 @@ export const cli = {
   noModel: 'No language model is installed, so the sentence itself is sung.',
   noModelForPhoto:
     'No language model is installed, so the photo’s subject is sung as it stands.',
+  noModelForHum: 'No language model is installed, so the tune is sung to “la”.',
   blankPhoto: 'No subject or verse was recognised in the photo.',
   coverOnly:
     '{{cause}} The photo can only be the cover: give --text or --lyrics too.',
