@@ -78,7 +78,7 @@ export function FoundTune({ tune, playAtOnce }: Props): ReactElement {
         )}
       </View>
       <Button
-        icon={playing ? 'stop' : 'play'}
+        icon={playing ? undefined : 'play'}
         label={t(playing ? 'stop' : 'play')}
         disabled={error !== null}
         onPress={playing ? stop : play}

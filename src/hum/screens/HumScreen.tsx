@@ -49,7 +49,7 @@ export function HumScreen({ navigation }: ScreenProps<'Hum'>): ReactElement {
         ) : (
           <Button
             look="filled"
-            icon={idle ? 'microphone' : 'stop'}
+            icon={idle ? 'microphone' : undefined}
             label={t(`record.action.${take.phase}`)}
             disabled={take.phase === 'reading'}
             onPress={idle ? take.start : take.stop}
@@ -70,17 +70,12 @@ export function HumScreen({ navigation }: ScreenProps<'Hum'>): ReactElement {
           <FoundTune tune={tune} playAtOnce={take.outcome === 'stopped'} />
         ) : (
           <>
-            {idle ? (
-              <Text tone="secondary">
-                {t('record.hint', { max: MAX_TUNE_SEC })}
-              </Text>
-            ) : (
-              <Text type="mono" role="timer">
-                {clockTime(moments.length / FRAMES_PER_SEC)} /{' '}
-                {clockTime(MAX_TUNE_SEC)}
-              </Text>
-            )}
+            <Text type="mono" role="timer" tone={idle ? 'secondary' : 'ink'}>
+              {clockTime(moments.length / FRAMES_PER_SEC)} /{' '}
+              {clockTime(MAX_TUNE_SEC)}
+            </Text>
             <LiveDrawing moments={moments} />
+            <Text tone="secondary">{t('record.hint')}</Text>
           </>
         )}
       </ScrollBody>

@@ -35,6 +35,11 @@ export function useTake(): Take {
     }
     player.pause();
     const path = await newHumPath(platform.files, 'wav');
+    // Not sooner: on Android, the question about access sends the app to the background too.
+    const leaving = AppState.addEventListener(
+      'change',
+      state => state === 'background' && end.current?.('interrupted'),
+    );
     let kept = false;
     try {
       const ending = await record(platform, path, asked, fresh =>
@@ -49,6 +54,7 @@ export function useTake(): Take {
       }
       return ending;
     } finally {
+      leaving.remove();
       if (!kept) {
         discardHumFile(platform.files, path);
       }
@@ -58,13 +64,8 @@ export function useTake(): Take {
 
   useEffect(() => {
     onScreen.current = true;
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'background' && end.current?.('interrupted'),
-    );
     return () => {
       onScreen.current = false;
-      subscription.remove();
       end.current?.('stopped');
     };
   }, []);

@@ -30,7 +30,7 @@ export const hum = {
     above: 'A tune',
     listening: 'Listening',
     title: 'Hum, sing or whistle',
-    hint: 'A line or two is enough, and you have up to {{max}} seconds. The recording stays on this device.',
+    hint: 'A line or two is enough, and “da da da” gives the clearest notes. The recording stays on this device.',
     action: { idle: 'Record', recording: 'Stop', reading: 'Finding the notes' },
     full: 'The recording stopped at {{max}} seconds.',
     interrupted: 'The recording was interrupted. What came before is kept.',
