@@ -21,6 +21,7 @@ import type { SongOrder } from '../../src/storage/records';
 import type { Brief } from '../../src/writing/brief';
 import { proposalFromLyrics, type Fixed } from '../../src/writing/fromLyrics';
 import { wordsForTune } from '../../src/writing/onTune';
+import { languageForLyrics } from '../../src/writing/language';
 import { propose } from '../../src/writing/propose';
 import { openLanguageModel } from '../languageModel/languageModel';
 
@@ -102,7 +103,10 @@ export async function writeOrder(
     answer,
     title: choices.title ?? (offer?.lyrics && offer.title),
     mood,
-    language,
+    language:
+      given === undefined
+        ? language
+        : languageForLyrics(given, { language, voiceId: choices.voice }),
     styleId: choices.style,
     voiceId: choices.voice,
     durationSec: choices.seconds,
