@@ -1,7 +1,7 @@
 /** SmolVLM-256M's dimensions and the files that set-up makes of it, shared by the code that builds them and the code that runs them. */
 
-/** The model was trained on tiles of 512 pixels, which take three times as long to encode. */
-export const TILE_PX = 320;
+/** The size that the model was trained on. Smaller tiles are quicker, but it then takes cats for dogs. */
+export const TILE_PX = 512;
 /** The language model sees the tile as a grid of this many cells a side, one token each. */
 export const GRID_SIDE = 8;
 export const GRID_CELLS = GRID_SIDE * GRID_SIDE;
@@ -12,7 +12,7 @@ export const KEY_HEADS = 3;
 export const HEAD_WIDTH = 64;
 export const MAX_POSITIONS = 256;
 
-/** A run holds Node's thread, so the encoder is cut into stages, between which the process answers other requests. */
+/** The encoder is cut into stages, so that only one is in memory at a time. */
 export const VISION_FILES = [1, 2, 3, 4].map(stage => `vision-${stage}.onnx`);
 export const DECODER_FILE = 'decoder.onnx';
 export const TOKENIZER_FILE = 'tokenizer.json';

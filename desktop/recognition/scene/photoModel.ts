@@ -20,7 +20,7 @@ const DOWNLOADED = 0.8;
 const ENCODER_BUILT = 0.9;
 
 /** Raise the last number when the graphs change, so that set-up builds them again. */
-export const PHOTO_MODEL_FOLDER = path.join(MODELS, 'smolvlm-256m-1');
+export const PHOTO_MODEL_FOLDER = path.join(MODELS, 'smolvlm-256m-2');
 
 export const PHOTO_MODEL: DesktopModel = {
   name: 'Photo model (SmolVLM 256M)',

@@ -11,7 +11,6 @@ const HEADS = 12;
 const NORM_EPSILON = 1e-6;
 const CHANNELS = 3;
 const PATCH_PX = 16;
-const TRAINED_PATCH_SIDE = 32;
 const PATCH_SIDE = TILE_PX / PATCH_PX;
 const PATCHES = PATCH_SIDE * PATCH_SIDE;
 const ROOT = 'model.vision_model';
@@ -53,21 +52,10 @@ function embedPatches(graph: Graph): string {
     ],
     { strides: [PATCH_PX, PATCH_PX] },
   );
-  const trained = graph.permute(
+  return graph.op('Add', [
+    graph.permute(patches, [1, WIDTH, PATCHES], [0, 2, 1]),
     graph.weight(`${ROOT}.embeddings.position_embedding.weight`),
-    [1, TRAINED_PATCH_SIDE, TRAINED_PATCH_SIDE, WIDTH],
-    [0, 3, 1, 2],
-  );
-  const positions = graph.op(
-    'Resize',
-    [trained, '', '', graph.integers([1, WIDTH, PATCH_SIDE, PATCH_SIDE])],
-    { mode: 'cubic' },
-  );
-  return graph.permute(
-    graph.op('Add', [patches, positions]),
-    [1, WIDTH, PATCHES],
-    [0, 2, 1],
-  );
+  ]);
 }
 
 function encoderLayer(graph: Graph, layer: string, input: string): string {
@@ -102,22 +90,11 @@ function encoderLayer(graph: Graph, layer: string, input: string): string {
   ]);
 }
 
-/** Patches are repeated up to the trained count, since the language model reads a smaller grid less well. */
 function mergeIntoCells(graph: Graph, state: string): string {
-  const cellSide = TRAINED_PATCH_SIDE / GRID_SIDE;
+  const cellSide = PATCH_SIDE / GRID_SIDE;
   const normal = normalise(graph, `${ROOT}.post_layernorm`, state);
-  const patches = graph.op(
-    'Resize',
-    [
-      graph.reshape(normal, [1, PATCH_SIDE, PATCH_SIDE, WIDTH]),
-      '',
-      '',
-      graph.integers([1, TRAINED_PATCH_SIDE, TRAINED_PATCH_SIDE, WIDTH]),
-    ],
-    { mode: 'nearest' },
-  );
   const cells = graph.permute(
-    patches,
+    normal,
     [GRID_SIDE, cellSide, GRID_SIDE, cellSide * WIDTH],
     [0, 2, 1, 3],
   );

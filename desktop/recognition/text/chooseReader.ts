@@ -23,6 +23,7 @@ const PHRASE_ASPECT = 5;
 const CONVINCING_PADDLE = 0.92;
 /** Nonsense seldom scores this; below it, the page is taken for upright handwriting. */
 const PLAUSIBLE = 0.56;
+const LATIN_LETTERS_PER_HEIGHT = 0.6;
 
 export async function chooseReader(
   sample: (upsideDown: boolean) => Line[],
@@ -72,7 +73,12 @@ export async function chooseReader(
       break;
     }
   }
-  if (best) {
+  if (
+    best &&
+    (best.confidence >= CONVINCING_AT_LENGTH ||
+      isLatin(best.attempt.reader) ||
+      !(await looksLatin(sample(false), read)))
+  ) {
     return best.attempt;
   }
   // PaddleOCR makes something of handwriting the right way up, and nothing of it upside down.
@@ -85,6 +91,15 @@ export async function chooseReader(
   const upsideDown =
     (await legibility(true)) > 1 + 2 * (await legibility(false));
   return { reader: readers[0], upsideDown };
+}
+
+/** Loose handwriting can pass for kana, but PaddleOCR finds few Latin letters in the real thing. */
+async function looksLatin(lines: Line[], read: Read): Promise<boolean> {
+  const text = (await read(lines, 'paddle')).map(each => each.text).join('');
+  const heights = sum(lines.map(({ strip }) => strip.length / strip.height));
+  return (
+    text.replace(/[^a-z]/gi, '').length > LATIN_LETTERS_PER_HEIGHT * heights
+  );
 }
 
 export function isLatin(

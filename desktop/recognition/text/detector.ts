@@ -1,8 +1,8 @@
 /** Finds where lines are written, in any script and at any tilt. PaddleOCR's detector marks a thin core along each line. */
-import type { Sharp } from 'sharp';
 import type { Size } from '../../../src/platform/images';
 import type { Point } from '../../../src/platform/recognition';
 import { sum, weightedMedian } from '../../../src/photo/page/geometry';
+import type { Photo } from '../photo';
 import { asStrips, isLong } from './cores';
 import { findBlobs } from './grey';
 import { runPaddle } from './paddleModels';
@@ -32,30 +32,44 @@ const SURE_PROBABILITY = 0.92;
 const MIN_CORE_PIXELS = 12;
 const MAX_STRIPS = 160;
 
+/** A card with a picture and a few lines, or a street with its signs, has less writing than this. */
+const MIN_PAGE_LINES = 8;
+const MIN_PAGE_COVERAGE = 0.07;
+
 /** The longest first. Which way up they read is still unknown, but all run the same way. */
-export async function findStrips(photo: Sharp, size: Size): Promise<Strip[]> {
+export async function findStrips(photo: Photo): Promise<Strip[]> {
   const scaleFor = (pixels: number): number =>
-    Math.min(MAX_ENLARGEMENT, Math.sqrt(pixels / (size.width * size.height)));
+    Math.min(MAX_ENLARGEMENT, Math.sqrt(pixels / (photo.width * photo.height)));
   const scale = scaleFor(GLANCE_PIXELS);
-  const strips = await look(photo, size, scale);
+  const strips = await look(photo, scale);
   const linePx =
     scale *
     weightedMedian(
       strips.map(strip => ({ value: strip.height, weight: strip.length })),
     );
   if (linePx > LARGE_WRITING_PX) {
-    return look(photo, size, (scale * BEST_LINE_PX) / linePx);
+    return look(photo, (scale * BEST_LINE_PX) / linePx);
   }
   const isSmallPrint =
     linePx < SMALL_PRINT_PX &&
     strips.filter(isLong).length >= MIN_SMALL_PRINT_LINES;
   return isSmallPrint && scale < MAX_ENLARGEMENT
-    ? look(photo, size, scaleFor(CLOSE_PIXELS))
+    ? look(photo, scaleFor(CLOSE_PIXELS))
     : strips;
 }
 
-async function look(photo: Sharp, size: Size, scale: number): Promise<Strip[]> {
-  return asStrips(await findCores(photo, size, scale))
+/** Whether the writing is all that there is to see. */
+export function fillsPage(strips: Strip[], { width, height }: Size): boolean {
+  const lines = strips.filter(isLong);
+  return (
+    lines.length >= MIN_PAGE_LINES &&
+    sum(lines.map(line => line.length * line.height)) >
+      MIN_PAGE_COVERAGE * width * height
+  );
+}
+
+async function look(photo: Photo, scale: number): Promise<Strip[]> {
+  return asStrips(await findCores(photo, scale))
     .filter(strip => strip.height >= MIN_LINE_PX * scale)
     .map(({ centre, angle, length, height, bow }) => ({
       centre: {
@@ -69,12 +83,8 @@ async function look(photo: Sharp, size: Size, scale: number): Promise<Strip[]> {
     }));
 }
 
-async function findCores(
-  photo: Sharp,
-  size: Size,
-  scale: number,
-): Promise<Point[][]> {
-  const [width, height] = [size.width, size.height].map(side =>
+async function findCores(photo: Photo, scale: number): Promise<Point[][]> {
+  const [width, height] = [photo.width, photo.height].map(side =>
     Math.max(1, Math.round(side * scale)),
   );
   const [right, bottom] = [width, height].map(
@@ -84,7 +94,7 @@ async function findCores(
       BORDER_PX,
   );
   const { data: rgb, info } = await photo
-    .clone()
+    .open()
     .resize(width, height, { fit: 'fill' })
     .extend({
       left: BORDER_PX,

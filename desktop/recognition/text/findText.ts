@@ -1,29 +1,23 @@
-/** The writing on a photo, on a desktop: lines are found, straightened and cleaned, then read by whichever recogniser suits them. */
+/** The writing on a photo, on a desktop: its lines are straightened and cleaned, then read by whichever recogniser suits them. */
 import type { Language } from '../../../src/music/score/proposal';
 import type { TextBox } from '../../../src/platform/recognition';
-import { findStrips } from './detector';
+import type { Photo } from '../photo';
 import { readStrips } from './readStrips';
+import type { Strip } from './strip';
 import { openTesseract } from './tesseractReader';
 
-/** `file` is an upright picture. A `language` is tried first; other scripts are still read. */
+/** A `language` is tried first; other scripts are still read. */
 export async function findText(
-  file: string,
+  photo: Photo,
+  strips: Strip[],
   language?: Language,
 ): Promise<TextBox[]> {
-  const { default: sharp } = await import('sharp');
-  const { data, info } = await sharp(file)
-    .flatten({ background: 'white' })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const size = { width: info.width, height: info.height };
-  const photo = sharp(data, { raw: { ...size, channels: 3 } });
-  const strips = await findStrips(photo, size);
-  if (strips.length === 0) {
-    return [];
-  }
   const grey = {
-    ...size,
-    data: new Uint8ClampedArray(await photo.greyscale().raw().toBuffer()),
+    width: photo.width,
+    height: photo.height,
+    data: new Uint8ClampedArray(
+      await photo.open().greyscale().raw().toBuffer(),
+    ),
   };
   const tesseract = await openTesseract();
   try {

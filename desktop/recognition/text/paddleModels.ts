@@ -1,7 +1,8 @@
-/** PaddleOCR's networks, which come in a package, run on one thread so that the subject model keeps a core. */
+/** Runs PaddleOCR's networks, which come in a package. */
 import path from 'node:path';
 import type { InferenceSession } from 'onnxruntime-node';
 import type { Size } from '../../../src/platform/images';
+import { THREADING } from '../threads';
 
 const sessions = new Map<string, Promise<InferenceSession>>();
 
@@ -23,7 +24,7 @@ export async function runPaddle(
   const opening =
     sessions.get(model) ??
     ort.InferenceSession.create(paddleFile(model), {
-      intraOpNumThreads: 1,
+      ...THREADING,
       logSeverityLevel: 3,
     });
   sessions.set(model, opening);

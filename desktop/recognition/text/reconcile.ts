@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import { overallConfidence, type Reading } from './reading';
 
 /** Below this Tesseract has lost the line, as it does on handwriting. */
-const LOST = 0.65;
+export const LOST = 0.65;
 /** Its confidence then counts for only this much. */
 const LOST_WEIGHT = 0.3;
 /** By how much PaddleOCR must be the surer to overrule it. */

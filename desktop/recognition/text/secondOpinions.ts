@@ -1,8 +1,9 @@
 /** The lines that the page's recogniser is unsure of may be handwritten, ornate or in another script, so others try them. */
 import { CONVINCING, isLatin, type Read, type Reader } from './chooseReader';
 import type { Line } from './ink';
+import { readWithPaddle } from './paddleReader';
 import type { Reading } from './reading';
-import { reconcile } from './reconcile';
+import { LOST, reconcile } from './reconcile';
 import { MIN_WORD_ASPECT } from './strip';
 
 const SURE_WORD = 0.6;
@@ -27,7 +28,11 @@ export async function withSecondOpinions(
   const foreign: number[] = [];
   for (const index of unsureLines(readings)) {
     if (isLatin(reader) || readings[index].confidence < UNREAD_LINE) {
-      const [second] = await read([lines[index]], 'paddle');
+      // Cleaning helps print, but blots the thin loops of a pen.
+      const second =
+        isLatin(reader) && readings[index].confidence < LOST
+          ? await readWithPaddle(lines[index].plain)
+          : (await read([lines[index]], 'paddle'))[0];
       const { length, height } = lines[index].strip;
       if (second.confidence < NOTHING && length > MIN_WORD_ASPECT * height) {
         foreign.push(index);

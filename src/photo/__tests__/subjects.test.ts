@@ -25,6 +25,7 @@ test.each([
   ['The Eiffel Tower, which is in Paris', 'the Eiffel Tower'],
   ['St. Paul’s Cathedral', 'St Paul’s Cathedral'],
   ['people on a beach with rocks in the background', 'people on a beach'],
+  ['a red and white striped bus on the road', 'a bus on the road'],
   ['an space shuttle', 'a space shuttle'],
   ['an apple on a white background', 'an apple'],
   ['a black and white cat in the foreground', 'a black and white cat'],
@@ -40,6 +41,16 @@ test.each([
   [' . ', undefined],
 ])('%j is read as %j', (reply, phrase) => {
   expect(phraseFromDescription(reply)).toBe(phrase);
+});
+
+test('a reply that names nothing gives way to one that does, or else stands', () => {
+  const vague = 'a table with many items on it';
+  expect(labelled({}, [vague, 'a red cloth', 'a cake'])).toEqual([
+    'a cake',
+    vague,
+    'a red cloth',
+  ]);
+  expect(labelled({}, [vague, 'a red cloth'])[0]).toBe(vague);
 });
 
 test('any reply gives a short phrase on one line, or none', () => {

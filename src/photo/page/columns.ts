@@ -12,6 +12,9 @@ const MAX_GAP_IN_ROW_EM = 5;
 /** A number farther from the words than this counts the lines in the margin. */
 const MAX_GAP_TO_NUMBER_EM = 0.9;
 const MAX_SIZE_RATIO_IN_ROW = 1.8;
+/** Words read worse than this, as in handwriting, say nothing of their size, so only their boxes count. */
+const BARELY_READ = 0.6;
+const MAX_GAP_IN_HANDWRITING_HEIGHTS = 2.5;
 
 /** What stands above or below side-by-side columns comes as a column of its own. */
 export function readColumns(runs: Run[]): Run[][] {
@@ -115,6 +118,12 @@ function joinRows(runs: Run[]): Run[] {
 }
 
 function continuesRow(before: Run, run: Run): boolean {
+  if (Math.max(before.confidence, run.confidence) < BARELY_READ) {
+    return (
+      run.left - before.right <
+      MAX_GAP_IN_HANDWRITING_HEIGHTS * Math.max(before.height, run.height)
+    );
+  }
   const gapEm = (run.left - before.right) / typical([before, run], 'em');
   const alike = (key: 'em' | 'height'): boolean =>
     Math.max(before[key], run[key]) <

@@ -37,6 +37,9 @@ const MIN_LETTERS_IN_A_VERSE_ROW = 10;
 /** Fewer letters than a card's shortest greeting. */
 const MIN_LETTERS = 7;
 const MIN_PAGE_CONFIDENCE = 0.4;
+/** A line across this share of the photo's longer side is offered even when it is barely read, for the user to mend. */
+const CLOSE_UP_SPAN = 0.6;
+const MIN_CLOSE_UP_CONFIDENCE = 0.25;
 /** With fewer letters than this, writing must span a good share of the photo to be what was photographed. */
 const VERSE_LETTERS = 50;
 const MIN_GREETING_SPAN = 0.3;
@@ -132,6 +135,8 @@ export function isWorthSinging(lines: Run[], photo: Size): boolean {
       ({ y }) => Math.min(y, photo.height - y) < EDGE_SHARE * photo.height,
     );
   const confidence = typical(lines, 'confidence');
+  const isCloseUp =
+    widths[0] >= CLOSE_UP_SPAN * Math.max(photo.width, photo.height);
   const isVerse =
     letters >=
     Math.max(VERSE_LETTERS, MIN_LETTERS_IN_A_VERSE_ROW * lines.length);
@@ -139,7 +144,7 @@ export function isWorthSinging(lines: Run[], photo: Size): boolean {
     letters >= MIN_LETTERS &&
     isPhrase &&
     !isStamp &&
-    confidence >= MIN_PAGE_CONFIDENCE &&
+    confidence >= (isCloseUp ? MIN_CLOSE_UP_CONFIDENCE : MIN_PAGE_CONFIDENCE) &&
     (isVerse ||
       span >= (confidence >= WELL_READ ? MIN_GREETING_SPAN : MIN_DOUBTFUL_SPAN))
   );

@@ -28,6 +28,9 @@ const ABBREVIATION = /\b(St|Mt|Mr|Mrs|Dr)\./g;
 const STAGE_DIRECTION = new RegExp(
   `(?:,? (?:with|and(?= an? )) (?:(?!with )\\S+ ){1,5}(?=in )| )(?:in|on|at|against|with) (?:the|an?|this) (?:\\w+ of the |(?!the )\\S+ ){0,2}(?:background|foreground|distance|${PICTURE})\\b.*| in the (?:cent(?:er|re)|middle)$`,
 );
+/** A small model often gets these wrong, and they crowd out where the subject is. */
+const PATTERN =
+  /\b(a|the) \w+ and \w+ (?:striped|checkered|colou?red) (?=[^aeiou])/;
 const OPENING_WORD =
   /^(?:An?|The|Two|Three|Four|Some|Several|Many)\b|^\p{Lu}\p{Ll}+(?= \p{Ll})/u;
 
@@ -53,6 +56,7 @@ export function phraseFromDescription(reply: string): string | undefined {
     .replace(ABBREVIATION, '$1')
     .replace(SENTENCE_END, '')
     .replace(STAGE_DIRECTION, '')
+    .replace(PATTERN, '$1 ')
     .replace(/^an (?=[b-df-gj-np-tv-z])/, 'a ')
     .replace(/^a (?:group|variety|set) of /i, '')
     .replace(/\b(street|beach|city) scene\b/, '$1');

@@ -2,6 +2,7 @@
 import type { Scene } from '../../platform/recognition';
 import { keyWords, phraseFromDescription } from './description';
 import { phrasesFromLabels } from './labels';
+import { VAGUE_WORDS } from './vocabulary';
 
 const MAX_SUBJECTS = 4;
 /** "A dog" or "a small brown dog" gives a song little to go on. */
@@ -19,13 +20,18 @@ export function findSubjects({ descriptions, labels }: Scene): string[] {
   if (distinct.length === 0) {
     return [];
   }
-  const best = fullerForm(distinct[0], distinct);
+  const best = fullerForm(distinct.find(isTelling) ?? distinct[0], distinct);
   const others = distinct.filter(phrase => phrase !== best);
   return [
     best,
     ...others.filter(phrase => !covers(best, phrase)),
     ...others.filter(phrase => covers(best, phrase)),
   ].slice(0, MAX_SUBJECTS);
+}
+
+/** Nobody photographs "a table with many items": it is the cake on it that they mean. */
+function isTelling(phrase: string): boolean {
+  return keyWords(phrase).some(word => !VAGUE_WORDS.has(word));
 }
 
 /** A bare subject gives way to a phrase that agrees with it and goes on to say where or what it is doing. */

@@ -104,3 +104,9 @@ export const SETTINGS: ReadonlyMap<string, string> = new Map(
     [...wordSet(labels)].map(label => [label, setting] as const),
   ),
 );
+
+/** A description with only these words names nothing to sing about. */
+export const VAGUE_WORDS =
+  wordSet(`table, tablecloth, cloth, counter, shelf, surface, wall, floor, ground, paper, area, scene,
+  person, item, items, object, objects, thing, things, it, them, top, many, several, various, few, lot, variety, collection,
+  covered, filled, full, large, small, wooden, black, white, gray, grey, brown, red, yellow, green, blue, pink, colorful`);

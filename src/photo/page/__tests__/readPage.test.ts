@@ -318,3 +318,18 @@ test('a doubtful word is located in its rejoined line', () => {
   );
   expect(marked).toEqual(['stave,']);
 });
+
+test('the barely read words of a handwritten line are offered as one line, all marked', () => {
+  const { lines } = read(
+    [
+      ['Hapy', 0],
+      ['birtday', 3.5],
+      ['+', 8],
+      ['mony', 10],
+      ['retuns', 14],
+    ].map(([text, x]) => ({ text, x, y: 0, confidence: 0.3 })),
+    { emPx: 90 },
+  );
+  expect(pageText(lines)).toBe('Hapy birtday + mony retuns');
+  expect(lines[0].doubtful).toHaveLength(5);
+});
