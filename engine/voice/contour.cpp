@@ -38,7 +38,9 @@ struct Intent {
   void add(const Note& note, double sec, bool closesPhrase) {
     const double sinceSec = sec - note.startSec;
     const double scoopSec = std::min(kLongestScoopSec, kScoopShare * note.durSec);
-    pitchMidi.push_back(note.pitchMidi - note.scoopSemitones * (1 - ease(sinceSec / scoopSec)));
+    const double fallen = std::clamp(sinceSec / note.durSec, 0.0, 1.0);
+    pitchMidi.push_back(note.pitchMidi - note.scoopSemitones * (1 - ease(sinceSec / scoopSec)) -
+                        note.fallSemitones * fallen);
 
     const double delaySec = std::clamp(kVibratoDelayShare * note.durSec, kLeastVibratoDelaySec,
                                        kLongestVibratoDelaySec);
@@ -48,7 +50,7 @@ struct Intent {
     const double fadeSec = std::min(kLongestFadeSec, kFadeShare * note.durSec);
     const double fadeDb = closesPhrase ? kFadeDb * fadeSec / kLongestFadeSec : 0;
     forceDb.push_back(note.forceDb + note.swellDb * along(kSwell, sinceSec / note.durSec) +
-                      fadeDb * ease(1 + (sec - note.endSec()) / fadeSec));
+                      fadeDb * ease(1 + (sec - note.endSec()) / fadeSec) - note.fallDb * fallen);
   }
 };
 

@@ -67,7 +67,9 @@ Part readPart(const Json& part) {
                 note["scoopSemitones"].number(0, 12),
                 note["vibratoSemitones"].number(0, 2),
                 note["forceDb"].number(-20, 20),
-                note["swellDb"].number(0, 12)};
+                note["swellDb"].number(0, 12),
+                note.numberOr("fallSemitones", 0, 0, 12),
+                note.numberOr("fallDb", 0, 0, 20)};
   };
   return {part["seed"].seed(),
           readSome(part["notes"], readNote),

@@ -7,6 +7,7 @@
 #include "dsp/biquad.h"
 #include "dsp/noise.h"
 #include "dsp/vectors.h"
+#include "voice/contour.h"
 #include "voice/take.h"
 
 namespace linnet::voice {
@@ -69,6 +70,22 @@ TEST(Sing, SwellsALongNote) {
   const Samples lead = singSeat().lead;
   EXPECT_NEAR(levelDb(lead, 0.4, 2), -20, 3);
   EXPECT_GT(levelDb(lead, 1.2, 1.7), levelDb(lead, 0.4, 0.8) + 0.5);
+}
+
+TEST(Sing, GlidesBetweenTheNotesOfAMelisma) {
+  Part part = readVocalClip(Json::parse(kSeat)).lead;
+  part.notes = {{0, 0.3, 60, 0, 0, 0, 0}, {0.3, 0.15, 64, 0, 0, 0, 0}, {0.45, 0.3, 62, 0, 0, 0, 0}};
+  const Curve pitch = shapeContour(part, 150, 0.005).pitchMidi;
+  EXPECT_NEAR(pitch[72], 64, 0.4);
+  for (size_t i = 1; i < pitch.size(); ++i) EXPECT_NEAR(pitch[i], pitch[i - 1], 0.6);
+}
+
+TEST(Sing, LetsASpokenNoteFall) {
+  Part part = readVocalClip(Json::parse(kSeat)).lead;
+  part.notes = {{0, 0.3, 50, 0, 0, 0, 0, 4, 6}};
+  const Contour contour = shapeContour(part, 60, 0.005);
+  EXPECT_NEAR(contour.pitchMidi[15] - contour.pitchMidi[45], 2, 0.4);
+  EXPECT_GT(contour.forceDb[15], contour.forceDb[45] + 1);
 }
 
 TEST(Sing, KeepsTheLeadDry) {

@@ -13,6 +13,7 @@ import type { Work } from '../work';
 import { backingOf, CHORUS, LAST_CHORUS, type Choir } from './backing';
 import { takeOf, type Delivery } from './expression';
 import { breathsBefore, phrasesOf, roundTo, timeNotes } from './phrasing';
+import { dried, rap } from './rap';
 import type { VocalClip } from './vocalClip';
 import { findVoice } from './voices';
 
@@ -54,9 +55,13 @@ function performLine(
         onset + vowel + coda + pitchMidi,
     ),
   );
-  const phrases = phrasesOf(notes);
-  const lead = takeOf(notes, delivery, seed);
-  const space = spaceOf(delivery.manner, score.tempo);
+  const phrases = phrasesOf(notes, score.language);
+  const take = takeOf(notes, delivery, seed);
+  const lead = line.spoken ? rap(take, notes) : take;
+  const space = spaceOf(
+    line.spoken ? dried(delivery.manner) : delivery.manner,
+    score.tempo,
+  );
   const breathDb =
     BREATH_DB.quietest +
     lead.breathiness * (BREATH_DB.loudest - BREATH_DB.quietest);
@@ -69,7 +74,9 @@ function performLine(
       phrases,
       breaths: breathsBefore(phrases, breathDb),
       lead,
-      backing: backingOf(choir, score, notes, delivery, seed),
+      backing: line.spoken
+        ? []
+        : backingOf(choir, score, notes, delivery, seed),
       space,
     },
   };

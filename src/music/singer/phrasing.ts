@@ -1,4 +1,5 @@
 /** Puts a line on its clip's clock and cuts it into phrases, each sung on one breath. */
+import type { Language } from '../score/proposal';
 import type { Line, SungNote, Syllable } from '../score/score';
 import { secondsAt, type Pulse } from '../score/time';
 import {
@@ -14,6 +15,8 @@ import type { Breath, Phrase, SungVowel } from './vocalClip';
 /** Shorter rests are sung through, which leaves their time to the consonants. */
 const SHORTEST_REST_SEC = 0.24;
 const SHORTEST_REST_IN_WORD_SEC = 0.7;
+/** A rapper leaves the rest of a longer note empty. */
+const LONGEST_SPOKEN_SEC = 0.28;
 /** Closing consonants may run this far into a rest. */
 const RELEASE_SEC = 0.08;
 const BREATH_SEC = { min: 0.14, max: 0.32 };
@@ -59,11 +62,14 @@ export function timeNotes(
     if (!opensPhrase) {
       before.endSec = startSec;
     }
+    const endSec = clock(note.beat + note.beats);
     timed.push({
       ...note,
       syllable: line.words[note.wordIndex].syllables[note.syllableIndex],
       startSec,
-      endSec: clock(note.beat + note.beats),
+      endSec: line.spoken
+        ? Math.min(endSec, roundTo(4, startSec + LONGEST_SPOKEN_SEC))
+        : endSec,
       melisma,
       opensPhrase,
     });
@@ -75,7 +81,11 @@ function releaseOf(note: TimedNote): number {
   return roundTo(4, note.endSec + RELEASE_SEC);
 }
 
-function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
+function phraseOf(
+  notes: TimedNote[],
+  earliestSec: number,
+  language: Language,
+): Phrase {
   const tokens = [...PHRASE_START];
   const vowels: SungVowel[] = [];
   notes.forEach(({ syllable, wordIndex, melisma, startSec, endSec }, index) => {
@@ -102,7 +112,7 @@ function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
       endSec,
     });
   });
-  const soundsSec = shadowSecAfter(tokens[tokens.length - 1]);
+  const soundsSec = shadowSecAfter(tokens[tokens.length - 1], language);
   const shadow =
     soundsSec === undefined
       ? undefined
@@ -120,7 +130,10 @@ function phraseOf(notes: TimedNote[], earliestSec: number): Phrase {
   };
 }
 
-export function phrasesOf(notes: TimedNote[]): Phrase[] {
+export function phrasesOf(
+  notes: TimedNote[],
+  language: Language = 'en',
+): Phrase[] {
   const starts = notes.flatMap((note, index) =>
     note.opensPhrase ? [index] : [],
   );
@@ -128,6 +141,7 @@ export function phrasesOf(notes: TimedNote[]): Phrase[] {
     phraseOf(
       notes.slice(start, starts[nth + 1]),
       start === 0 ? 0 : releaseOf(notes[start - 1]),
+      language,
     ),
   );
 }

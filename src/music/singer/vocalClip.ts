@@ -47,6 +47,9 @@ export type VocalNote = {
   forceDb: number;
   /** How much the note grows towards its middle. */
   swellDb: number;
+  /** Speech holds nothing: how far its pitch and its force sink over the note. */
+  fallSemitones?: number;
+  fallDb?: number;
 };
 
 /** One singer's take of the line. */

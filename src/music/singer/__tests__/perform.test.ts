@@ -171,3 +171,30 @@ test.each([
     harmonise(score, [note], 'above', { low: 50, high })[0].pitchMidi,
   ).toBe(expected);
 });
+
+test('a spoken line has short, falling notes with no vibrato or harmony', () => {
+  const score = oneLine('Summer in the city', [{ ...PLAIN, beats: 0.5 }]);
+  const [section] = score.sections;
+  const [line] = section.lines;
+  section.kind = 'chorus';
+  line.notes[line.notes.length - 1].beats = 4;
+  const [{ clip: sung }] = clipsOf(score);
+  line.spoken = true;
+  const [{ clip: spoken }] = clipsOf(score);
+
+  expect(sung.backing).not.toEqual([]);
+  expect(spoken.backing).toEqual([]);
+  const [stressed, weak] = spoken.lead.notes;
+  expect(stressed.pitchMidi).toBeGreaterThan(weak.pitchMidi);
+  spoken.lead.notes.forEach((note, index) => {
+    expect(note.startSec).toBe(sung.lead.notes[index].startSec);
+    expect(note.durSec).toBeLessThan(0.3);
+    expect(note.vibratoSemitones).toBe(0);
+    expect(note.fallSemitones).toBeGreaterThan(1);
+  });
+});
+
+test('Korean leaves a closing stop unreleased', () => {
+  const [{ clip }] = clipsOf({ ...oneLine('Beat', [PLAIN]), language: 'ko' });
+  expect(clip.phrases.map(spelling)).toEqual(['$bˈit!$']);
+});
