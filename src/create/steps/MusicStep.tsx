@@ -1,22 +1,21 @@
 /** Music: style, mood, singer, language, length and quality, each already set to a guess. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Auditions } from '../../audition/Auditions';
 import { SUNG_LANGUAGES } from '../../music/lyrics/pronouncer';
 import { MOODS, QUALITIES } from '../../music/score/proposal';
-import { defaultVoice, voicesFor } from '../../music/singer/voices';
-import { findStyle } from '../../music/styles/catalogue';
 import { Chips } from '../../ui/Chips';
 import { choose, editDraft } from '../draftStore';
+import { SingerPicker } from '../music/SingerPicker';
+import { StylePicker } from '../music/StylePicker';
 import { LengthField } from './LengthField';
 import type { StepProps } from './step';
-import { StyleSearch } from './StyleSearch';
 
 export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
   const { t } = useTranslation();
-  const register = findStyle(brief.styleId)?.vocal.register ?? 'higher';
   return (
-    <>
-      <StyleSearch styleId={brief.styleId} />
+    <Auditions>
+      <StylePicker brief={brief} />
       <Chips
         label={t('create.music.mood')}
         options={MOODS.map(value => ({
@@ -26,17 +25,7 @@ export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
         value={brief.mood}
         onChange={mood => choose({ mood })}
       />
-      <Chips
-        label={t('create.music.singer')}
-        options={voicesFor(brief.language).map(voice => ({
-          value: voice.id,
-          label: t(`create.music.registers.${voice.register}`, {
-            name: voice.name,
-          }),
-        }))}
-        value={brief.voiceId ?? defaultVoice(brief.language, register).id}
-        onChange={voiceId => choose({ voiceId })}
-      />
+      <SingerPicker brief={brief} />
       <Chips
         label={t('create.music.language')}
         options={SUNG_LANGUAGES.map(value => ({
@@ -60,6 +49,6 @@ export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
         value={draft.quality}
         onChange={quality => editDraft({ quality })}
       />
-    </>
+    </Auditions>
   );
 }

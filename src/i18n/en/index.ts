@@ -1,3 +1,4 @@
+import { audition } from './audition';
 import { cli } from './cli';
 import { common } from './common';
 import { create } from './create';
@@ -12,6 +13,7 @@ import { player } from './player';
 import { writing } from './writing';
 
 export const en = {
+  audition,
   cli,
   common,
   create,

@@ -1,0 +1,71 @@
+/** Lets the choices inside it be heard, one at a time. The sound stops when it leaves the screen. */
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { createContext, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useServices } from '../navigation/servicesContext';
+import { player } from '../player/playerStore';
+import { Problem } from '../problem';
+import type { Excerpt } from './excerpts';
+
+type Turn = { id: string; excerpt: Excerpt; failure?: Error };
+
+type Audition = {
+  /** The choice whose turn it is. */
+  id?: string;
+  isReady: boolean;
+  error: Error | null;
+  play(id: string, excerpt: Excerpt): void;
+  stop(): void;
+};
+
+export const AuditionContext = createContext<Audition | null>(null);
+
+export function Auditions({ children }: { children: ReactNode }): ReactElement {
+  const { platform, auditions } = useServices();
+  const { Playback, files } = platform;
+  const [turn, setTurn] = useState<Turn>();
+  const {
+    data: path,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['audition', turn?.excerpt],
+    queryFn: turn
+      ? ({ signal }) => auditions.pathOf(turn.excerpt, signal)
+      : skipToken,
+    gcTime: 0,
+  });
+  const stop = (): void => setTurn(undefined);
+  const audition: Audition = {
+    id: turn?.id,
+    isReady: path !== undefined,
+    error: turn?.failure ?? error,
+    play(id, excerpt) {
+      player.pause();
+      setTurn({ id, excerpt });
+      if (error && id === turn?.id) {
+        refetch();
+      }
+    },
+    stop,
+  };
+  return (
+    <AuditionContext value={audition}>
+      {children}
+      {turn && path && !turn.failure && (
+        <Playback
+          key={path}
+          ref={null}
+          uri={files.uri(path)}
+          paused={false}
+          onPosition={() => {}}
+          onInterrupted={stop}
+          onEnd={stop}
+          onError={() =>
+            setTurn({ ...turn, failure: new Problem('audition.unplayable') })
+          }
+        />
+      )}
+    </AuditionContext>
+  );
+}

@@ -1,0 +1,23 @@
+export const audition = {
+  play: 'Hear {{name}}',
+  stop: 'Stop {{name}}',
+  unplayable: 'That could not be played. Try again.',
+  allStyles: 'All {{total}} styles',
+  families: {
+    pop: 'Pop',
+    rock: 'Rock',
+    folk: 'Folk',
+    country: 'Country',
+    jazz: 'Jazz',
+    blues: 'Blues',
+    soul: 'Soul',
+    hipHop: 'Hip-hop',
+    electronic: 'Electronic',
+    latin: 'Latin',
+    caribbean: 'Caribbean',
+    african: 'African',
+    asianPop: 'Asian pop',
+    orchestral: 'Orchestral',
+    children: 'Children’s',
+  },
+} as const;
