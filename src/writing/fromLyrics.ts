@@ -45,7 +45,11 @@ export async function proposalFromLyrics(
     (1 - TEMPO_CHANCE) *
       Math.min(pace, format === 'lullaby' ? LULLABY_MOST_PACE : 1) +
     TEMPO_CHANCE * random.next();
-  const usual = defaultVoice(language, style.vocal.register);
+  const usual = defaultVoice(
+    language,
+    style.vocal.register,
+    style.vocal.breathiness,
+  );
   const chosen = findVoice(brief.voiceId ?? '');
   const { key, voice } = tune
     ? keyAndVoiceFor(
