@@ -16,3 +16,10 @@ export interface Files {
   /** The address from which an image view or the player loads a file. */
   uri(path: string): string;
 }
+
+export async function exists(files: Files, path: string): Promise<boolean> {
+  const slash = path.lastIndexOf('/');
+  return (await files.list(path.slice(0, slash))).includes(
+    path.slice(slash + 1),
+  );
+}

@@ -4,7 +4,7 @@ import { briefOf } from '../../create/draft';
 import { editDraft, useDraft } from '../../create/draftStore';
 import { withPhoto } from '../../create/lyrics/stanzas';
 import type { Original } from '../../platform/camera';
-import type { Files } from '../../platform/files';
+import { exists, type Files } from '../../platform/files';
 import type { Platform } from '../../platform/platform';
 import type { SongOrder } from '../../storage/records';
 import { keepPhoto } from '../readPhoto';
@@ -54,7 +54,8 @@ export async function reclaimPhoto(
   files: Files,
   { photo, source }: SongOrder,
 ): Promise<SongPhoto | undefined> {
-  if (!photo || !source.mediaPath) {
+  // A crash or a restored backup can leave a job without its file, and it must still be possible to cancel it.
+  if (!photo || !source.mediaPath || !(await exists(files, source.mediaPath))) {
     return undefined;
   }
   const path = newPath();
