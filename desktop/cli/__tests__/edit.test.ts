@@ -77,6 +77,7 @@ test('one line changes, in the text, the song and every stem', () => {
 test('an edit can be edited with an idea, and gets the stems that its parent lacks', async () => {
   const first = edit(song, LINE_2).out;
   const out = path.join(newFolder(), 'edited');
+  const printed = jest.spyOn(console, 'error').mockImplementation();
   const program = new Command();
   addEdit(program);
   await program.parseAsync(
@@ -84,6 +85,9 @@ test('an edit can be edited with an idea, and gets the stems that its parent lac
     { from: 'user' },
   );
 
+  expect(printed).toHaveBeenLastCalledWith(
+    `Line 4 is now: ${linesIn(out)[3].text}`,
+  );
   expect(linesIn(out)[3].text).not.toBe(linesIn(first)[3].text);
   expect(linesIn(out).toSpliced(3, 1)).toEqual(linesIn(first).toSpliced(3, 1));
   expectOnlyLineDiffers(
