@@ -29,6 +29,14 @@ const HEADING = new RegExp(
     '(?:\\d{1,2}|one|two|three|four|five|i{1,3}|iv|vi{0,3}|[一二三四])??' +
     '(?:repeat)?(?:x([1-9])|([1-9])x)?$',
 );
+/** Alone on a line, these may as well be the end of a sentence. */
+const EVERYDAY_HEADING = /^\s*(?:hook|bridge|coda|puente|ponte?)\.?\s*$/i;
+/** Matched against a bracketed line's `wordsKey`. The composer decides where the band plays alone. */
+const DIRECTION = /^(?:instrumental|interlude|fadeout|\w*solo$|break$|end$)/;
+const ROMAN_NUMERALS =
+  'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(
+    ' ',
+  );
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** A rule between stanzas, such as "* * *", counts as a blank line. */
 const BLANK = /^[\s\p{Cf}\p{Pd}*_=~•·]*$/u;
@@ -52,8 +60,8 @@ function readHeading(line: string): Heading | undefined {
   // In square brackets, a heading may go on to say who sings: "[Verse 1: Anna]".
   const label = /^\[([^:\]]*):[^\]]*\]$/.exec(line.trim())?.[1] ?? line;
   const match = HEADING.exec(wordsKey(label.replace('×', 'x')));
-  // "bridge," is the end of a sentence that was wrapped.
-  return match && !/^\s*\p{Ll}.*[,.;!?]\s*$/u.test(line)
+  // "bridge." is the end of a sentence that was wrapped, and "Hook!" is a cry.
+  return match && !/(?:^\s*\p{Ll}.*\.|[,;!?])\s*$/u.test(line)
     ? {
         kind: HEADING_KINDS[match[1]] ?? 'verse',
         times: Number(match[2] ?? match[3] ?? 1),
@@ -61,11 +69,15 @@ function readHeading(line: string): Heading | undefined {
     : undefined;
 }
 
+function isDirection(line: string): boolean {
+  return /^\s*\[.*\]\s*$/.test(line) && DIRECTION.test(wordsKey(line));
+}
+
 function readRows(text: string): Row[] {
   const rows: Row[] = [];
   let gap = 0;
   for (const line of text.replace(/^\uFEFF/, '').split(LINE_END)) {
-    if (!BLANK.test(line)) {
+    if (!BLANK.test(line) && !isDirection(line)) {
       rows.push({ text: line, gap, heading: readHeading(line) });
       gap = 0;
     } else {
@@ -75,11 +87,45 @@ function readRows(text: string): Row[] {
   return rows;
 }
 
-function readStanzas(rows: Row[]): Stanza[] {
-  // In double-spaced text every line has a blank one above it, and only a wider gap parts stanzas.
-  const spacing = rows
+/** In double-spaced text every line has a blank one above it, and only a wider gap parts stanzas. */
+function spacingOf(rows: Row[]): number {
+  return rows
     .slice(1)
     .reduce((least, row) => Math.min(least, row.gap), Infinity);
+}
+
+/** In a text with no other headings, "Bridge" is one only where it opens a stanza. */
+function withEverydayWords(rows: Row[]): Row[] {
+  if (rows.some(row => row.heading && !EVERYDAY_HEADING.test(row.text))) {
+    return rows;
+  }
+  const spacing = spacingOf(rows);
+  return rows.map((row, at) =>
+    row.gap > spacing && rows[at + 1]?.gap === spacing
+      ? row
+      : { ...row, heading: undefined },
+  );
+}
+
+/** Stanzas may be numbered, from the first or the second up to the last. Any other figure is sung. */
+function withoutNumbers(stanzas: Stanza[]): Stanza[] {
+  const numbers = stanzas.map(({ lines }) => {
+    const key = lines.length > 2 ? wordsKey(lines[0]) : '';
+    return Number(key) || ROMAN_NUMERALS.indexOf(key) + 1;
+  });
+  const second = numbers.indexOf(2);
+  const isNumbered = (at: number): boolean => numbers[at] === at - second + 2;
+  return second > 0 && numbers.every((_, at) => at < second || isNumbered(at))
+    ? stanzas.map((stanza, at) =>
+        numbers[at] && isNumbered(at)
+          ? { ...stanza, lines: stanza.lines.slice(1) }
+          : stanza,
+      )
+    : stanzas;
+}
+
+function readStanzas(rows: Row[]): Stanza[] {
+  const spacing = spacingOf(rows);
   const stanzas: Stanza[] = [];
   let chorusOpening: string | undefined;
   for (const { text, gap, heading } of rows) {
@@ -174,7 +220,7 @@ function divideLongStanzas(
 export function splitPoem(text: string): Passage[] {
   const stanzas = [cutAtRefrains, cutIntoQuatrains].reduce(
     divideLongStanzas,
-    readStanzas(readRows(text)),
+    withoutNumbers(readStanzas(withEverydayWords(readRows(text)))),
   );
   const counts = countEach(stanzas.map(stanzaKey));
   const kindOf = (stanza: Stanza): SectionKind =>

@@ -45,6 +45,22 @@ test.each([
   ['double spacing and no wider gaps', POEM.replace(/\n+/g, '\n\n')],
   ['no blank lines', POEM.replaceAll('\n\n', '\n')],
   ['rules between stanzas', POEM.replaceAll('\n\n', '\n* * *\n')],
+  [
+    'numbered stanzas',
+    STANZAS.map((lines, at) => [`${at + 1}.`, ...lines].join('\n')).join(
+      '\n\n',
+    ),
+  ],
+  [
+    'Roman numerals',
+    ['I', 'II', 'III', 'IV']
+      .map((number, at) => [number, ...STANZAS[at]].join('\n'))
+      .join('\n\n'),
+  ],
+  [
+    'directions to the band',
+    `[Instrumental]\n${POEM.replace('\n\n', '\n\n[Guitar solo]\n\n')}\n[End]`,
+  ],
 ])('a poem with %s gives the same passages', (_, text) => {
   expect(splitPoem(text)).toEqual(splitPoem(POEM));
 });
@@ -91,6 +107,19 @@ test('lines that only mention a bridge or a chorus are sung', () => {
   expect(shape('Bridge of sighs\nThe dawn chorus\nbridge,\n❤️')).toEqual([
     'verse 4',
   ]);
+});
+
+test.each([
+  'I walked across the\nBridge\nand hung my coat on the\nHook\nby the door',
+  'Captain\nHook!\nHook!\nwhere is your hand',
+  'Coda\nyou good dog\n\nCoda',
+  'bridge',
+  'I\nam not\nafraid\n\nyou\nare not\nalone',
+  '1\n2\n3\n\n4\n5\n6',
+])('no word of %j is taken for a label', text => {
+  expect(splitPoem(text).flatMap(({ lines }) => lines)).toEqual(
+    text.match(/.+/g),
+  );
 });
 
 test('a long poem with no repeats falls into quatrains', () => {
