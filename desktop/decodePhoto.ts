@@ -13,6 +13,8 @@ import { Problem } from '../src/problem';
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 /** Out of 255. Anything paler would vanish on white. */
 const PALE_INK_LEVEL = 215;
+/** A TIFF's index often comes last, so sharp doesn't recognise one that is cut short. */
+const TIFF_STARTS = ['II*\0', 'MM\0*'];
 const HEIC_BOX_HEAD_BYTES = 16;
 const JPEG_START_BYTES = 2;
 const JPEG_PROFILE_MARKER = 0xffe2;
@@ -37,7 +39,9 @@ export async function decodePhoto(
     if (error instanceof Problem) {
       throw error;
     }
-    const unknown = /unsupported image format|is empty/.test(String(error));
+    const unknown =
+      /unsupported image format|is empty/.test(String(error)) &&
+      !TIFF_STARTS.includes(bytes.toString('latin1', 0, 4));
     throw new Problem(unknown ? 'photo.notAPicture' : 'photo.damaged');
   }
 }

@@ -85,6 +85,9 @@ test.each([
 
 test.each([
   ['WebP', () => flag().webp().toBuffer(), 8],
+  ['still AVIF', () => flag().avif({ effort: 0, quality: 90 }).toBuffer(), 8],
+  ['GIF', () => flag().gif().toBuffer(), 8],
+  ['TIFF', () => flag().tiff({ compression: 'lzw' }).toBuffer(), 8],
   ['16-bit PNG', () => flag().toColourspace('rgb16').png().toBuffer(), 8],
   ['Display P3 JPEG', () => flag().withIccProfile('p3').jpeg().toBuffer(), 8],
   ['Display P3 HEIC', () => HEIC, 8],
@@ -169,6 +172,9 @@ test.each([
   ['progressive JPEG', () => noise().jpeg({ progressive: true }).toBuffer()],
   ['PNG', () => noise().png().toBuffer()],
   ['WebP', () => noise().webp().toBuffer()],
+  ['still AVIF', () => noise().avif({ effort: 0 }).toBuffer()],
+  ['GIF', () => noise().gif({ effort: 1 }).toBuffer()],
+  ['TIFF', () => noise().tiff().toBuffer()],
   ['HEIC', async () => HEIC],
 ])('a %s that is cut short is refused', async (_, make) => {
   const whole = await make();
