@@ -26,6 +26,7 @@ test.each([
   ['St. Paul’s Cathedral', 'St Paul’s Cathedral'],
   ['people on a beach with rocks in the background', 'people on a beach'],
   ['a red and white striped bus on the road', 'a bus on the road'],
+  ['a cat in a small, sunny, and…', 'a cat'],
   ['an space shuttle', 'a space shuttle'],
   ['an apple on a white background', 'an apple'],
   ['a black and white cat in the foreground', 'a black and white cat'],

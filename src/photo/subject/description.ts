@@ -109,5 +109,6 @@ function isJoint(words: string[], at: number): boolean {
     /^(black|white|brown|red|blue|green|yellow|orange|gr[ae]y|pink)$/.test(
       words[at - 1],
     );
-  return JOINTS.has(words[at]) && !joinsColours;
+  const endsList = words[at] === 'and' && words[at - 1].endsWith(',');
+  return JOINTS.has(words[at]) && !joinsColours && !endsList;
 }
