@@ -26,15 +26,12 @@ function painted(
 }
 
 export function resample(image: SkImage, from: Rect, to: Size): SkImage {
-  return painted(to, canvas =>
-    canvas.drawImageRectOptions(
-      image,
-      from,
-      { x: 0, y: 0, ...to },
-      FilterMode.Linear,
-      MipmapMode.Linear,
-    ),
-  );
+  // Skia drops the mipmaps when it draws a rectangle of an image, and fine detail turns to moiré.
+  return painted(to, canvas => {
+    canvas.scale(to.width / from.width, to.height / from.height);
+    canvas.translate(-from.x, -from.y);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  });
 }
 
 export function thumbnail(image: SkImage, maxSide: number): Pixels {
