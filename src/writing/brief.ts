@@ -5,8 +5,10 @@ import type { Tune } from '../music/score/tune';
 import { MOOD_MANNERS } from '../music/styles/moods';
 import { askedStyles } from './askedStyles';
 import type { Cues } from './cues/cues';
+import { ENGLISH } from './cues/en';
 import { cuesOf, languageForSentence } from './language';
 import { findBrand, findName, findQuoted, findRelation } from './names';
+import { inLonghand } from './shorthand';
 import { findPhrase, plainWords } from './words';
 
 export type Brief = {
@@ -63,7 +65,12 @@ function mentions(
   });
 }
 
-function guessFormat(sentence: string, cues: Cues): Format {
+function tidied(typed: string, cues: Cues): string {
+  return cues === ENGLISH ? inLonghand(typed) : typed;
+}
+
+function guessFormat(typed: string, cues: Cues): Format {
+  const sentence = tidied(typed, cues);
   const words = plainWords(sentence);
   const named = cues.formats.find(([, phrases]) =>
     mentions(words, phrases, cues),
@@ -102,14 +109,14 @@ export function guessAnswer(
   const cues = cuesOf(sentence, language);
   switch (format) {
     case 'jingle15':
-      return [findBrand(sentence, cues), findQuoted(sentence)]
+      return [findBrand(tidied(sentence, cues), cues), findQuoted(sentence)]
         .filter(Boolean)
         .join(', ');
     case 'striking':
       return findQuoted(sentence);
     case 'forSomeone':
     case 'lullaby':
-      return findName(sentence, cues);
+      return findName(tidied(sentence, cues), cues);
     default:
       return '';
   }

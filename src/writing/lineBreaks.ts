@@ -15,6 +15,9 @@ const BREAK_COST = {
   afterLeaningWord: 25,
 };
 
+/** Its full stop ends no sentence. */
+const TITLE = /^(?:mrs?|ms|dr|st|prof)\.$/i;
+
 /** What one character takes to sing, in English words. */
 const WORTH = { hanzi: 0.55, kanji: 0.7, kana: 0.38, hangul: 0.5 };
 
@@ -67,6 +70,9 @@ export function breakIntoLines(text: string, language: Language): string[] {
     /^[!?:;»।]/.test(word) || trailingWords.includes(trimPunctuation(word));
 
   function costOfBreakBefore(at: number): number {
+    if (at < words.length && TITLE.test(words[at - 1])) {
+      return BREAK_COST.afterLeaningWord;
+    }
     if (at === words.length || /[.!?…。！？।]["”’」]?$/.test(words[at - 1])) {
       return BREAK_COST.sentenceEnd;
     }

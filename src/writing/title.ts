@@ -11,8 +11,14 @@ import {
   unquote,
 } from './words';
 
+/** As in "# Home" or "- Home". */
+const LIST_MARK = /^\s*[#>*•–-]+\s+/;
+
 export function titleFromLine(line: string, language: Language): string {
-  const [opening = ''] = breakIntoLines(unquote(line), language);
+  const [opening = ''] = breakIntoLines(
+    unquote(line.replace(LIST_MARK, '')),
+    language,
+  );
   const words = typedWords(opening);
   const wasCut = plainWords(opening).length < plainWords(line).length;
   while (

@@ -34,6 +34,12 @@ test('a sentence breaks between its phrases', () => {
   );
 });
 
+test('a title stays with its name', () => {
+  expect(
+    sentenceAsLyrics(guessBrief('thanks Mrs. Bell for a great year')),
+  ).toContain('Mrs. Bell');
+});
+
 test.each([
   ['lullaby', 'Mia', 'sleep well\nMia'],
   ['striking', 'Lights out', 'Lights out\nsleep well'],
