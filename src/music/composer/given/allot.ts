@@ -53,9 +53,11 @@ export function allot(
   const notesOf = (run: number[]): Note[] => run.flatMap(at => phrases[at]);
   const nextRun = (notes: number, least = 1): number[] => {
     const run: number[] = [];
-    while (run.length < least || notesOf(run).length < notes) {
+    for (let held = 0; run.length < least || held < notes;) {
       const along = start - again + order.length + run.length;
-      run.push(again + (along % (phrases.length - again)));
+      const index = again + (along % (phrases.length - again));
+      run.push(index);
+      held += phrases[index].length;
     }
     return run;
   };

@@ -23,7 +23,10 @@ const STEPS: Record<Role, number[]> = {
 const TRITONE = 6;
 /** Each for the share of notes that have the fault. */
 const COSTS = { outOfRange: 6, tritone: 12, restless: 1 };
+/** A tune that answers a fifth higher leans on the dominant throughout. */
+const AT_THE_FIFTH = { steps: 4, cost: 0.3 };
 const CHANCE = 0.35;
+const WIDEST_JOIN_SEMITONES = 7;
 
 const pitchAt = (tessitura: Tessitura, degree: number): number =>
   pitchOf(tessitura, SCALES[tessitura.mode], degree);
@@ -68,7 +71,12 @@ export function chooseSteps(
     const tritones = movesOf(pitches).map(move =>
       Math.abs(move) === TRITONE ? COSTS.tritone : 0,
     );
-    return mean(faults) + mean(tritones) + random.between(0, CHANCE);
+    return (
+      mean(faults) +
+      mean(tritones) +
+      (steps === AT_THE_FIFTH.steps ? AT_THE_FIFTH.cost : 0) +
+      random.between(0, CHANCE)
+    );
   });
 }
 
@@ -82,14 +90,21 @@ function tonicNear(tessitura: Tessitura, pitch: number): number {
   );
 }
 
-/** Of the ways to sing a last phrase, takes the one that ends nearest a tonic, and walks its last notes there. */
+/** Of the ways to sing a last phrase, takes the one that follows `before` and ends nearest a tonic, and walks its last notes there. */
 export function bentHome(
   tessitura: Tessitura,
   ways: readonly Note[][],
+  before = ways[0][0],
 ): Note[] {
   const endOf = (notes: Note[]): number => notes.at(-1)!.pitchMidi;
-  const notes = cheapest(ways, way =>
-    Math.abs(tonicNear(tessitura, endOf(way)) - endOf(way)),
+  const notes = cheapest(
+    ways,
+    way =>
+      Math.abs(tonicNear(tessitura, endOf(way)) - endOf(way)) +
+      Math.max(
+        0,
+        Math.abs(way[0].pitchMidi - before.pitchMidi) - WIDEST_JOIN_SEMITONES,
+      ),
   );
   const tonic = tonicNear(tessitura, endOf(notes));
   if (tonic === endOf(notes)) {

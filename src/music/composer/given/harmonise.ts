@@ -36,7 +36,7 @@ const RESTING_ROOTS: Record<Mode, number[]> = {
 const FIFTHS = [5, 7];
 const SHORTEST_CHORD_SEC = 0.7;
 const TRIAD = 3;
-/** The note that a chord is struck with counts this many times its length. */
+/** A note that a chord is struck with, or that ends a phrase, counts this many times its length. */
 const STRUCK_WEIGHT = 1.8;
 
 const COSTS = {
@@ -50,6 +50,7 @@ const COSTS = {
   changeByFifth: 0.1,
   changeInBar: 0.45,
   heldOverBar: 0.25,
+  heldOverTwoBars: 0.8,
   secondaryChord: 0.12,
   restlessEnding: 0.5,
   offProgression: 0.15,
@@ -119,18 +120,17 @@ export function* harmoniseMelody(
   const slotOf = (note: Note): number =>
     Math.floor((note.beat + Math.min(note.beats / 2, 1)) / slot) * slot;
   const landing = closes ? slotOf(notes.at(-1)!) : Infinity;
-  const endings = notes
-    .filter(
-      ({ beat, beats: length }, at) => beat + length !== notes[at + 1]?.beat,
-    )
-    .map(slotOf);
+  const isEnding = (at: number): boolean =>
+    notes[at].beat + notes[at].beats !== notes[at + 1]?.beat;
+  const endings = notes.filter((_, at) => isEnding(at)).map(slotOf);
   const { mode } = tessitura;
 
   const costsAt = (start: number): number[] => {
-    const heard = notes.flatMap(({ beat, beats: length, pitchMidi }) => {
+    const heard = notes.flatMap(({ beat, beats: length, pitchMidi }, at) => {
       const share =
         (Math.min(start + slot, beat + length) - Math.max(start, beat)) / slot;
-      const weight = share * (beat <= start ? STRUCK_WEIGHT : 1);
+      const weight =
+        share * (beat <= start || isEnding(at) ? STRUCK_WEIGHT : 1);
       const tone = modulo(pitchMidi - tessitura.home, 12);
       return share > 0 ? [{ tone, weight }] : [];
     });
@@ -157,8 +157,9 @@ export function* harmoniseMelody(
   const cameFrom: number[][] = [];
   for (let start = slot; start < beats; start += slot) {
     const onBar = start % metre.beatsPerBar === 0;
+    const onTwoBars = start % (2 * metre.beatsPerBar) === 0;
     const [hold, change] = onBar
-      ? [COSTS.heldOverBar, 0]
+      ? [COSTS[onTwoBars ? 'heldOverTwoBars' : 'heldOverBar'], 0]
       : [0, COSTS.changeInBar];
     const before = totals;
     const ways = approaches.map((costs, to) =>

@@ -21,14 +21,12 @@ function closed(
   lastPhraseLength: number,
 ): Note[] {
   const ending = notes.slice(-lastPhraseLength);
-  const body = notes.slice(0, -lastPhraseLength);
-  return [
-    ...shifted(tessitura, body, steps),
-    ...bentHome(tessitura, [
-      shifted(tessitura, ending, steps),
-      ...(body.length > 2 * ending.length ? [ending] : []),
-    ]),
+  const body = shifted(tessitura, notes.slice(0, -lastPhraseLength), steps);
+  const ways = [
+    shifted(tessitura, ending, steps),
+    ...(body.length > 2 * ending.length ? [ending] : []),
   ];
+  return [...body, ...bentHome(tessitura, ways, body.at(-1))];
 }
 
 export function* setPartsToTune(
