@@ -25,8 +25,7 @@ export type Draft = {
   /** What the user brought: a sentence, or a whole poem. */
   text: string;
   photo?: SongPhoto;
-  /** The melody that the user brought, and its recording. */
-  /** A job with a photo keeps the tune but not its recording, so one that is cancelled gives back no `path`. */
+  /** The melody that the user brought, and its recording. A cancelled job that had a photo too gives back only the melody. */
   hum?: { tune: Tune; path?: string };
   chosen: Partial<
     Pick<Brief, 'format' | 'styleId' | 'mood' | 'language' | 'voiceId'>

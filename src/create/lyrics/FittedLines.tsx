@@ -45,7 +45,7 @@ function FittedLines({
   return (
     <View role="list" style={largeText ? styles.spaced : styles.lines}>
       {fit.lines.map(({ text, syllables, notes, warning }, index) => (
-        <View key={index} role="listitem">
+        <View key={index} role="listitem" style={styles.lines}>
           <View accessible style={!largeText && styles.row}>
             <Text
               type={brief ? 'note' : 'writing'}
