@@ -1,5 +1,5 @@
 /** A choice among styles or singers: a row for each, with a button that plays a few bars of it. */
-import { use } from 'react';
+import { use, useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -54,13 +54,15 @@ function Row({ option, chosen, onChoose }: RowProps): ReactElement {
   const largeText = useLargeText();
   const { id, isReady, error, play, stop } = use(AuditionContext)!;
   const isOn = id === value && !error;
+  // No sound outlasts the button that stops it.
+  useEffect(() => () => stop(value), [stop, value]);
   return (
     <View style={styles.frame}>
       <View style={largeText ? styles.stack : styles.row}>
         <Touchable
           label={t(isOn ? 'stop' : 'play', { name: label })}
           aria-busy={isOn && !isReady}
-          onPress={() => (isOn ? stop() : play(value, excerpt))}
+          onPress={() => (isOn ? stop(value) : play(value, excerpt))}
           style={styles.button}
         >
           {isOn && !isReady ? (

@@ -1,6 +1,6 @@
 /** Lets the choices inside it be heard, one at a time. The sound stops when it leaves the screen. */
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { createContext, useState } from 'react';
+import { createContext, useCallback, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useServices } from '../navigation/servicesContext';
 import { player } from '../player/playerStore';
@@ -15,7 +15,8 @@ type Audition = {
   isReady: boolean;
   error: Error | null;
   play(id: string, excerpt: Excerpt): void;
-  stop(): void;
+  /** Does nothing if it is another choice's turn. */
+  stop(id: string): void;
 };
 
 export const AuditionContext = createContext<Audition | null>(null);
@@ -35,7 +36,10 @@ export function Auditions({ children }: { children: ReactNode }): ReactElement {
       : skipToken,
     gcTime: 0,
   });
-  const stop = (): void => setTurn(undefined);
+  const stop = useCallback(
+    (id: string) => setTurn(now => (now?.id === id ? undefined : now)),
+    [],
+  );
   const audition: Audition = {
     id: turn?.id,
     isReady: path !== undefined,
@@ -59,8 +63,8 @@ export function Auditions({ children }: { children: ReactNode }): ReactElement {
           uri={files.uri(path)}
           paused={false}
           onPosition={() => {}}
-          onInterrupted={stop}
-          onEnd={stop}
+          onInterrupted={() => stop(turn.id)}
+          onEnd={() => stop(turn.id)}
           onError={() =>
             setTurn({ ...turn, failure: new Problem('audition.unplayable') })
           }

@@ -12,8 +12,9 @@ import { proposalFromLyrics } from '../writing/fromLyrics';
 import { COUPLETS } from './couplets';
 
 const SEED = 1;
-/** It opens on its hook, so nobody waits through an intro. */
-const FORMAT = 'shortVideo';
+/** A short video opens on its hook, so nobody waits through an intro. A hook is never rapped. */
+const SUNG = { format: 'shortVideo', kind: 'chorus' } as const;
+const RAPPED = { format: 'full', kind: 'verse' } as const;
 
 export type Excerpt = Pick<
   Brief,
@@ -40,14 +41,16 @@ export function singerExcerpt({ id, language }: Voice): Excerpt {
 }
 
 export async function composeExcerpt(excerpt: Excerpt): Promise<Score> {
-  const kind = findStyle(excerpt.styleId)?.melody.rap ? 'verse' : 'chorus';
+  const { format, kind } = findStyle(excerpt.styleId)?.melody.rap
+    ? RAPPED
+    : SUNG;
   const proposal = await proposalFromLyrics(
     {
       ...excerpt,
       sentence: '',
       answer: '',
-      format: FORMAT,
-      durationSec: LENGTHS[FORMAT].min,
+      format,
+      durationSec: LENGTHS[format].min,
     },
     [{ kind, lines: COUPLETS[excerpt.language] }],
     SEED,

@@ -4,11 +4,17 @@ import { keyAndVoiceFor, tempoFor } from '../music/composer/given/defaults';
 import { naturalLength } from '../music/composer/length';
 import { loadPronouncer } from '../music/lyrics/pronouncer';
 import { createRandom } from '../music/random';
-import { keyName, parseKey, type Mode } from '../music/score/key';
+import { keyName, parseKey, type Key, type Mode } from '../music/score/key';
 import type { Passage, Proposal } from '../music/score/proposal';
-import { defaultVoice, findVoice, voicesFor } from '../music/singer/voices';
+import {
+  defaultVoice,
+  findVoice,
+  voicesFor,
+  type Voice,
+} from '../music/singer/voices';
 import { findStyle } from '../music/styles/catalogue';
 import { MOOD_MANNERS } from '../music/styles/moods';
+import type { Style } from '../music/styles/style';
 import { Problem } from '../problem';
 import type { Brief } from './brief';
 import { givenWords } from './givenWords';
@@ -26,6 +32,21 @@ const TONICS: Record<Mode, readonly string[]> = {
 /** The part of a style's tempo range that is left to chance; the mood decides the rest. */
 const TEMPO_CHANCE = 0.25;
 const LULLABY_MOST_PACE = 0.3;
+
+/** The user's choice, or else the style's own singer, unless a given tune lies better for another. */
+export function singerFor(
+  { language, tune, voiceId }: Brief,
+  { vocal }: Style,
+  key?: Key,
+): Voice {
+  const usual = defaultVoice(language, vocal.register, vocal.breathiness);
+  return (
+    findVoice(voiceId ?? '') ??
+    (tune
+      ? keyAndVoiceFor(tune, [usual, ...voicesFor(language)], key).voice
+      : usual)
+  );
+}
 
 export async function proposalFromLyrics(
   brief: Brief,
@@ -45,19 +66,11 @@ export async function proposalFromLyrics(
     (1 - TEMPO_CHANCE) *
       Math.min(pace, format === 'lullaby' ? LULLABY_MOST_PACE : 1) +
     TEMPO_CHANCE * random.next();
-  const usual = defaultVoice(
-    language,
-    style.vocal.register,
-    style.vocal.breathiness,
-  );
-  const chosen = findVoice(brief.voiceId ?? '');
-  const { key, voice } = tune
-    ? keyAndVoiceFor(
-        tune,
-        chosen ? [chosen] : [usual, ...voicesFor(language)],
-        parseKey(fixed.key ?? ''),
-      )
-    : { key: { tonic, mode }, voice: usual };
+  const fixedKey = parseKey(fixed.key ?? '');
+  const voice = singerFor(brief, style, fixedKey);
+  const key = tune
+    ? keyAndVoiceFor(tune, [voice], fixedKey).key
+    : { tonic, mode };
   const song = {
     title:
       brief.title?.trim() ||

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AudibleChoices } from '../../audition/AudibleChoices';
 import { singerExcerpt } from '../../audition/excerpts';
-import { defaultVoice, voicesFor } from '../../music/singer/voices';
+import { voicesFor } from '../../music/singer/voices';
 import { findStyle } from '../../music/styles/catalogue';
 import { Labelled } from '../../ui/Labelled';
 import type { Brief } from '../../writing/brief';
+import { singerFor } from '../../writing/fromLyrics';
 import { choose } from '../draftStore';
 
 export function SingerPicker({ brief }: { brief: Brief }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'create.music' });
-  const register = findStyle(brief.styleId)?.vocal.register ?? 'higher';
+  const style = findStyle(brief.styleId);
   return (
     <Labelled label={t('singer')}>
       <AudibleChoices
@@ -21,7 +22,7 @@ export function SingerPicker({ brief }: { brief: Brief }): ReactElement {
           label: t(`registers.${voice.register}`, { name: voice.name }),
           excerpt: singerExcerpt(voice),
         }))}
-        value={brief.voiceId ?? defaultVoice(brief.language, register).id}
+        value={style && singerFor(brief, style).id}
         onChange={voiceId => choose({ voiceId })}
       />
     </Labelled>

@@ -38,7 +38,9 @@ export function searchStyles(query: string): Style[] {
     text.split(/[ -]/).some((_, at, words) => opens(words.slice(at).join('')));
   return [
     ...new Set([
-      ...STYLES.filter(({ name }) => opens(name)),
+      ...STYLES.filter(({ name }) => opens(name)).sort(
+        (a, b) => a.name.length - b.name.length,
+      ),
       ...STYLES.filter(({ name }) => matches(name)),
       ...STYLES.filter(({ keywords }) => keywords.some(matches)),
       ...namedFamilies().flatMap(({ name, styles }) =>

@@ -1,4 +1,4 @@
-/** Music: style, mood, singer, language, length and quality, each already set to a guess. */
+/** Music: style, mood, language, singer, length and quality, each already set to a guess. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Auditions } from '../../audition/Auditions';
@@ -25,7 +25,6 @@ export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
         value={brief.mood}
         onChange={mood => choose({ mood })}
       />
-      <SingerPicker brief={brief} />
       <Chips
         label={t('create.music.language')}
         options={SUNG_LANGUAGES.map(value => ({
@@ -38,6 +37,7 @@ export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
           choose({ language, voiceId: undefined })
         }
       />
+      <SingerPicker brief={brief} />
       <LengthField draft={draft} brief={brief} errors={errors} />
       <Chips
         label={t('create.music.quality')}
