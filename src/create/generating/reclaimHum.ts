@@ -1,6 +1,6 @@
 /** A job's hum, copied for a draft, since cancelling the job deletes its own recording. */
 import { newHumPath } from '../../hum/screens/draftHum';
-import type { Files } from '../../platform/files';
+import { exists, type Files } from '../../platform/files';
 import type { SongOrder } from '../../storage/records';
 import type { Draft } from '../draft';
 
@@ -8,7 +8,12 @@ export async function reclaimHum(
   files: Files,
   { proposal: { tune }, source }: SongOrder,
 ): Promise<Draft['hum']> {
-  if (!tune || source.kind !== 'hum' || !source.mediaPath) {
+  if (
+    !tune ||
+    source.kind !== 'hum' ||
+    !source.mediaPath ||
+    !(await exists(files, source.mediaPath))
+  ) {
     return tune && { tune };
   }
   const path = await newHumPath(files, 'wav');
