@@ -5,7 +5,7 @@ import type { Chart, Playing } from '../chart';
 import { atOrAbove, classOf, nearest, OCTAVE } from '../pitches';
 import { accompany, strike, type Hit } from './comping';
 
-/** How far the last root draws the next one away from the part's centre, from 0 to 1. */
+/** How far the line draws the next root away from the part's centre, from 0 to 1. */
 const FOLLOWING = 0.3;
 
 /** The sizes that a passing degree comes in, in semitones, the usual one first. */
@@ -17,16 +17,11 @@ const PASSING_DEGREES: Record<string, readonly number[]> = {
 
 /** A note next to the coming root, on the side that the line comes from. */
 function approach(
-  { changes, scale, stretch }: Chart,
+  { scale }: Chart,
   hit: Hit,
   from: number,
-  target: (bass: number) => number,
+  goal: number,
 ): number | undefined {
-  const next = changeAt(changes, hit.beat + stretch);
-  if (next.bass === hit.chord.bass) {
-    return undefined;
-  }
-  const goal = target(next.bass);
   const side = Math.sign(from - goal) || -1;
   return [side, 2 * side, -side, -2 * side]
     .map(step => goal + step)
@@ -50,8 +45,17 @@ export function playBass(chart: Chart, player: Bassist): Playing {
   const { centre } = player;
   let root = centre;
   let last = centre;
-  const target = (bass: number): number =>
-    nearest(bass, centre + FOLLOWING * (root - centre));
+  /** The root that the line has made its approach to. */
+  let goal: number | undefined;
+
+  function leadOn(hit: Hit): number | undefined {
+    const { bass } = changeAt(chart.changes, hit.beat + chart.stretch);
+    if (bass === hit.chord.bass) {
+      return undefined;
+    }
+    goal = nearest(bass, centre + FOLLOWING * (last - centre));
+    return approach(chart, hit, last, goal);
+  }
 
   function pitchOf(hit: Hit): number {
     const fifth = atOrAbove(hit.chord.fifth, root);
@@ -71,7 +75,7 @@ export function playBass(chart: Chart, player: Bassist): Playing {
         return passingNote(chart, hit, root) - (last < root ? OCTAVE : 0);
       case 'a':
       case 'c':
-        return approach(chart, hit, last, target) ?? nearFifth;
+        return leadOn(hit) ?? nearFifth;
       default:
         return root;
     }
@@ -79,7 +83,11 @@ export function playBass(chart: Chart, player: Bassist): Playing {
 
   return accompany(chart, player, hit => {
     if (hit.arrives) {
-      root = target(hit.chord.bass);
+      root = nearest(
+        hit.chord.bass,
+        goal ?? centre + FOLLOWING * (root - centre),
+      );
+      goal = undefined;
     }
     last = hit.arrives ? root : pitchOf(hit);
     return strike(hit, [last]);

@@ -58,8 +58,8 @@ export const AMAPIANO: Style = {
       {
         role: 'bass',
         sound: SYNTH_BASSES.logDrum,
-        channel: { gainDb: 1.5 },
-        centre: 38,
+        channel: { gainDb: 3.5 },
+        centre: 36,
         plays: {
           0: 'x - . .',
           1: 'X-.. . ...x ..x. | . . ...x .5..',
@@ -86,7 +86,7 @@ export const AMAPIANO: Style = {
       {
         role: 'bass',
         sound: SYNTH_BASSES.subBass,
-        channel: { gainDb: 0 },
+        channel: { gainDb: -4 },
         centre: 33,
         touch: 'tie',
         plays: { 3: HELD },

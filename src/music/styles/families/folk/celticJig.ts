@@ -32,7 +32,7 @@ export const CELTIC_JIG: Style = {
       {
         role: 'drums',
         sound: KITS.percussion,
-        channel: { gainDb: 0.5, highPassHz: 50, lowPassHz: 3500 },
+        channel: { gainDb: 2, highPassHz: 90, lowPassHz: 3500 },
         plays: {
           1: { floorTom: 'x . x .', lowTom: '..o x.o ..o x.o' },
           3: { floorTom: 'X x X x', lowTom: '.oo ..o .oo .ox' },
