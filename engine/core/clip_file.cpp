@@ -91,7 +91,7 @@ Clip readClip(const std::filesystem::path& path) {
 }
 
 ClipReader::ClipReader(const std::filesystem::path& path) : file_(path) {
-  Header header;
+  Header header{};
   file_.read(0, std::as_writable_bytes(std::span(&header, 1)));
   frames_ = header.frames;
   channels_ = header.channels;
