@@ -1,8 +1,9 @@
-/** From what `linnet make` was given to an order. An option outranks the sentence, and the sentence the photo. */
+/** From what `linnet make` was given to an order. An option outranks the sentence, the sentence the lyrics, and those the photo. */
 import { i18n } from '../../src/i18n';
 import { splitPoem } from '../../src/music/lyrics/passages';
 import { loadPronouncer } from '../../src/music/lyrics/pronouncer';
 import { newSeed } from '../../src/music/random';
+import { MAX_SENTENCE_LENGTH } from '../../src/music/score/limits';
 import type { Passage, Quality } from '../../src/music/score/proposal';
 import type { Tune } from '../../src/music/score/tune';
 import type { PhotoReading } from '../../src/photo/readPhoto';
@@ -18,7 +19,7 @@ import {
 import type { Picture } from '../../src/platform/images';
 import { Problem } from '../../src/problem';
 import type { SongOrder } from '../../src/storage/records';
-import type { Brief } from '../../src/writing/brief';
+import { guessMood, type Brief } from '../../src/writing/brief';
 import { proposalFromLyrics, type Fixed } from '../../src/writing/fromLyrics';
 import { wordsForTune } from '../../src/writing/onTune';
 import { languageForLyrics } from '../../src/writing/language';
@@ -102,7 +103,10 @@ export async function writeOrder(
     format,
     answer,
     title: choices.title ?? (offer?.lyrics && offer.title),
-    mood,
+    mood:
+      mood ??
+      guessMood(text, language) ??
+      guessMood((given ?? '').slice(0, MAX_SENTENCE_LENGTH), language),
     language:
       given === undefined
         ? language
