@@ -14,19 +14,20 @@ const WORDS =
     ' ',
   );
 
-const lines = fc
-  .array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 12 })
-  .map(words => words.join(' '));
-const passages = fc.array(
-  fc.record({
-    kind: fc.constantFrom('verse', 'chorus', 'verse', ...SECTION_KINDS),
-    lines: fc.array(lines, { minLength: 1, maxLength: 5 }),
-  }),
-  { minLength: 1, maxLength: 4 },
-);
-export const proposals = fc.constantFrom(...FORMATS).chain(format =>
-  fc
-    .record({
+/** What a user might ask for, with lyrics drawn from `words`. The length may be left open. */
+export function requestsOf(words) {
+  const lines = fc
+    .array(fc.constantFrom(...words), { minLength: 1, maxLength: 12 })
+    .map(drawn => drawn.join(' '));
+  const passages = fc.array(
+    fc.record({
+      kind: fc.constantFrom('verse', 'chorus', 'verse', ...SECTION_KINDS),
+      lines: fc.array(lines, { minLength: 1, maxLength: 5 }),
+    }),
+    { minLength: 1, maxLength: 4 },
+  );
+  return fc.constantFrom(...FORMATS).chain(format =>
+    fc.record({
       format: fc.constant(format),
       answer: fc.constantFrom('', 'Anna'),
       styleId: fc.constantFrom(...STYLES.map(({ id }) => id)),
@@ -39,9 +40,11 @@ export const proposals = fc.constantFrom(...FORMATS).chain(format =>
         passages,
         lines.map(line => [{ kind: 'verse', lines: [line] }]),
       ),
-    })
-    .map(proposalWith),
-);
+    }),
+  );
+}
+
+export const proposals = requestsOf(WORDS).map(proposalWith);
 
 const PITCHES = 'G3 A3 B3 C4 D4 E4 F4 F#4 G4 A4'.split(' ');
 const LENGTH_MARKS = [

@@ -1,4 +1,5 @@
 /** What the languages that are read by rule from Latin letters have in common. */
+import { wordSet } from './rewrite';
 import { unplaced, unstressed, type Sound } from './sounds';
 import { checkLength, tokensOf, type Token } from './tokens';
 
@@ -23,10 +24,16 @@ export type Alphabetic = {
   soundOut(word: string): Sound[];
 };
 
-export type ReadWord = { token: Token; sounds: Sound[] };
+/** `lastWord` is the last that is said for the token: "one" for "21". */
+export type ReadWord = { token: Token; sounds: Sound[]; lastWord: string };
 
 export function withoutAccents(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '');
+}
+
+/** Finds each of some words from its spelling without accents. */
+export function byPlainSpelling(words: string): Map<string, string> {
+  return new Map([...wordSet(words)].map(word => [withoutAccents(word), word]));
 }
 
 export function plainLetter(letter: string): string {
@@ -38,7 +45,7 @@ function readPart(written: string, language: Alphabetic): Sound[] {
   const sayAll = (words: string): Sound[] =>
     unplaced(words.split(' ').flatMap(word => soundOut(word)));
   // "Amooor" is "amor".
-  const word = written.replace(/([^flst])\1{2,}/g, '$1');
+  const word = written.replace(/([^flst'])\1{2,}/g, '$1');
   const respelling = respellings.get(word);
   if (respelling) {
     return sayAll(respelling);
@@ -66,15 +73,20 @@ export function readWords(line: string, language: Alphabetic): ReadWord[] {
     checkLength(token);
     const { spelling } = token;
     if (!(spelling.match(/[^ -~£€¥₹₩°⁄]/g) ?? []).every(isOwn)) {
-      return { token, sounds: [] };
+      return { token, sounds: [], lastWord: spelling };
     }
     if (/^[\p{L}'.]+$/u.test(spelling)) {
-      return { token, sounds: readPart(spelling, language) };
+      return {
+        token,
+        sounds: readPart(spelling, language),
+        lastWord: spelling,
+      };
     }
     const parts = language.sayFigures(spelling).match(/\p{L}+/gu) ?? [];
     return {
       token,
       sounds: unplaced(parts.flatMap(part => readPart(part, language))),
+      lastWord: parts.at(-1) ?? '',
     };
   });
 }

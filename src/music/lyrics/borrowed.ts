@@ -17,7 +17,7 @@ export type Accent = {
   simple?: { codas: string; vowelAfter(consonant: string): string };
 };
 
-export const LATIN_RUN = /\p{Script=Latin}[\p{Script=Latin}'.]*/u;
+export const LATIN_RUN = /[a-zß-ɏḀ-ỿ][a-zß-ɏḀ-ỿ'.]*/;
 
 const ONSET = /^([^^ŋ][ʰʲ]?)?[jw]?$/;
 

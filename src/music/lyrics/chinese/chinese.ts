@@ -18,8 +18,8 @@ import { pinyinSound } from './pinyin';
 import { chineseWords, simplified } from './words';
 
 const RUN = new RegExp(
-  `(${FIGURE_RUN.source})|(${LATIN_RUN.source})|\\p{Script=Han}+|[^'\\d\\p{Script=Han}]+`,
-  'gu',
+  `(${FIGURE_RUN.source})|(${LATIN_RUN.source})|[^ -ɏḀ-ỿ]+`,
+  'g',
 );
 /** Two of anything is 两. */
 const MEASURE_WORD = /[个只天年次岁点位本颗朵条杯双周遍句首份张]/;

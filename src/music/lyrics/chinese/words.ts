@@ -2,6 +2,9 @@
 import packed from '../../../../assets/dictionaries/zh.json';
 import { entriesAt, valueOf } from '../sortedLines';
 
+/** By themselves, these belong to the word before. */
+const ENDINGS = '的了着子们吗呢吧啊呀';
+
 /** Every character keeps its place. */
 export function simplified(text: string): string {
   return text.replace(
@@ -16,7 +19,11 @@ export function chineseWords(text: string): [from: number, to: number][] {
   for (let from = 0; from < text.length; from = words.at(-1)![1]) {
     const [character] = text.slice(from, from + 2);
     const known = entriesAt(packed.words, text, from).at(-1);
-    words.push([from, known?.to ?? from + character.length]);
+    const start =
+      from > 0 && !known && ENDINGS.includes(character)
+        ? words.pop()![0]
+        : from;
+    words.push([start, known?.to ?? from + character.length]);
   }
   return words;
 }

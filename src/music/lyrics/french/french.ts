@@ -11,7 +11,7 @@ import { soundOut } from './letterRules';
 const LINKING_WORDS =
   wordSet(`les des mes tes ses ces nos vos leurs aux un aucun mon ton son on en
   nous vous ils elles dans sans sous chez très plus bien rien tout quand dont est sont ont suis
-  deux trois vingt cent quelques plusieurs quels quelles autres petit petits petites grand grands
+  deux trois vingt vingts cent cents quelques plusieurs quels quelles autres petit petits petites grand grands
   grandes gros beaux belles bons bonnes vieux doux chers chères jolis jolies nouveaux mauvais`);
 const LINKING_SOUNDS = wordTable('s z, x z, z z, t t, d t, n n');
 
@@ -61,6 +61,21 @@ const FRENCH: Alphabetic = {
   },
 };
 
+/** The t of "a-t-il" has no syllable of its own, and opens the next word. */
+function withLinkingT(words: ReadWord[]): ReadWord[] {
+  return words.filter(({ token }, index) => {
+    const next = words[index + 1];
+    const between =
+      next && token.line.slice(token.places[0], next.token.places[0]);
+    if (!/^t[-‐‑]$/i.test(between) || !takesLink(next)) {
+      return true;
+    }
+    next.token.places[0] = token.places[0];
+    next.sounds[0].onset = 't';
+    return false;
+  });
+}
+
 function takesLink({ token, sounds }: ReadWord): boolean {
   return /^[jwy]?$/.test(sounds[0]?.onset) && !UNLINKED.test(token.spelling);
 }
@@ -70,14 +85,16 @@ function dropMuteE(sounds: Sound[]): void {
   sounds.at(-1)!.coda += onset;
 }
 
-function link({ token, sounds }: ReadWord, next: ReadWord): void {
-  const word = token.spelling.replace(/.*'/, '');
+function link({ token, sounds, lastWord }: ReadWord, next: ReadWord): void {
+  const word = lastWord.replace(/.*'/, '');
   const last = sounds.at(-1)!;
   const isInverted =
     /^[-‐‑]/.test(token.line.slice(token.places.at(-1))) &&
-    /^(ils?|elles?|on|y|en)$/.test(next.token.spelling);
+    /^(ils?|elles?|on|y|en|être)$/.test(next.token.spelling);
   if (/^[sd]ix$/.test(word)) {
     last.coda = 'z';
+  } else if (word === 'bon') {
+    Object.assign(last, { vowel: 'ɔ', coda: 'n' });
   } else if (
     (LINKING_WORDS.has(word) || isInverted) &&
     LINKING_SOUNDS.has(word.at(-1)!) &&
@@ -92,18 +109,20 @@ function link({ token, sounds }: ReadWord, next: ReadWord): void {
 
 export const french: Pronouncer = {
   words: line =>
-    readWords(line, FRENCH).map((word, index, words) => {
+    withLinkingT(readWords(line, FRENCH)).map((word, index, words) => {
       const { token, sounds } = word;
       const next = words[index + 1];
       if (!runsOn(token, next?.token)) {
         // Before a pause it is sung only where the word can't close without it: "table", "ombre".
         if (endsInMuteE(sounds) && sounds.at(-1)!.onset.length < 2) {
           dropMuteE(sounds);
+        } else if (token.spelling === 'tous') {
+          sounds[0].coda = 's';
         }
       } else if (sounds.length > 0 && takesLink(next)) {
         link(word, next);
       } else if (/^([sd]ix|huit)$/.test(token.spelling)) {
-        sounds[0].coda = '';
+        sounds[0].coda = /^(huit|neuf)$/.test(next.lastWord) ? 'z' : '';
       }
       return wordOf(token, sounds);
     }),

@@ -21,8 +21,8 @@ const rewrite = rewriter('aeiouyàâéèêëîïôùûüœ', [
   [/o[nm](?!V|[nmh])/, 'ɔ̃'], [/u(n(?!V|[nh])|m(?=b))/, 'œ̃'], [/um$/, 'ɔm'],
   [/(eu|œu|oeu)(?=[rlfvnpb]|gl)/, 'œ'], [/e[uû]|œu?|oeu/, 'ø'],
   [/(?<![bcdfgptv][lr])ou(?=[aéèêi]|e(?!s?$|nt$|r[aoe]))/, 'w'], [/o[uùûo]/, 'u'],
-  [/(?<=[bcdfgptv][lr])i(?=[aéèo]|e(?!s?$|nt$|r[aoe]))/, 'ij'], [/[iïy](?=[aâéèêou]|e(?!s?$|nt$|ment|r[ao]))/, 'j'],
-  [/u(?=[iy])|(?<![bcdfgptv][lr])u(?=[aéè]|e(?!s?$|nt$|r[ao]))/, '^y'], [/(?<=u)y(?=V)/, 'ij'],
+  [/(?<=u)y(?=V)|(?<=[bcdfgptv][lr])i(?=[aéèo]|e(?!s?$|nt$|r[aoe]))/, 'ij'], [/[iïy](?=[aâéèêou]|e(?!s?$|nt$|ment|r[ao]))/, 'j'],
+  [/u(?=[iy])|(?<![bcdfgptv][lr])u(?=[aéè]|e(?!s?$|nt$|r[ao]))/, '^y'],
   [/[iîïy]|ee/, 'i'], [/[uûùü]/, 'y'], [/ô|o(?=[stp]?s?$|sV|tion)/, 'o'], [/o/, 'ɔ'], [/[aàâ]/, 'a'],
   [/é/, 'e'], [/[èêë]/, 'ɛ'], [/(?<=^r)e(?=ss)|e(?=([^x]|[bcdfgptv][lr]|[cpt]h|gn)V)/, 'ə'], [/e/, 'ɛ'],
 
@@ -45,7 +45,7 @@ const IRREGULAR =
   hop ɔp, pop pɔp, cet sɛt, tabac taba, porc pɔʁ, estomac ɛstɔma, donc dɔ̃k, respect ʁɛspɛ, aspect aspɛ,
   instinct ɛ̃stɛ̃, compte kɔ̃tə, compter kɔ̃te, comptent kɔ̃tə, parfum paʁfœ̃, écho eko, dessus dəsy,
   dessous dəsu, examen ɛɡzamɛ̃, ennemi ɛnəmi, amen amɛn, gaz ɡaz, jean ʒɑ̃, jeanne ʒanə, emma ɛma,
-  inès inɛs, agnès aɲɛs, anaïs anais, david david, alex alɛks, max maks, félix feliks, kevin kevin,
+  inès inɛs, agnès aɲɛs, anaïs anais, david david, alex alɛks, max maks, félix feliks, kevin kevin, kévin kevin,
   poêle pwalə, oignon ɔɲɔ̃, oh o, ho o, eh e, ok ɔke, okay ɔke, baby bebi, yeah jɛ, love lɔv, you ju,
   happy api, john dʒɔn, jazz dʒaz, blues bluz, weekend wikɛnd, end ɛnd, foot fut, internet ɛ̃tɛʁnɛt`);
 

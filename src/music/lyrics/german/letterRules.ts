@@ -3,7 +3,7 @@ import { rewriter, wordTable, type Rule } from '../rewrite';
 import { syllabify, unplaced, type Sound } from '../sounds';
 
 /** A vowel is long before h, ß or one consonant, and before the b or g of a stem with its ending. */
-const LONG = '(h(?!V)|(?=ß|h|[^x]?(V|$)|[bg](s?t|s$)))';
+const LONG = '(h(?!V)|(?=ß|h|[^x]?(V|$)|[bg](s?t|s$)|gn|tm))';
 const VOWELS = wordTable(
   'a ɑː a, e eː ɛ, i iː ɪ, o oː ɔ, u uː ʊ, ä ɛː ɛ, ö øː œ, [üy] yː y',
 );
@@ -42,6 +42,9 @@ const IRREGULAR =
   vorbei foː^ɐbˈI, hinaus hɪnˈWs, hinein hɪnˈIn, hinauf hɪnˈWf, heraus hɛʁˈWs, herein hɛʁˈIn,
   herum hɛʁˈʊm, zurück ʦuːʁˈyk, zusammen ʦuːzˈamən, zuhause ʦuːhˈWzə, zuerst ʦuːˈeː^ɐst,
   zufrieden ʦuːfʁˈiːdən, allein alˈIn, vielleicht fiːlˈIçt, sofort zoːfˈɔ^ɐt, sogar zoːɡˈɑː, egal eːɡˈɑːl,
+  abenteuer ˈɑːbəntYɐ, häuschen hˈYsçən, mäuschen mˈYsçən, etwas ˈɛtvas, unendlich ʊnˈɛntlɪç, april apʁˈɪl,
+  august Wɡˈʊst, september zɛptˈɛmbɐ, oktober ɔktˈoːbɐ, november noːvˈɛmbɐ, dezember deːʦˈɛmbɐ,
+  sowohl zoːvˈoːl, soweit zoːvˈIt, öffent ˈœfənt, modern moːdˈɛ^ɐn, person pɛ^ɐzˈoːn, persön pɛ^ɐzˈøːn,
   obwohl ɔpvˈoːl, jedoch jeːdˈɔx, einander Inˈandɐ, lebendig leːbˈɛndɪç, musik muːzˈiːk,
   melodie meːloːdˈiː, fantasie fantazˈiː, magie maɡˈiː, energie eːnɛ^ɐɡˈiː, harmonie hamoːnˈiː,
   familie famˈiːljə, ferien fˈeːʁjən, natur natˈuː^ɐ, natür natˈyː^ɐ, minute miːnˈuːtə,

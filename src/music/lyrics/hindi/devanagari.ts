@@ -51,7 +51,7 @@ export function devanagariPhones(word: string): Piece[] {
     if (said !== '\u0303') {
       phones.push(...splitPhones(said).map(phone => ({ said: phone, at })));
     } else if (last && isNucleus(last.said)) {
-      last.said = last.said[0].replace('ə', 'ʌ') + said;
+      last.said = last.said[0].replace('ə', 'ʌ').replace('ʊ', 'u') + said;
     }
   }
   dropSchwas(phones);

@@ -44,7 +44,7 @@ const rewriteTyped = rewriter('aeiou', [
 ]);
 
 const borrow = borrower({
-  phones: `ɑ ɔː, æ ɛː, ɔ ɔː, W aː^ʊ, I aː^ɪ, ɛ eː, ɜɹ ʌɾ, A eː, i iː, O oː, Y ɔː^ɪ, u uː,
+  phones: `ɑ ɔː, æ ɛː, ɔ ɔː, W aːʋ, I aːj, ɛ eː, ɜɹ ʌɾ, A eː, i iː, O oː, Y ɔːj, u uː,
     t ʈ, d ɖ, θ tʰ, ð d, v ʋ, w ʋ, ʧ c, ʤ ɟ, ʒ z, ɹ ɾ`,
 });
 

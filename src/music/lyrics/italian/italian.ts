@@ -4,8 +4,8 @@ import { readWords, type Alphabetic } from '../alphabetic';
 import { figureReader } from '../figures';
 import type { Pronouncer } from '../pronouncer';
 import { rewriter, wordSet, wordTable, type Piece } from '../rewrite';
-import { stressFromEnd, syllabify, type Sound } from '../sounds';
-import { wordOf } from '../tokens';
+import { stressFromEnd, stressOnly, syllabify, type Sound } from '../sounds';
+import { wordOf, type Token } from '../tokens';
 import { stressedSyllable, withAccent } from './stress';
 
 // prettier-ignore
@@ -14,7 +14,7 @@ const rewrite = rewriter('aeiouàèéìòóù', [
   [/gli(?=V)|gl(?='?[iì])/, 'ʎ'], [/(?<=V)gn/, 'ɲɲ'], [/gn/, 'ɲ'],
   [/gi(?=V)|g(?=g?[eièéì])|^j/, 'ʤ'], [/g/, 'ɡ'], [/ph|f/, 'f'], [/x/, 'ks'],
   [/(?<=V)(?<!^sta)s(?=V)|s(?=[bdglmnrv])/, 'z'], [/s/, 's'],
-  [/^z(?!ucc|itt)|(?<=^(m[eè]|a|ori)z?|i)z(?=z?(ur|on))|(?<=^m[eè]z?|roman|pran)z/, 'ʣ'], [/z/, 'ʦ'],
+  [/^z(?!ucc|itt)|(?<=^az?)z(?=z?ur)|(?<=(^m[eè]|..i)z?|roman|pran)z(?!io)/, 'ʣ'], [/z/, 'ʦ'],
   [/n(?=[cg][^eièéì]|[kq])/, 'ŋ'], [/n/, 'n'], [/(?<=r)r/, 'ɾ'], [/r/, 'r'], [/b/, 'b'], [/d/, 'd'],
   [/l/, 'l'], [/m/, 'm'], [/p/, 'p'], [/t/, 't'], [/v/, 'v'], [/w/, 'w'], [/j|y(?=V)/, 'j'],
 
@@ -89,7 +89,21 @@ const ITALIAN: Alphabetic = {
   soundOut,
 };
 
+/** A keyboard with no accents gives "perche'" for "perché". */
+function hasTypedAccent({ line, spelling, places }: Token): boolean {
+  return (
+    /[aeiou]$/.test(spelling) &&
+    /['’`´]/.test(line.charAt(places.at(-1)!)) &&
+    !/(^|\s)['‘]/.test(line.slice(0, places[0]))
+  );
+}
+
 export const italian: Pronouncer = {
   words: line =>
-    readWords(line, ITALIAN).map(({ token, sounds }) => wordOf(token, sounds)),
+    readWords(line, ITALIAN).map(({ token, sounds }) =>
+      wordOf(
+        token,
+        hasTypedAccent(token) ? stressOnly(sounds, sounds.length - 1) : sounds,
+      ),
+    ),
 };

@@ -1,8 +1,8 @@
 /** Italian writes its stress only on a last syllable. These say when it is not on the one before. */
-import { withoutAccents } from '../alphabetic';
+import { byPlainSpelling } from '../alphabetic';
 
 /** Stems, without their last vowel, with the accent that a dictionary would give them. */
-const STEMS = `
+const ACCENTED = byPlainSpelling(`
 àbit àcid àlber àlit àngel ànim ànatr àquil àrab àrid àsin àttim àtom àugur àvid bàlsam bàrbar
 brìvid càlic càmer càndid càpit càrcer cèlebr céner chiàcchier còdic còller còmod cómpit
 consìder crédit cùmul débol dècim dèdic dèmon desìder diàlog diffìcil dìssero dódic dòllar dòmin
@@ -21,22 +21,16 @@ sovràn anziàn quotidiàn cristiàn americàn milàn invàn villàn toscàn per
 volér potér dovér vedér tenér cadér piacér godér temér sedér rimanér tacér parér valér ottenér
 accadér sincér leggèr sevèr intér davvér mistèr primavèr frontièr richiàm legàm esàm regàl
 allegrì armonì bugì compagnì energì fantasì follì fotografì gelosì magì malinconì malattì marì
-lucì sofì mattì melodì nostalgì pazzì poesì polizì simpatì sinfonì ironì periferì ferrovì manì
+lucì sofì melodì nostalgì pazzì poesì polizì simpatì sinfonì ironì periferì ferrovì manì
 agonì euforì filosofì teorì utopì scì addì oblì mormorì fruscì pendì ronzì paùr baùl aiùt
-bèn èr èss èsser prèg tèmp sèmpr brèv vècchi spècchi mègli pèggi lègg mèzz pèzz sètt adèss spéss
+aère cièl idè poèt dòrm piòv tròv bèn èr èss èsser prèg tèmp sèmpr brèv vècchi spècchi mègli pèggi lègg mèzz pèzz sètt adèss spéss
 stéss quést quéll stéll capéll déntr méntr sénz vérd cérc férm strétt détt trént còs ròs
 pòc pòch còr òr tesòr mòd nòv òcch òcchi òggi dònn nònn nòstr vòstr pòss tròpp vòlt fòrz còrp
-pòrt ricòrd stòri glòri memòri piòggi giòi vògli fògli sótt rótt fórs giórn ritórn intórn`;
-
-const ACCENTED = new Map(
-  STEMS.trim()
-    .split(/\s+/)
-    .map(stem => [withoutAccents(stem), stem]),
-);
+pòrt ricòrd stòri glòri memòri piòggi giòi vògli fògli sótt rótt fórs giórn ritórn intórn`);
 
 const THIRD_FROM_END = new RegExp(
   `(${[
-    '[aiu]bil[ei]|evol[ei]|(issim|esim)[aeio]|[aiu][gd]+in[ei]|(olog|ograf|ometr)[aio]',
+    '[aiu]bil[ei]|evol[ei]|(issim|esim)[aeio]|([aiu]g+|ud)in[ei]|(olog|ograf|ometr)[aio]',
     '[aeiou].*[^aeiou]i(c[aio]|che)|[aeiou].*[^u]ol[aeio]',
     // Verbs: "cantano", "vivere", "fossero", and those that carry a pronoun, as "guardami".
     '[aeiou].*(ano|[^u]ono)|[aeiou].*[^i]ere|gliere|(bb|ss)ero',
@@ -64,5 +58,5 @@ export function stressedSyllable(word: string): number {
     return 3;
   }
   // "Sarai", and words that a poet has clipped: "amor", "andiam".
-  return /([aeou]i|[aeio][rlnm])$/.test(own) ? 1 : 2;
+  return /([aeou]i|[aeiou][rlnm])$/.test(own) ? 1 : 2;
 }

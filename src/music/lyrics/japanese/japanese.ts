@@ -19,6 +19,9 @@ import { morphemesOf, type Morpheme } from './morphemes';
 /** No word starts with these. */
 const TRAILING = /^([ンッーァィゥェォャュョ]|$)/;
 
+/** In 運命(さだめ), the brackets say what is sung. */
+const GLOSSED = /[一-鿿々]{1,8}(?=[(（][ぁ-ゖー]+[)）])/g;
+
 const borrow = borrower({
   phones: `ɑ o, æ a, ʌ a, ə a, ɔ o, W aɯ, I ai, ɛ e, ɜɹ a, A ei, ɪ i, O o, Y oi, ʊ ɯ, u ɯ,
     f ɸ, v b, w β, l ɾ, ɹ ɾ, ʧ ʨ, ʤ ʥ, ʃ ɕ, ʒ ʥ, θ s, ð ʣ`,
@@ -92,12 +95,16 @@ function readPhrase(token: Token, phrase: Morpheme[]): Word[] {
 
 export const japanese: Pronouncer = {
   words: line =>
-    tokensOf(line).flatMap(token => {
-      for (const { 0: run, index } of token.spelling.matchAll(/[ -\u024f]+/g)) {
-        checkLength(sliceToken(token, index!, index! + run.length));
-      }
-      return phrasesOf(morphemesOf(token.spelling)).flatMap(phrase =>
-        readPhrase(token, phrase),
-      );
-    }),
+    tokensOf(line.replace(GLOSSED, kanji => ' '.repeat(kanji.length))).flatMap(
+      token => {
+        for (const { 0: run, index } of token.spelling.matchAll(
+          /[ -\u024f]+/g,
+        )) {
+          checkLength(sliceToken(token, index!, index! + run.length));
+        }
+        return phrasesOf(morphemesOf(token.spelling)).flatMap(phrase =>
+          readPhrase(token, phrase),
+        );
+      },
+    ),
 };

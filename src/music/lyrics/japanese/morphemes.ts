@@ -15,7 +15,7 @@ const COSTS = {
 };
 const LINE_END = 0;
 
-const LATIN = new RegExp(LATIN_RUN.source, 'uy');
+const LATIN = new RegExp(LATIN_RUN.source, 'y');
 const KATAKANA = /[ァ-ヶ][ァ-ヶー]{1,23}/y;
 const KANA = /[ぁ-ゖァ-ヶー'][ぁぃぅぇぉゃゅょァィゥェォャュョ]?/y;
 /** These belong to the kana before them. */
@@ -89,6 +89,25 @@ function cheapestBefore(steps: Step[], wordClass: number): [Step, number] {
   return best;
 }
 
+/** 々 repeats the word before it, and the う of 行こう only draws that word out. */
+function echoOf(
+  written: string,
+  { leans }: Morpheme,
+  before?: Morpheme,
+): Partial<Morpheme> {
+  if (/^[々ゝゞヽヾ]$/.test(written)) {
+    return {
+      leans: 'back',
+      reading: before?.reading?.slice(written === '々' ? 0 : -1),
+    };
+  }
+  return written === 'う' &&
+    leans === 'back' &&
+    /[オコゴソトノボモヨョロ]$/.test(before?.reading ?? '')
+    ? { reading: 'ー' }
+    : {};
+}
+
 export function morphemesOf(text: string): Morpheme[] {
   const endingAt: Step[][] = [
     [{ wordClass: LINE_END, cost: 0, to: 0, total: 0 }],
@@ -117,5 +136,14 @@ export function morphemesOf(text: string): Morpheme[] {
       leans: leaning === '<' ? 'back' : leaning === '>' ? 'forward' : undefined,
     });
   }
-  return morphemes.reverse();
+  return morphemes
+    .reverse()
+    .map((morpheme, index, all) => ({
+      ...morpheme,
+      ...echoOf(
+        text.slice(morpheme.from, morpheme.to),
+        morpheme,
+        all[index - 1],
+      ),
+    }));
 }

@@ -7,6 +7,8 @@ const FINALS =
   ' ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'.split(
     ' ',
   );
+/** After one syllable, 의 is mostly part of a noun, unless that syllable is one of these. */
+const POSSESSIVE = /(..|[나너그저꿈별밤봄빛삶꽃달])의$/;
 const FIRST_BLOCK = '가'.charCodeAt(0);
 
 // The teacher speaks Hindi, so the symbols are Hindi's: its full vowels are long, and its voiced,
@@ -68,7 +70,7 @@ export function soundOut(blocks: string): Sound[] {
     const vowel =
       part.vowel !== 'ɯi' || (blocks[at] === '의' && at === 0)
         ? part.vowel
-        : blocks.slice(at) === '의'
+        : blocks.slice(at) === '의' && POSSESSIVE.test(blocks)
           ? 'eː'
           : 'iː';
     const [, glide, held] = /^([jw]|ɯ(?=i)|)(.*)/.exec(vowel)!;

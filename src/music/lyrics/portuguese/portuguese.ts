@@ -1,6 +1,6 @@
 /** Portuguese as it is sung in Brazil. */
 import { toCardinal, toOrdinal } from 'n2words/pt-PT';
-import { readWords, withoutAccents, type Alphabetic } from '../alphabetic';
+import { byPlainSpelling, readWords, type Alphabetic } from '../alphabetic';
 import { figureReader } from '../figures';
 import type { Pronouncer } from '../pronouncer';
 import { rewriter, wordSet, wordTable } from '../rewrite';
@@ -34,39 +34,41 @@ const rewrite = rewriter('aeiouáàâãéêíóôõúü', [
 
 const ONSET = /^([pbfkɡ][lɾ]|[tdv]ɾ|[^^ŋw])[jw]?$/;
 
-/** Words whose stressed vowel is open, or closed against the pattern below, with an accent to say so. */
-const ACCENTED = new Map(
-  [
-    ...wordSet(`éla déla néla aquéla éssa néssa déssa ésta nésta désta éra éram quéro quér espéro espéra
-    primavéra mulhér qualquér tivér quisér pudér viér fizér léve léva néve bréve déve péle péde péço pédra
-    péga entréga cégo séte déz vélho vélha proméssa conhéce paréce acontéce esquéce amanhéce coméça alégre
-    agóra hóra embóra fóra chóra móra adóro adóra auróra demóra senhóra melhór maiór menór piór redór
-    suór póde pódem pósso nósso nóssa vóz nóve nóva nóvos ólha ólhos jóga lógo róda móda módo tóca tóque
-    rósa gósto gósta cósta respósta chóve nóta bóla escóla vióla vólto acórda acórdo córda fórma mórre
-    córre idéia estréia platéia jóia estrêla pêla pêlo cabêlo gêlo modêlo pesadêlo pôrto confôrto vêrde`),
-  ].map(word => [
-    withoutAccents(word.replace('ç', '_')).replace('_', 'ç'),
-    word,
-  ]),
-);
+/**
+ * Words whose stressed vowel is open, or closed against the pattern below, with an accent to say so,
+ * and then words that are often typed without their own.
+ */
+const ACCENTED =
+  byPlainSpelling(`éla déla néla aquéla éssa néssa déssa ésta nésta désta éra éram quéro quér espéro espéra
+  primavéra mulhér qualquér tivér quisér pudér viér fizér léve léva néve bréve déve péle péde péço pédra
+  péga entréga cégo séte déz vélho vélha proméssa conhéce paréce acontéce esquéce amanhéce coméça alégre
+  agóra hóra embóra fóra chóra móra adóro adóra auróra demóra senhóra melhór maiór menór piór redór
+  suór póde pódem pósso nósso nóssa vóz nóve nóva nóvos ólha ólhos jóga lógo róda móda módo tóca tóque
+  rósa gósto gósta cósta respósta chóve nóta bóla escóla vióla vólto acórda acórdo córda fórma mórre
+  córre idéia estréia platéia jóia estrêla pêla pêlo cabêlo gêlo modêlo pesadêlo pôrto confôrto vêrde
+  dórme mólha cêsta
+  você mãe mamãe amanhã manhã irmã também ninguém alguém além parabéns até céu café música está só`);
 const OPEN_VOWEL =
   /e(?=(l[ao]|r[tnvs][aeo]|rra|sta)s?$|l$)|o(?=(rt[aeo]|sa|lta)s?$|sos$|l$)/;
 
-function withAccent(word: string): string {
-  const singular = word.endsWith('s') && ACCENTED.get(word.slice(0, -1));
-  return (
-    ACCENTED.get(word) ??
-    (singular
-      ? `${singular}s`
-      : /[áâéêíóôú]/.test(word)
-        ? word
-        : word.replace(OPEN_VOWEL, vowel => (vowel === 'e' ? 'é' : 'ó')))
-  );
+function withAccent(typed: string): string {
+  const word = typed
+    .replace(/(?<=..)cao$/, 'ção')
+    .replace(/(?<=.)ao(?=s?$)/, 'ão');
+  const plain = word.replace('ç', 'c');
+  const singular = plain.endsWith('s') && ACCENTED.get(plain.slice(0, -1));
+  if (ACCENTED.has(plain) || singular) {
+    return ACCENTED.get(plain) ?? `${singular}s`;
+  }
+  return /[áâéêíóôú]/.test(word)
+    ? word
+    : word.replace(OPEN_VOWEL, vowel => (vowel === 'e' ? 'é' : 'ó'));
 }
 
-function soundOut(word: string): Sound[] {
+function soundOut(typed: string): Sound[] {
+  const word = withAccent(typed);
   return stressFromEnd(
-    syllabify(rewrite(withAccent(word)), ONSET),
+    syllabify(rewrite(word), ONSET),
     /(([^ãõ][eo]|a|y)s?|[ae]m|ens|ah)$/.test(word) ? 2 : 1,
   );
 }

@@ -1,6 +1,6 @@
 /** Spanish, whose spelling shows its sounds and its stress. */
 import { toCardinal, toOrdinal } from 'n2words/es-ES';
-import { readWords, type Alphabetic } from '../alphabetic';
+import { byPlainSpelling, readWords, type Alphabetic } from '../alphabetic';
 import { figureReader } from '../figures';
 import type { Pronouncer } from '../pronouncer';
 import { rewriter, wordSet, wordTable } from '../rewrite';
@@ -22,6 +22,14 @@ const rewrite = rewriter('aeiouáéíóúü', [
   [/á/, 'ˈa'], [/é/, 'ˈe'], [/í/, 'ˈi'], [/ó/, 'ˈo'], [/ú/, 'ˈu'],
   [/a/, 'a'], [/e/, 'e'], [/[iy]/, 'i'], [/o/, 'o'], [/[uü]/, 'u'],
 ]);
+
+/** Words that are often typed without the accent that they need. */
+const ACCENTED =
+  byPlainSpelling(`día días mía mío río frío tía tío alegría todavía melodía fantasía había
+  quería tenía maría lucía sofía país aquí allí ahí así allá acá mamá papá bebé café josé también después
+  jamás además detrás adiós música mágico último lágrimas pájaro árbol ángel fácil difícil será`);
+/** So are "canción" and "corazón", unlike verbs such as "cantaron". */
+const STRESSED_LAST = /([^r]on|[^aeiounsyh]|[aeiou]y|[^a]h)$/;
 
 const ONSET = /^([pbfkɡ][lɾ]|[td]ɾ|[^^])?[jw]?$/;
 const SOFTENED: Record<string, string> = { b: 'β', d: 'ð', ɡ: 'ɣ' };
@@ -55,8 +63,8 @@ const SPANISH: Alphabetic = {
     ),
   soundOut: word =>
     stressFromEnd(
-      syllabify(rewrite(word), ONSET),
-      /([aeiouns]|[^aeiou]y|ah)$/.test(word) ? 2 : 1,
+      syllabify(rewrite(ACCENTED.get(word) ?? word), ONSET),
+      STRESSED_LAST.test(word) ? 1 : 2,
     ),
 };
 
