@@ -45,6 +45,17 @@ async function untilRecorded(app: App, seconds: number) {
     .toBeGreaterThanOrEqual(seconds);
 }
 
+async function untilPlayedBack(app: App) {
+  await expect(app.button('Stop playing')).toBeVisible();
+  await expect
+    .poll(() =>
+      app.page
+        .locator('video')
+        .evaluate((sound: HTMLVideoElement) => sound.currentTime),
+    )
+    .toBeGreaterThan(0.5);
+}
+
 async function startRecording(app: App) {
   await app.press('Create');
   await app.press('Hum');
@@ -60,14 +71,7 @@ test('a hum is played back as notes, and becomes the melody of a song', async ({
   await untilRecorded(app, WHOLE_HUM_SEC);
   await app.press('Stop');
   await expect(page.getByText('15 notes · G major').last()).toBeVisible();
-  await expect(app.button('Stop playing')).toBeVisible();
-  await expect
-    .poll(() =>
-      page
-        .locator('video')
-        .evaluate((sound: HTMLVideoElement) => sound.currentTime),
-    )
-    .toBeGreaterThan(0.5);
+  await untilPlayedBack(app);
 
   await app.press('Use tune');
   await app.field('A sentence or a poem').fill('a short video about the sea');
@@ -162,7 +166,7 @@ for (const { name, fontScale, options } of LOOKS) {
       await untilRecorded(app, 4);
       await inspect('recording');
       await app.press('Stop');
-      await expect(app.button('Use tune')).toBeVisible();
+      await untilPlayedBack(app);
       await inspect('notes');
       await app.press('Use tune');
       await app.button('Remove tune').scrollIntoViewIfNeeded();

@@ -62,7 +62,9 @@ export function FoundTune({ tune, playAtOnce }: Props): ReactElement {
   return (
     <>
       <View>
-        <Text tone="secondary">{detailsOf(tune).join(' · ')}</Text>
+        <Text type="mono" tone="secondary">
+          {detailsOf(tune).join(' · ')}
+        </Text>
         {playing && path && (
           <Playback
             ref={handle}

@@ -67,6 +67,7 @@ export function LiveDrawing({ moments }: { moments: Moment[] }): ReactElement {
   return (
     <View
       accessible
+      tabIndex={0}
       role="img"
       aria-label={t('hum.live')}
       onLayout={onLayout}
@@ -100,5 +101,5 @@ export function LiveDrawing({ moments }: { moments: Moment[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 2 * SPACE.xxl, maxHeight: 8 * SPACE.xxl },
+  frame: { flexGrow: 1, minHeight: 3 * SPACE.xxl, maxHeight: 8 * SPACE.xxl },
 });

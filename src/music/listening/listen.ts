@@ -20,7 +20,7 @@ const SILENT_DB = -60;
 /** Of the frames within this of the loudest, a tune gives a pitch to at least this share. */
 const NOISE = { withinDb: 15, pitchedShare: 0.2 };
 /** The tracker needs a few periods to find a pitch, so a note is a little longer than its frames. */
-const FRINGE = framesIn(0.02);
+const FRINGE = framesIn(0.03);
 
 function refuseUnlessTune({ levelsDb }: PitchTrack, notes: Plateau[]): void {
   const loudest = Math.max(...levelsDb);

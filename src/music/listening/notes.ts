@@ -24,11 +24,11 @@ const FAINT_DB = 12;
 const NEAR_SEC = 0.08;
 
 /** Either a step of this many semitones, or a dip this deep, parts two notes that are held for long. */
-const CLEAR_STEP = 0.8;
+const CLEAR_STEP = 0.85;
 const CLEAR_DIP_DB = 4;
 /** Long is this many times what is usual in the tune, or this time in a slow one. */
 const LONG_SHARE = 1.1;
-const LONG_SEC = 0.3;
+const LONG_SEC = 0.23;
 /** Shorter notes need more of both, and neither counts for more than this many times its clear size. */
 const MOST_FROM_STEP = 3;
 const MOST_FROM_DIP = 5;

@@ -16,7 +16,7 @@ const STEPS_PER_SEMITONE = 4;
 /** In semitones: a frame this far off costs no more for being further. */
 const FARTHEST = 1.5;
 /** In semitones times frames: what a new plateau must save. */
-const COST_OF_CHANGE = 4.5;
+const COST_OF_CHANGE = 3;
 const FRAMES_PER_SLICE = 100;
 
 function findSyllables(pitches: number[], dips: number[]): Syllable[] {

@@ -8,6 +8,9 @@ import type { Recorder } from '../recorder';
 /** Android's source without gain control or noise suppression, which takes a held note for noise. */
 const VOICE_RECOGNITION = 6;
 
+/** Hermes has it, though React Native's types leave it out. */
+declare function atob(base64: string): string;
+
 function samplesOf(base64: string): Int16Array {
   const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
   return new Int16Array(bytes.buffer);
