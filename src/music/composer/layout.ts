@@ -72,7 +72,7 @@ function capacity(
     stanzas[0].lyrics.length <= SENTENCE.lines;
   return Math.min(
     lingers ? SENTENCE.mostSyllables : MOST_SYLLABLES,
-    1 + Math.floor((beats - tail * (hurried ? 1 : 2)) / gap),
+    1 + Math.floor(Math.max(0, beats - tail * (hurried ? 1 : 2)) / gap),
   );
 }
 

@@ -41,7 +41,10 @@ export function cuesOf({ text, words, featured }: Lyric): Cue[] {
         stressed,
         endsWord,
         pause:
-          endsWord && /[,;:.!?…–—]/.test(text.slice(word.to, nextWord?.from)),
+          endsWord &&
+          /[,;:.!?…–—，、；：。！？।]/.test(
+            text.slice(word.to, nextWord?.from),
+          ),
         consonants: coda.length + (next?.onset.length ?? 0),
         word,
         wordIndex,
