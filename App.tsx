@@ -1,5 +1,9 @@
 /** The whole app. Each entry point hands it the adapters of its platform. */
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
@@ -17,6 +21,9 @@ const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+// With the default timer, a second tap can arrive before its button has heard that the first is at work.
+notifyManager.setScheduler(notify => Promise.resolve().then(notify));
 
 export function App({ platform }: { platform: Platform }): ReactElement {
   const dark = useIsDark();

@@ -50,3 +50,18 @@ test('a job that a crash cut off finishes after the restart, and joins the list'
   await page.goto('/');
   await expect(app.button(/^Sailors, .*, 0:15$/)).toBeVisible(PATIENT);
 });
+
+test('two quick taps on Generate start one job', async ({ app, page }) => {
+  await holdCalls(page, /engine\.sing/);
+  await app.button('Generate').evaluate(async (button: HTMLElement) => {
+    // On a busy phone the second tap is handled after the first one's promises, but before any timer.
+    button.click();
+    for (let turn = 0; turn < 20; turn++) {
+      await Promise.resolve();
+    }
+    button.click();
+  });
+  await expect(page.getByText('Singing')).toBeVisible(PATIENT);
+  await app.press('Back');
+  await expect(app.button(/^Sailors/)).toHaveCount(1);
+});
