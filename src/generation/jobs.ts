@@ -170,10 +170,12 @@ export async function openJobs(
       if (jobOf(id).state !== 'failed') {
         return;
       }
-      // A damaged checkpoint may be why it failed.
-      await files.remove(checkpointFolder(id));
       show(id, { stage: 'composing', progress: 0, error: null });
-      await enqueue(id);
+      // A damaged checkpoint may be why it failed.
+      await Promise.all([
+        inTurn(() => files.remove(checkpointFolder(id))),
+        enqueue(id),
+      ]);
     },
     async pause() {
       away = true;

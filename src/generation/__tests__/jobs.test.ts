@@ -151,6 +151,21 @@ test('a failed job keeps its order and its reason, and can be tried again', asyn
   expect(await jobEnded(jobs, job.id)).toMatchObject({ state: 'done' });
 });
 
+test('a job that is cancelled just after a retry stays cancelled', async () => {
+  const home = newFolder();
+  const { jobs } = await servicesAt(home, platform => ({
+    ...platform,
+    engine: { ...platform.engine, sing: () => Promise.reject(new Error()) },
+  }));
+  const { id } = await jobs.start(anOrder());
+  await jobEnded(jobs, id);
+
+  await Promise.all([jobs.retry(id), jobs.retry(id), jobs.cancel(id)]);
+
+  expect(jobs.store.getState().jobs[id].state).toBe('cancelled');
+  expect(songFiles(home)).toEqual([]);
+});
+
 test('too little space is refused with the amount needed, before anything is stored', async () => {
   const { jobs } = await servicesAt(newFolder(), platform => ({
     ...platform,
