@@ -2,7 +2,8 @@
 import type { Brief } from './brief';
 import { holdsPhrase, plainWords, typedWords, unquote } from './words';
 
-const AFTER_BRAND = /[,:;\n]|\s[-–]\s|—|(?=["“])|(?<=\p{L}{4}[.!])\s/u;
+const AFTER_BRAND =
+  /[,:;，、：\n]|\s[-–]\s|—|(?=["“「«„])|(?<=\p{L}{4}[.!])\s/u;
 
 /** In the order that they are sung: a jingle ends on its brand. */
 export function givenWords({

@@ -5,7 +5,7 @@ import {
   languageOf,
   LATIN_LANGUAGES,
   letterCount,
-} from '../photo/page/language';
+} from '../music/lyrics/language';
 import { SUNG_LANGUAGES } from '../music/lyrics/pronouncer';
 import { LANGUAGES, type Language } from '../music/score/proposal';
 import { findVoice } from '../music/singer/voices';

@@ -2,7 +2,7 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Language } from '../../../src/music/score/proposal';
 import { sum } from '../../../src/photo/page/geometry';
-import { languageOf } from '../../../src/photo/page/language';
+import { languageOf } from '../../../src/music/lyrics/language';
 import type { TextBox } from '../../../src/platform/recognition';
 import { chooseReader, isLatin, type Read, type Reader } from './chooseReader';
 import type { Grey } from './grey';

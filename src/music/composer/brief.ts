@@ -44,7 +44,7 @@ function namesIn({
   if (format === 'full' || format === 'shortVideo') {
     return [];
   }
-  const [brand] = answer.trim().split(/[,:;.!–—]| - /);
+  const [brand] = answer.trim().split(/[,:;.!–—，、：]| - /);
   const names =
     format === 'striking'
       ? [answer]
@@ -56,6 +56,14 @@ function namesIn({
 
 function endOfName(words: Word[], name: string): number {
   const spellings = words.map(({ text }) => bare(text));
+  // In Chinese, Japanese and Korean, a name shares its word with what follows.
+  if (/[\u1100-\u11ff\u3040-\u9fff]/.test(spellings.join(''))) {
+    const start = spellings.join('').lastIndexOf(name);
+    const owners = spellings.flatMap((word, at) =>
+      word.split('').map(() => at),
+    );
+    return start < 0 ? -1 : owners[start + name.length - 1];
+  }
   for (let last = words.length - 1; last >= 0; last--) {
     let run = '';
     for (let first = last; first >= 0 && run.length < name.length; first--) {

@@ -4,7 +4,7 @@ import type { Size } from '../../platform/images';
 import type { TextBox } from '../../platform/recognition';
 import { readColumns } from './columns';
 import { findHeadings } from './headings';
-import { languageOf } from './language';
+import { languageOf } from '../../music/lyrics/language';
 import { level } from './level';
 import { type Run, textOf, type TextRange } from './run';
 import { joinColumns, splitAtGaps } from './stanzas';

@@ -136,14 +136,8 @@ export function morphemesOf(text: string): Morpheme[] {
       leans: leaning === '<' ? 'back' : leaning === '>' ? 'forward' : undefined,
     });
   }
-  return morphemes
-    .reverse()
-    .map((morpheme, index, all) => ({
-      ...morpheme,
-      ...echoOf(
-        text.slice(morpheme.from, morpheme.to),
-        morpheme,
-        all[index - 1],
-      ),
-    }));
+  return morphemes.reverse().map((morpheme, index, all) => ({
+    ...morpheme,
+    ...echoOf(text.slice(morpheme.from, morpheme.to), morpheme, all[index - 1]),
+  }));
 }

@@ -1,6 +1,6 @@
 /** Which of the ten languages a text is in: by its script, and among the Latin ones by its words. */
 import { detect } from 'tinyld/light';
-import type { Language } from '../../music/score/proposal';
+import type { Language } from '../score/proposal';
 
 export const LATIN_LANGUAGES: Language[] = ['en', 'es', 'fr', 'de', 'it', 'pt'];
 
