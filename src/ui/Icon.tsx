@@ -36,6 +36,7 @@ const PATHS = {
   pencil: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',
   play: 'M8 5v14l11-7z',
   previous: 'M18 6v12l-9.5-6zM6 6v12',
+  stop: 'M6.5 6.5h11v11h-11z',
   subtract: 'M5 12h14',
   up: 'M6 15l6-6 6 6',
   wave: 'M4 10v4M8 6v12M12 9v6M16 4v16M20 10v4',
