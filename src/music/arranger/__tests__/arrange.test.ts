@@ -15,7 +15,7 @@ import { findStyle, STYLES } from '../../styles/catalogue';
 import { cutIntoClips } from '../clips';
 
 /** Each property has a seed of its own, so between them they meet nearly every style. */
-let seed = 0;
+let properties = 0;
 
 function forAnyScore(check) {
   const choices = fc.record({
@@ -40,7 +40,7 @@ function forAnyScore(check) {
         await check(score, await play(score));
       },
     ),
-    { seed: ++seed, numRuns: 25 },
+    { seed: ++properties, numRuns: 25 },
   );
 }
 
