@@ -18,6 +18,8 @@ export function rewriter(
     rules
       .map(([{ source }]) => `(${source.replace(/\((?!\?)/g, '(?:')})`)
       .join('|')
+      // Hermes never matches a ^ that is one of a lookbehind's alternatives.
+      .replace(/(?<!\[)\^/g, '(?<!.)')
       // A bundler may write "é" as an escape, whose digits must stay.
       .replace(/\\u\w{4}|\\x\w\w|[VC]/g, found =>
         found.length > 1 ? found : `[${found === 'C' ? '^' : ''}${vowels}]`,
