@@ -3,6 +3,15 @@ import { decode, encode } from '@msgpack/msgpack';
 import { Problem } from '../../../src/problem';
 import { CALL_ROUTE, CALL_TYPE, type Call, type Reply } from '../protocol';
 
+const CLOSING_MS = 200;
+
+/** Closing the page breaks its calls. It is gone before they report that, so a reload fails no job. */
+function failUnlessClosing(error: unknown): Promise<never> {
+  return new Promise((_, reject) =>
+    setTimeout(() => reject(error), CLOSING_MS),
+  );
+}
+
 export async function call<T>(
   adapter: string,
   method: string,
@@ -27,7 +36,7 @@ export async function call<T>(
     headers: { 'Content-Type': CALL_TYPE },
     body: encode(request, { ignoreUndefined: true }).slice(),
     signal,
-  });
+  }).catch(failUnlessClosing);
   if (!response.ok) {
     throw new Error(response.statusText);
   }
