@@ -38,16 +38,28 @@ test('a failed job says why, waits on Home, and can be tried again', async ({
   await app.expectPlaying();
 });
 
-test('a job that a crash cut off finishes after the restart, and joins the list', async ({
+test('a job that a crash cut off reopens paused, and finishes when it is resumed', async ({
   app,
   page,
 }) => {
   await holdCalls(page, /engine\.mix/);
   await app.press('Generate');
   await expect(page.getByText('Mixing')).toBeVisible(PATIENT);
+  // A crash gives the app no notice.
+  await page.evaluate(() =>
+    window.addEventListener(
+      'visibilitychange',
+      event => event.stopImmediatePropagation(),
+      true,
+    ),
+  );
   await page.goto('about:blank');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.goto('/');
+  await app.press(/^Sailors, Paused at/);
+  await app.press('Resume');
+  await app.expectPlaying();
+  await app.press('Back');
   await expect(app.button(/^Sailors, .*, 0:15$/)).toBeVisible(PATIENT);
 });
 

@@ -14,7 +14,11 @@ import { productionOf } from './production';
 import { overallProgress, type Watcher } from './progress';
 import { requireSpaceForSong } from './space';
 
-export type LiveJob = Job & { score?: Score; secondsLeft?: number };
+export type LiveJob = Job & {
+  score?: Score;
+  secondsLeft?: number;
+  cutOff?: boolean;
+};
 
 export interface Jobs {
   store: StoreApi<{ jobs: Record<string, LiveJob> }>;
@@ -24,6 +28,8 @@ export interface Jobs {
   retry(id: string): Promise<void>;
   /** For when the app leaves the screen. */
   pause(): Promise<void>;
+  /** For when it comes back. A job that a crash cut off may be what crashed, so it waits for `resume`. */
+  wake(): Promise<void>;
   resume(): Promise<void>;
 }
 
@@ -122,8 +128,14 @@ export async function openJobs(
   }
 
   async function enqueue(id: string): Promise<void> {
+    show(id, { cutOff: false });
     await save(id, { state: away ? 'paused' : 'queued' });
     inTurn(run, id);
+  }
+
+  async function carryOn(ids: string[]): Promise<void> {
+    away = false;
+    await Promise.all(ids.map(enqueue));
   }
 
   return {
@@ -183,9 +195,7 @@ export async function openJobs(
         idsIn('queued', 'running').map(id => save(id, { state: 'paused' })),
       );
     },
-    async resume() {
-      away = false;
-      await Promise.all(idsIn('paused').map(enqueue));
-    },
+    wake: () => carryOn(idsIn('paused').filter(id => !jobOf(id).cutOff)),
+    resume: () => carryOn(idsIn('paused')),
   };
 }

@@ -67,7 +67,7 @@ function useForeground(): void {
   useEffect(() => {
     const follow = (state: string | null | undefined): void => {
       if (state === 'active') {
-        jobs.resume();
+        jobs.wake();
       } else if (state === 'background') {
         jobs.pause();
       }

@@ -11,8 +11,8 @@ const UNFINISHED = "state NOT IN ('done', 'cancelled')";
 export type JobStatus = Pick<Job, 'state' | 'stage' | 'progress' | 'error'>;
 
 export interface JobRecords {
-  /** The unfinished jobs, oldest first. Those that a crash interrupted come back paused. */
-  reopen(): Promise<Job[]>;
+  /** The unfinished jobs, oldest first. One that was running when the app died comes back paused and `cutOff`. */
+  reopen(): Promise<(Job & { cutOff: boolean })[]>;
   add(job: Job): Promise<void>;
   save(id: string, status: JobStatus): Promise<void>;
   finish(job: Job, song: WholeSong): Promise<void>;
@@ -33,6 +33,7 @@ export function openJobRecords(stores: Stores): JobRecords {
         ...job,
         order: JSON.parse(params),
         state: job.state === 'failed' ? 'failed' : 'paused',
+        cutOff: job.state === 'running',
       }));
     },
     add: ({ order, ...job }) =>

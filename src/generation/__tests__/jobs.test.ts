@@ -79,7 +79,7 @@ test('a paused job resumes without making any clip twice, and sounds the same', 
 
   await jobs.pause();
   expect(jobs.store.getState().jobs[job.id].state).toBe('paused');
-  await jobs.resume();
+  await jobs.wake();
   await jobEnded(jobs, job.id);
 
   expect(new Set(calls).size).toBe(calls.length);
@@ -99,6 +99,7 @@ test('a job that was running when the app died reopens paused and finishes from 
 
   const calls = [];
   const reopened = await servicesAt(home, recording(calls));
+  await reopened.jobs.wake();
   expect(reopened.jobs.store.getState().jobs[job.id]).toMatchObject({
     state: 'paused',
     stage: 'mixing',
