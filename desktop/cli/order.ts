@@ -107,10 +107,7 @@ export async function writeOrder(
       mood ??
       guessMood(text, language) ??
       guessMood((given ?? '').slice(0, MAX_SENTENCE_LENGTH), language),
-    language:
-      given === undefined
-        ? language
-        : languageForLyrics(given, { language, voiceId: choices.voice }),
+    language,
     styleId: choices.style,
     voiceId: choices.voice,
     durationSec: choices.seconds,
@@ -128,11 +125,21 @@ export async function writeOrder(
   if (lyrics === undefined && !proposing) {
     warnings.push(noModelWarning(brief));
   }
+  const asWritten = {
+    ...brief,
+    language: languageForLyrics(
+      lyrics ?? text,
+      { language, voiceId: choices.voice },
+      brief.language,
+    ),
+  };
   const proposal = proposing
     ? await propose(model, brief, { seed, fixed })
     : await proposalFromLyrics(
-        brief,
-        lyrics === undefined ? await passagesFrom(brief) : splitPoem(lyrics),
+        asWritten,
+        lyrics === undefined
+          ? await passagesFrom(asWritten)
+          : splitPoem(lyrics),
         seed,
         fixed,
       );

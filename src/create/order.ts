@@ -7,9 +7,10 @@ import { broughtWith, offerOf } from '../photo/songPhoto';
 import type { SongPhoto } from '../photo/songPhoto';
 import type { SongOrder } from '../storage/records';
 import { proposalFromLyrics } from '../writing/fromLyrics';
-import { briefOf, emptyDraft, readTempo, TYPED_FIELDS } from './draft';
+import { emptyDraft, readTempo, TYPED_FIELDS } from './draft';
 import type { Draft, Errors, LyricsMode } from './draft';
 import {
+  briefIn,
   stanzasOf,
   toPassages,
   toStanzas,
@@ -34,7 +35,7 @@ export async function proposalOf(
 ): Promise<Proposal> {
   const { typed, seed } = draft;
   const title = typed.title?.trim() || offeredTitle(draft, mode);
-  const brief = { ...briefOf(draft), title };
+  const brief = { ...briefIn(draft, mode), title };
   return proposalFromLyrics(
     brief,
     toPassages(stanzasOf(draft, mode, await loadPronouncer(brief.language))),

@@ -120,11 +120,13 @@ function unlessChosen(
   );
 }
 
+/** `inDoubt` serves for lyrics that say too little to tell. */
 export function languageForLyrics(
   lyrics: string,
   chosen: Chosen = {},
+  inDoubt?: Language,
 ): Language {
-  return unlessChosen(chosen, writtenIn(lyrics));
+  return unlessChosen(chosen, writtenIn(lyrics) ?? inDoubt);
 }
 
 /** The one that the sentence asks for, as in "a lullaby in Spanish", or else its own. */

@@ -124,3 +124,19 @@ test.each(['0', '300', 'fast'])(
     });
   },
 );
+
+test('words written by hand are sung in their own language, unless one was chosen', async () => {
+  const pasted = withPoem(
+    from('a song for my mother'),
+    'Mi madre canta por la mañana\ncon el corazón en la ventana',
+  );
+  expect((await proposalOf(pasted, 'paste')).language).toBe('es');
+  expect(
+    (await proposalOf({ ...pasted, chosen: { language: 'en' } }, 'paste'))
+      .language,
+  ).toBe('en');
+
+  const asking = from('a lullaby for my niece in Spanish');
+  expect(briefOf(asking).language).toBe('es');
+  expect((await proposalOf(asking, 'steps')).language).toBe('en');
+});

@@ -5,6 +5,8 @@ import { MAX_LYRICS_LENGTH } from '../../music/score/limits';
 import type { Passage, Proposal } from '../../music/score/proposal';
 import { briefAsLyrics, offerOf } from '../../photo/songPhoto';
 import type { SongPhoto } from '../../photo/songPhoto';
+import type { Brief } from '../../writing/brief';
+import { languageForLyrics } from '../../writing/language';
 import { wordsForTune } from '../../writing/onTune';
 import { briefOf, hasWords, isPoem } from '../draft';
 import type { Draft, LyricsMode, Stanza } from '../draft';
@@ -61,8 +63,22 @@ export function poemOf({ text, poem }: Draft): string {
   return isPoem(text) ? text : poem;
 }
 
-function unwrittenLyrics(draft: Draft, pronouncer?: Pronouncer): string {
+/** Words written by hand need not be in the language that the sentence has, or asks for. */
+export function briefIn(draft: Draft, mode: LyricsMode): Brief {
   const brief = briefOf(draft);
+  if (mode === 'propose' || mode === 'photo') {
+    return brief;
+  }
+  const words =
+    draft.stanzas[mode]?.map(({ text }) => text).join('\n') ?? draft.text;
+  return {
+    ...brief,
+    language: languageForLyrics(words, draft.chosen, brief.language),
+  };
+}
+
+function unwrittenLyrics(draft: Draft, pronouncer?: Pronouncer): string {
+  const brief = briefIn(draft, 'steps');
   const text = briefAsLyrics(brief);
   return brief.tune
     ? wordsForTune(text, brief.tune, brief, pronouncer).join('\n')

@@ -10,7 +10,7 @@ import { countSyllables } from '../../music/lyrics/rhyme';
 import { MAX_LYRICS_LENGTH } from '../../music/score/limits';
 import { sungWords } from '../../writing/lines';
 import { briefOf, type Draft, type LyricsMode, type Stanza } from '../draft';
-import { linesIn, stanzasOf } from './stanzas';
+import { briefIn, linesIn, stanzasOf } from './stanzas';
 
 export type StanzaFit = {
   lines: { text: string; syllables: number; notes: number; warning?: string }[];
@@ -59,7 +59,7 @@ export function useTuneFit(
   draft: Draft,
   mode: LyricsMode,
 ): { stanzas: Stanza[]; fits?: StanzaFit[] } {
-  const language = draft.hum && briefOf(draft).language;
+  const language = draft.hum && briefIn(draft, mode).language;
   const { data: pronouncer } = useQuery({
     queryKey: ['pronouncer', language],
     queryFn: language ? () => loadPronouncer(language) : skipToken,
