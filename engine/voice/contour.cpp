@@ -18,6 +18,9 @@ constexpr double kEffortSmoothingSec = 0.025;
 constexpr Point kSwell[] = {{0, -0.4}, {0.15, -0.5}, {0.55, 0.45}, {0.75, 0.3}, {1, -0.4}};
 constexpr double kFadeDb = -4, kLongestFadeSec = 0.5, kFadeShare = 0.3;
 constexpr double kShortestRestSec = 0.02;
+/** A dip's depth, by the seconds since the start of its note. */
+constexpr Point kDip[] = {{-0.09, 0}, {-0.04, 1}, {-0.02, 1}, {0.02, 0}};
+constexpr double kDipSemitonesPerDb = 0.08;
 
 /** An unsteadiness: how often it turns, and how far it goes. */
 struct Drift {
@@ -68,6 +71,14 @@ Intent intentOf(const std::vector<Note>& notes, int steps, double stepSec) {
   return intent;
 }
 
+double dipDbAt(const std::vector<Note>& notes, double sec) {
+  double db = 0;
+  for (const Note& note : notes) {
+    if (note.dipDb > 0) db += note.dipDb * along(kDip, sec - note.startSec);
+  }
+  return db;
+}
+
 }  // namespace
 
 Contour shapeContour(const Part& part, int steps, double stepSec) {
@@ -84,10 +95,12 @@ Contour shapeContour(const Part& part, int steps, double stepSec) {
     cycles += part.vibratoHz * (1 + drift(kVibratoRateShare)) * stepSec;
     const double vibrato =
         depth[step] * (1 + drift(kVibratoDepthShare)) * std::sin(2 * kPi * cycles);
+    const double dipDb = dipDbAt(part.notes, step * stepSec);
     contour.pitchMidi.push_back(quick[step] + kOvershootShare * (quick[step] - slow[step]) +
-                                vibrato + drift(kSlowSemitones) + drift(kQuickSemitones));
+                                vibrato + drift(kSlowSemitones) + drift(kQuickSemitones) -
+                                kDipSemitonesPerDb * dipDb);
     contour.forceDb.push_back(forceDb[step] + kTremoloDbPerSemitone * vibrato + drift(kSlowDb) +
-                              drift(kQuickDb));
+                              drift(kQuickDb) - dipDb);
     contour.formantScale.push_back(part.formantScale *
                                    (1 + kFormantsPerSemitone * vibrato + drift(kFormantShare)));
     contour.driftFrames.push_back(drift(kHeldFrames));

@@ -69,7 +69,8 @@ Part readPart(const Json& part) {
                 note["forceDb"].number(-20, 20),
                 note["swellDb"].number(0, 12),
                 note.numberOr("fallSemitones", 0, 0, 12),
-                note.numberOr("fallDb", 0, 0, 20)};
+                note.numberOr("fallDb", 0, 0, 20),
+                note.numberOr("dipDb", 0, 0, 20)};
   };
   return {part["seed"].seed(),
           readSome(part["notes"], readNote),

@@ -38,7 +38,7 @@ struct Breath {
 
 struct Note {
   double startSec, durSec, pitchMidi, scoopSemitones, vibratoSemitones, forceDb, swellDb;
-  double fallSemitones = 0, fallDb = 0;
+  double fallSemitones = 0, fallDb = 0, dipDb = 0;
 
   double endSec() const { return startSec + durSec; }
 };

@@ -88,6 +88,14 @@ TEST(Sing, LetsASpokenNoteFall) {
   EXPECT_GT(contour.forceDb[15], contour.forceDb[45] + 1);
 }
 
+TEST(Sing, DipsBeforeARepeatedNote) {
+  const Samples lead = singSeat("\"swellDb\": 3}", R"("swellDb": 0},
+    {"startSec": 1.3, "durSec": 1, "pitchMidi": 57, "scoopSemitones": 0, "vibratoSemitones": 0,
+     "forceDb": 0, "swellDb": 0, "dipDb": 11})")
+                           .lead;
+  EXPECT_LT(levelDb(lead, 1.255, 1.285), levelDb(lead, 1.33, 1.4) - 5);
+}
+
 TEST(Sing, KeepsTheLeadDry) {
   const Clip clip = singSeat();
   EXPECT_LT(levelDb(clip.lead, 2.45, 2.7), -100);

@@ -15,6 +15,7 @@ const SWELL_DB_PER_SEC = 2.8;
 const MOST_SWELL_DB = 3.5;
 const FORCE_DB_PER_SEMITONE = 0.14;
 const WEAK_SYLLABLE_DB = -1;
+const REPEATED_NOTE_DIP_DB = 11;
 const FORCE_SCATTER_DB = 0.5;
 /** From the stillest mood to the busiest. */
 const MOOD_FORCE_DB = { least: -1.5, most: 1 };
@@ -79,6 +80,8 @@ function shapeNotes(
       (note.pitchMidi - middle) * FORCE_DB_PER_SEMITONE +
       (note.syllable.stressed ? 0 : WEAK_SYLLABLE_DB) +
       random.between(-FORCE_SCATTER_DB, FORCE_SCATTER_DB);
+    const repeats =
+      note.melisma && note.pitchMidi === notes[index - 1].pitchMidi;
     return {
       startSec: note.startSec,
       durSec: roundTo(4, durSec),
@@ -87,6 +90,7 @@ function shapeNotes(
       vibratoSemitones: roundTo(2, vibrato * random.between(0.85, 1.15)),
       forceDb: roundTo(2, forceDb),
       swellDb: roundTo(2, swellDb * random.between(0.7, 1.1)),
+      ...(repeats && { dipDb: REPEATED_NOTE_DIP_DB }),
     };
   });
 }

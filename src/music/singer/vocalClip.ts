@@ -50,6 +50,8 @@ export type VocalNote = {
   /** Speech holds nothing: how far its pitch and its force sink over the note. */
   fallSemitones?: number;
   fallDb?: number;
+  /** With no new sound or pitch to mark its start, the voice dips this far just before it. */
+  dipDb?: number;
 };
 
 /** One singer's take of the line. */

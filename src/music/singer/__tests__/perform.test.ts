@@ -198,3 +198,15 @@ test('Korean leaves a closing stop unreleased', () => {
   const [{ clip }] = clipsOf({ ...oneLine('Beat', [PLAIN]), language: 'ko' });
   expect(clip.phrases.map(spelling)).toEqual(['$bˈit!$']);
 });
+
+test('a slur over a repeated pitch is struck again', () => {
+  const score = oneLine('Home', [{ ...PLAIN, notes: 3 }]);
+  const { notes } = score.sections[0].lines[0];
+  notes[2].pitchMidi = notes[1].pitchMidi;
+  const [{ clip }] = clipsOf(score);
+  expect(clip.lead.notes.map(({ dipDb = 0 }) => dipDb > 0)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
