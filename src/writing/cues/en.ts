@@ -8,7 +8,7 @@ export const ENGLISH: Cues = {
     [
       'lullaby',
       list(`lullaby, lullabies, lullabye, cradle song, bedtime song, sleep song,
-      baby to sleep, fall asleep to`),
+      baby to sleep, son to sleep, daughter to sleep, kids to sleep, fall asleep to`),
     ],
     [
       'jingle15',
@@ -19,7 +19,8 @@ export const ENGLISH: Cues = {
     [
       'shortVideo',
       list(`short video, my video, our video, video of, video about, for a video,
-      tiktok, tik tok, reel, reels, instagram, youtube, vlog, clip`),
+      tiktok, tik tok, for a reel, for my reel, for our reel, reels, instagram, youtube, vlog,
+      video clip, clip of, for a clip, for my clip`),
     ],
     [
       'striking',
@@ -34,7 +35,7 @@ export const ENGLISH: Cues = {
   ],
   moods: {
     sad: list(`sad, heartbreak, heartbroken, broken heart, breakup, break up, broke up, lonely,
-      grief, tears, crying, goodbye, farewell, funeral, died, passed away, miss you, missing, melancholy`),
+      grief, tears, crying, goodbye, farewell, funeral, died, passed away, rest in peace, rip, miss you, missing, melancholy`),
     playful: list(
       'playful, funny, silly, goofy, cheeky, joke, quirky, fun, cat, kitten, puppy, dinosaur, pirate',
     ),
@@ -42,7 +43,7 @@ export const ENGLISH: Cues = {
       'energetic, workout, gym, running, race, hype, victory, epic, angry, party, anthem, road trip',
     ),
     romantic: list(
-      'romantic, romance, love song, in love, wedding, valentine, anniversary, kiss, crush, marry, first date',
+      'romantic, romance, love song, love you, in love, wedding, valentine, anniversary, kiss, crush, marry, first date',
     ),
     mysterious: list(
       'mysterious, mystery, spooky, haunted, ghost, halloween, dark, eerie, secret, shadow, fog, witch',
@@ -65,16 +66,16 @@ export const ENGLISH: Cues = {
   },
   negations: list('not, no, nothing, never, without'),
   dedications: list(
-    'for, dear, birthday, birthday to, dedicated to, song to, thank you, thanks, congratulations, goodnight',
+    'for, dear, birthday, birthday to, dedicated to, song to, thank you, thanks, congratulations, goodnight, congrats, anniversary, get well soon, welcome home, farewell to, love you, marry me',
   ),
   namings: list('named, called'),
   relations:
     list(`mother, father, parents, wife, husband, partner, girlfriend, boyfriend, fiancé, fiancée,
     son, daughter, baby, child, kids, boy, girl, brother, sister, niece, nephew, cousin, aunt, uncle,
-    grandmother, grandfather, grandson, granddaughter, godson, goddaughter, friend, bestie, roommate,
+    grandmother, grandfather, grandson, granddaughter, godson, goddaughter, friend, friends, bestie, roommate,
     colleague, coworker, boss, teacher, coach, neighbour, neighbor, dog, cat`),
   familiarNames: list(
-    'mum, mom, mummy, mommy, mama, dad, daddy, papa, grandma, granny, nana, grandpa, grandad, auntie',
+    'mum, mom, mummy, mommy, mama, dad, daddy, papa, grandma, granny, gran, nan, nana, grandpa, grandad, auntie',
   ),
   firstNames:
     list(`aaron, adam, ahmed, aisha, alex, ali, alice, amelia, amy, ana, andrew, anna, anne, ava,
@@ -84,9 +85,11 @@ export const ENGLISH: Cues = {
     juan, julia, kate, katie, kevin, laura, leo, liam, linda, lisa, liz, lucas, lucy, luis, luke,
     luna, maria, mary, matt, maya, megan, mia, michael, mike, mohammed, nina, noah, nora, oliver,
     olivia, omar, oscar, paul, pete, peter, priya, rachel, raj, rebecca, richard, robert, ryan,
-    sam, sara, sarah, sofia, sophia, sophie, steve, susan, theo, thomas, tim, tom, william, zoe`),
+    sam, sara, sarah, sofia, sophia, sophie, steve, susan, theo, thomas, tim, tom, william, zoe,
+    alfie, archie, arlo, arthur, beth, elijah, evie, finn, greg, helen, isaac, josie, karen, lauren,
+    layla, logan, mila, molly, nathan, owen, phoebe, samantha, simon, tyler, zach, zara`),
   occasions: list(
-    'birthday, anniversary, wedding, graduation, retirement, valentine, congratulations, thank you, get well',
+    'birthday, anniversary, wedding, graduation, retirement, valentine, congratulations, congrats, thank you, get well, good luck, farewell',
   ),
   notNames: list(`i, it, he, she, we, that, let, today, tomorrow,
     me, you, us, him, them, someone, everyone, happy, song, jingle, lullaby, birthday,
