@@ -138,3 +138,15 @@ test('counts syllables and hears rhymes', () => {
     [],
   );
 });
+
+test('texted spellings sound like the words that they stand for', () => {
+  const soundsIn = line =>
+    english
+      .words(line)
+      .flatMap(word =>
+        word.syllables.map(({ onset, vowel, coda }) => onset + vowel + coda),
+      );
+  expect(soundsIn('im sorry pls dont go')).toEqual(
+    soundsIn("I'm sorry please don't go"),
+  );
+});

@@ -13,6 +13,7 @@ gonna G AA1 N AH0, ya Y AH1, o'er AO1 R, e'er EH1 R, ne'er N EH1 R, thro TH R UW
 fiery F AY1 R IY0, dr D AA1 K T ER0, st S EY1 N T, vs V ER1 S AH0 S, xmas K R IH1 S M AH0 S,
 nyc EH2 N W AY2 S IY1, uk Y UW2 K EY1, ai EY2 AY1, omg OW2 EH2 M JH IY1, pm P IY2 EH1 M,
 diy D IY2 AY2 W AY1, bbq B AA1 R B IH0 K Y UW2, xo EH1 K S OW2, xoxo EH1 K S OW0 EH1 K S OW0,
+bday B IY1 D EY2, im AY1 M, dont D OW1 N T, pls P L IY1 Z, plz P L IY1 Z, thx TH AE1 NG K S,
 mm M AH1 M, hm HH AH1 M, hmm HH AH1 M, mhm AH0 M HH AH1 M, sh SH AH1 SH, shh SH AH1 SH,
 zz Z AH1 Z, brr B ER1, grr G ER1, psst P S IH1 S T, oo UW1, aa AA1, aah AA1, ahh AA1,
 ohh OW1, woah W OW1, da D AA1, ba B AA1, ta T AA1, doo D UW1,
