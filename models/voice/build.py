@@ -1,35 +1,74 @@
-"""Builds one of assets/voices: Kokoro chants random lines, and a small network learns them."""
+"""Builds networks in assets/voices: Kokoro chants the app's own pronunciations, and each learns them."""
 
 import argparse
+import subprocess
+from functools import cache
 from pathlib import Path
 
 import numpy as np
 import torch
-from chant import english_tokens
+from lessons import Lessons
+from recipes import RECIPES, Recipe
+from shortcut import Shortcut
 from student import Student, train
-from teacher import Teacher, random_lines
 from tqdm import tqdm
 
+ROOT = Path(__file__).resolve().parents[2]
 SEED = 1
+SHORTCUT_STEPS = 1400
+
+
+def file_of(network: str) -> Path:
+    return ROOT / f"assets/voices/{network}.safetensors"
+
+
+@cache
+def lines_of(network: str) -> list[str]:
+    language, count = network.split("-")[0], str(RECIPES[network].lines)
+    command = ["npx", "tsx", "models/dictionaries/trainingLines.ts", language, count]
+    return subprocess.check_output(command, cwd=ROOT, encoding="utf8").splitlines()
+
+
+@cache
+def shortcut_for(lessons: Lessons) -> Shortcut:
+    """One shortcut serves all the teachers that take it."""
+    lines = [
+        (recipe.teacher, line)
+        for network, recipe in RECIPES.items()
+        if recipe.chanted < recipe.lines
+        for line in lines_of(network)[: recipe.chanted]
+    ]
+    sketches, chants = [lessons.sketch(*line) for line in lines], [lessons.chant(*line) for line in lines]
+    return lessons.kept(f"shortcut {lines}", lambda: Shortcut(sketches, chants, SHORTCUT_STEPS))
+
+
+def build(network: str, recipe: Recipe, lessons: Lessons) -> None:
+    chants = [
+        lessons.chant(recipe.teacher, line)
+        if nth < recipe.chanted
+        else shortcut_for(lessons).chant(lessons.sketch(recipe.teacher, line))
+        for nth, line in enumerate(tqdm(lines_of(network), network))
+    ]
+    student = Student(file_of(recipe.start) if recipe.start else None)
+    student.borrow(recipe.borrowed)
+    train(student, chants, recipe.steps)
+    student.save(file_of(network), set("".join(lines_of(network))))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("teacher", type=Path, help="a Kokoro voice file, such as af_bella.bin")
-    parser.add_argument("out", type=Path, help="the .safetensors file to write")
-    parser.add_argument("--start", type=Path, help="a trained voice to start from")
-    parser.add_argument("--lines", type=int, default=400, help="lines of about 4 s to learn from")
-    parser.add_argument("--steps", type=int, default=3000)
+    parser.add_argument("kokoro_voices", type=Path, help="the folder of af_bella.bin and the others")
+    parser.add_argument("cache", type=Path, help="a folder in which to keep the teacher's work")
+    parser.add_argument("--networks", nargs="+", choices=RECIPES, default=RECIPES)
     parser.add_argument("--threads", type=int, default=2)
     args = parser.parse_args()
 
     np.random.seed(SEED)
     torch.manual_seed(SEED)
     torch.set_num_threads(args.threads)
-    student, teacher = Student(args.start), Teacher(args.teacher, args.threads)
-    chants = [teacher.chant(english_tokens(line)) for line in tqdm(random_lines(args.lines))]
-    train(student, chants, args.steps)
-    student.save(args.out)
+    lessons = Lessons(args.kokoro_voices, args.cache, args.threads)
+    for network in args.networks:
+        build(network, RECIPES[network], lessons)
 
 
 if __name__ == "__main__":

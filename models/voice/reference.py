@@ -5,18 +5,18 @@ from pathlib import Path
 
 import numpy as np
 import pyworld
-from chant import RATE, english_tokens
+from chant import RATE
 from student import Student
 
 ROOT = Path(__file__).resolve().parents[2]
-TEXT = "she keeps a light"
+TOKENS = "$sˈi mˌinˈi!$"  # every language has these
 FFT = 1024
 BINS = (16, 64, 128, 320)
 EVERY_FRAMES = 40
 
 
 def describe(voice: Path) -> dict:
-    chant = Student(voice).chant(english_tokens(TEXT))
+    chant = Student(voice).chant(TOKENS)
     log_amplitude = np.log(pyworld.decode_spectral_envelope(chant.envelope, RATE, FFT)) / 2
     frames = range(0, len(chant.voiced), EVERY_FRAMES)
     return {

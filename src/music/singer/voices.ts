@@ -23,6 +23,8 @@ export type Voice = {
 const RANGES = { higher: { low: 55, high: 74 }, lower: { low: 45, high: 64 } };
 /** A style at least this breathy takes a soft singer, where its language has one. */
 const SOFT_FROM_BREATHINESS = { higher: 0.4, lower: 0.3 };
+/** The formant scale that makes a lower singer of a higher one's network. */
+const LARGER = 0.86;
 
 function singer(
   name: string,
@@ -48,6 +50,32 @@ function singer(
 export const VOICES: readonly Voice[] = [
   singer('Wren', 'en', 'higher', { network: 'en-wren', presenceDb: 9.5 }),
   singer('Thrush', 'en', 'lower', { network: 'en-thrush', presenceDb: 3.5 }),
+  singer('Lark', 'en', 'higher', {
+    network: 'en-wren',
+    formantScale: 1.07,
+    presenceDb: 8.5,
+    soft: true,
+  }),
+  singer('Robin', 'en', 'lower', {
+    network: 'en-wren',
+    formantScale: LARGER,
+    presenceDb: 11,
+    soft: true,
+  }),
+  singer('Alondra', 'es', 'higher', { presenceDb: 5.5 }),
+  singer('Mirlo', 'es', 'lower', { presenceDb: 6, formantScale: LARGER }),
+  singer('Alouette', 'fr', 'higher', { presenceDb: 9.5 }),
+  singer('Merle', 'fr', 'lower', { presenceDb: 10, formantScale: LARGER }),
+  singer('Lerche', 'de', 'higher', { presenceDb: 4 }),
+  singer('Fink', 'de', 'lower', { presenceDb: 5, formantScale: LARGER }),
+  singer('Rondine', 'it', 'higher', { presenceDb: 6.5 }),
+  singer('Usignolo', 'it', 'lower', { presenceDb: 7.0, formantScale: LARGER }),
+  singer('Cotovia', 'pt', 'higher', { presenceDb: 5.5 }),
+  singer('Melro', 'pt', 'lower', { presenceDb: 6.0, formantScale: LARGER }),
+  singer('Hibari', 'ja', 'higher', { presenceDb: 6 }),
+  singer('Mozu', 'ja', 'lower', { presenceDb: 6.5, formantScale: LARGER }),
+  singer('Yunque', 'zh', 'higher', { presenceDb: 5.5 }),
+  singer('Huamei', 'zh', 'lower', { presenceDb: 6.0, formantScale: LARGER }),
 ];
 
 export function findVoice(id: string): Voice | undefined {

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import fc from 'fast-check';
 import { SAMPLE_WORDS } from '../../../../test/sampleWords';
 import { Problem } from '../../../problem';
@@ -123,6 +124,18 @@ test.each([
 });
 
 describe.each(Object.keys(INVENTORIES))('%s', language => {
+  test('its voices have learnt every sound', () => {
+    const sounds = [...INVENTORIES[language].join('')];
+    const unlearnt = voicesFor(language).flatMap(({ network }) => {
+      const file = fs.readFileSync(`assets/voices/${network}.safetensors`);
+      const header = JSON.parse(
+        file.toString('utf8', 8, 8 + file.readUInt32LE()),
+      );
+      return sounds.filter(each => !header.__metadata__.learnt.includes(each));
+    });
+    expect(unlearnt).toEqual([]);
+  });
+
   test('decomposed letters and capitals change nothing', async () => {
     const line = SAMPLE_WORDS[language].join(' ').replace('ß', 'ss');
     expect(await sung(language, line.toUpperCase().normalize('NFD'))).toBe(

@@ -1,0 +1,28 @@
+"""How each network in assets/voices is taught."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class Recipe:
+    teacher: str
+    start: str | None = None  # the network that it starts from
+    borrowed: str = ""  # phones that the start lacks, each followed by the nearest that it knows
+    lines: int = 170
+    chanted: int = 10  # how many of them go through Kokoro's generator; the rest take the shortcut
+    steps: int = 900
+
+
+RECIPES = {
+    "en-wren": Recipe("af_bella", lines=400, chanted=400, steps=6000),
+    "en-thrush": Recipe("am_fenrir", "en-wren", chanted=170, steps=2000),
+    "es": Recipe("ef_dora", "en-wren", "aɑ eɛ oɔ ɾd rd βv ɣɡ xh ʝj ʎj ɲn"),
+    "fr": Recipe("ff_siwis", "en-wren", "aæ eɪ oɔ ʁh yu øʊ œʌ ɲn \u0303n"),
+    "de": Recipe("bf_emma", "en-wren", "aɑ eɪ oɔ ʁh yu øʊ œʌ ɐʌ ʦʧ çʃ xh ːə"),
+    "it": Recipe("if_sara", "es", "ɛe ɔo ʦʧ ʣʤ Ss ːt"),
+    "pt": Recipe("pf_dora", "es", "ɛe ɔo ɐa \u0303ŋ"),
+    "ja": Recipe("jf_alpha+af_heart", "es", "ɯu ɨu ʲj ɕʃ ʔt ɴŋ ʥʤ ʦʧ ʨʧ çh ɸf ʣz βw"),
+    "zh": Recipe("zf_xiaoxiao+af_heart", "es", "ʰh ʨʧ ꭧʧ ɨɪ ʂʃ ɤʌ ɕʃ ʦs yi ɥj ɻɹ ɚɜ"),
+    "hi": Recipe("hf_alpha", "es", "ːə ʰh \u0303n ʋv ɟʤ cʧ ʈt ɖd ɳn"),
+    "ko": Recipe("hf_beta", "es", "ːə ʰh ɟʤ cʧ ɯʊ"),
+}
