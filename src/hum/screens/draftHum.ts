@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useDraft } from '../../create/draftStore';
 import { useServices } from '../../navigation/servicesContext';
-import type { Files } from '../../platform/files';
+import { exists, type Files } from '../../platform/files';
 
 const FOLDER = 'draft-hum';
 
@@ -20,11 +20,15 @@ export function discardHumFile(files: Files, path: string): void {
   files.remove(path).catch(() => {});
 }
 
-/** For start-up: a crash can leave files that no draft holds. */
+/** For start-up: a crash can leave files that no draft holds, and a restored backup a tune with no recording. */
 export async function tidyDraftHums(files: Files): Promise<void> {
+  const { hum } = useDraft.getState();
+  if (hum?.path && !(await exists(files, hum.path))) {
+    useDraft.setState({ hum: { tune: hum.tune } });
+  }
   (await files.list(FOLDER))
     .map(name => `${FOLDER}/${name}`)
-    .filter(path => path !== useDraft.getState().hum?.path)
+    .filter(path => path !== hum?.path)
     .forEach(path => discardHumFile(files, path));
 }
 
