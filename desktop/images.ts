@@ -2,6 +2,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type { Sharp } from 'sharp';
+import { clamp } from '../src/arithmetic';
 import type { Drawing, Images } from '../src/platform/images';
 import { resolveInside } from './files';
 
@@ -43,11 +44,11 @@ export function openImages(home: string): Images {
     async crop(from, square, side, to) {
       const image = await read(from);
       const { width, height } = await image.metadata();
-      const span = clamp(square.width, 1, Math.min(width, height));
+      const span = clamp(Math.round(square.width), 1, Math.min(width, height));
       image
         .extract({
-          left: clamp(square.x, 0, width - span),
-          top: clamp(square.y, 0, height - span),
+          left: clamp(Math.round(square.x), 0, width - span),
+          top: clamp(Math.round(square.y), 0, height - span),
           width: span,
           height: span,
         })
@@ -83,9 +84,4 @@ function asSvg({ side, background, shapes }: Drawing): string {
     ...paths,
     '</svg>',
   ].join('');
-}
-
-/** The nearest whole pixel from `low` to `high`. */
-function clamp(value: number, low: number, high: number): number {
-  return Math.min(high, Math.max(low, Math.round(value)));
 }

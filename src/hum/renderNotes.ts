@@ -1,6 +1,6 @@
 /** Plays a tune on the piano, into a file, so that the user can hear what was found. */
+import { mean } from '../arithmetic';
 import type { BandPart } from '../music/arranger/bandClip';
-import { mean } from '../music/composer/arithmetic';
 import { onTheClock } from '../music/listening/listen';
 import type { Tune } from '../music/score/tune';
 import type { Platform } from '../platform/platform';

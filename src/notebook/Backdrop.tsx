@@ -6,7 +6,7 @@ import { Canvas } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { modulo } from '../music/composer/arithmetic';
+import { modulo } from '../arithmetic';
 import { usePalette } from '../theme/palette';
 import { Ink, type Sound } from './Ink';
 import type { Row } from './rows';

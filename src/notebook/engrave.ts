@@ -1,5 +1,5 @@
 /** Lays a line's dots out on staves: as few as hold its syllables, evenly filled, and broken between words. */
-import { sum } from '../music/composer/arithmetic';
+import { sum } from '../arithmetic';
 import type { Dot } from './melodyLines';
 import type { Page } from './spread';
 

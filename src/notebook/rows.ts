@@ -1,5 +1,5 @@
 /** Every line's place in the Notebook. It is worked out, not measured, so that any line can be scrolled to or drawn at once. */
-import { sum } from '../music/composer/arithmetic';
+import { sum } from '../arithmetic';
 import { SIZE, SPACE } from '../theme/measures';
 import { TYPE } from '../theme/type';
 import { engrave, type Stave } from './engrave';

@@ -1,5 +1,6 @@
 /** Chooses the square of a photo that becomes the cover. */
 import smartcrop from 'smartcrop';
+import { clamp } from '../arithmetic';
 import type { Images, Picture, Pixels, Rect, Size } from '../platform/images';
 import type { Point } from '../platform/recognition';
 
@@ -83,7 +84,7 @@ async function findInterest(thumbnail: Pixels): Promise<Point> {
 function squareAround(centre: Point, wantedSide: number, size: Size): Rect {
   const side = Math.round(Math.min(wantedSide, size.width, size.height));
   const start = (middle: number, length: number): number =>
-    Math.round(Math.max(0, Math.min(length - side, middle - side / 2)));
+    Math.round(clamp(middle - side / 2, 0, length - side));
   return {
     x: start(centre.x, size.width),
     y: start(centre.y, size.height),

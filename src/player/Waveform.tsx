@@ -11,8 +11,8 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { mean } from '../arithmetic';
 import { useSize } from '../motion/useSize';
-import { mean } from '../music/composer/arithmetic';
 import { SIZE, SPACE, STROKE } from '../theme/measures';
 import { usePalette } from '../theme/palette';
 import { clockTime } from '../ui/figures';

@@ -1,5 +1,6 @@
 /** The app's one player. Any screen may read and command it; `Loudspeaker` makes it heard. */
 import { create } from 'zustand';
+import { clamp } from '../arithmetic';
 import type { Song } from '../storage/records';
 import { afterReport, heldAt, readClock } from './clock';
 import type { Clock } from './clock';
@@ -33,7 +34,7 @@ export const usePlayer = create<PlayerState>(() => AT_REST);
 const { getState, setState } = usePlayer;
 
 function withinTrack(seconds: number): number {
-  return Math.max(0, Math.min(seconds, getState().track?.durationSec ?? 0));
+  return clamp(seconds, 0, getState().track?.durationSec ?? 0);
 }
 
 function holding(seconds: number): Pick<PlayerState, 'positionSec' | 'clock'> {

@@ -2,8 +2,8 @@
  * What we say to the language model. A song's prompts all start alike and end with their task,
  * so a model that keeps what it has read only reads the end.
  */
+import { mean } from '../arithmetic';
 import { common } from '../i18n/en/common';
-import { mean } from '../music/composer/arithmetic';
 import type { Language } from '../music/score/proposal';
 import type { Brief } from './brief';
 import { PLANS } from './plans';

@@ -1,6 +1,6 @@
 /** Finds a page's script, language and way up, by letting each recogniser in turn try its longest lines. */
+import { sum } from '../../../src/arithmetic';
 import type { Language } from '../../../src/music/score/proposal';
-import { sum } from '../../../src/photo/page/geometry';
 import { LATIN_LANGUAGES } from '../../../src/music/lyrics/language';
 import type { Line } from './ink';
 import type { Reading } from './reading';

@@ -1,5 +1,6 @@
 /** Grows the thin cores that the detector marks into strips, joining the pieces of one line. */
-import { rotated, sum } from '../../../src/photo/page/geometry';
+import { sum } from '../../../src/arithmetic';
+import { rotated } from '../../../src/photo/page/geometry';
 import type { Point } from '../../../src/platform/recognition';
 import { boundsOf } from './grey';
 import type { Strip } from './strip';

@@ -1,7 +1,8 @@
 /** Finds where lines are written, in any script and at any tilt. PaddleOCR's detector marks a thin core along each line. */
+import { sum } from '../../../src/arithmetic';
 import type { Size } from '../../../src/platform/images';
 import type { Point } from '../../../src/platform/recognition';
-import { sum, weightedMedian } from '../../../src/photo/page/geometry';
+import { weightedMedian } from '../../../src/photo/page/geometry';
 import type { Photo } from '../photo';
 import { asStrips, isLong } from './cores';
 import { findBlobs } from './grey';

@@ -1,5 +1,5 @@
 /** Takes the lighting out of a line: whatever its colours and shadows, it becomes dark writing on white. */
-import { sum } from '../../../src/photo/page/geometry';
+import { sum } from '../../../src/arithmetic';
 import {
   type Bounds,
   crop,

@@ -1,7 +1,7 @@
 /** Reads every line with the page's recogniser, and gets a second opinion on the lines that it is unsure of. */
 import { setTimeout } from 'node:timers/promises';
+import { sum } from '../../../src/arithmetic';
 import type { Language } from '../../../src/music/score/proposal';
-import { sum } from '../../../src/photo/page/geometry';
 import { languageOf } from '../../../src/music/lyrics/language';
 import type { TextBox } from '../../../src/platform/recognition';
 import { chooseReader, isLatin, type Read, type Reader } from './chooseReader';

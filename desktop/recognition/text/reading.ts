@@ -1,6 +1,6 @@
 /** What a recogniser makes of one line. */
+import { sum } from '../../../src/arithmetic';
 import type { TextBox } from '../../../src/platform/recognition';
-import { sum } from '../../../src/photo/page/geometry';
 
 export type Reading = Required<Omit<TextBox, 'corners'>>;
 

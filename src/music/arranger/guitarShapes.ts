@@ -1,5 +1,5 @@
 /** Finds the shape that a guitarist's hand would take for a chord, in standard tuning. */
-import { cheapest } from '../composer/arithmetic';
+import { cheapest } from '../../arithmetic';
 import type { Grip } from '../styles/band';
 import type { Tones } from './changes';
 import { classOf, OCTAVE } from './pitches';

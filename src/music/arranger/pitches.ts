@@ -1,5 +1,5 @@
 /** Moving between pitch classes and MIDI pitches. */
-import { modulo } from '../composer/arithmetic';
+import { modulo } from '../../arithmetic';
 
 export const OCTAVE = 12;
 

@@ -1,5 +1,5 @@
 /** Voice leading: each chord takes the inversion that moves the hand least. */
-import { cheapest, mean, sum } from '../composer/arithmetic';
+import { cheapest, mean, sum } from '../../arithmetic';
 import type { Voicing } from '../styles/band';
 import type { Tones } from './changes';
 import { classOf, climb, OCTAVE, stackFrom } from './pitches';

@@ -1,4 +1,5 @@
 /** The rules that a proposal must meet, held once for the form and the command line. Whatever passes can be composed. */
+import { sum } from '../../arithmetic';
 import { Problem } from '../../problem';
 import type { Pronouncer } from '../lyrics/pronouncer';
 import { parseKey } from '../score/key';
@@ -12,7 +13,6 @@ import { FORMATS, MOODS, type Proposal } from '../score/proposal';
 import { findVoice } from '../singer/voices';
 import { findStyle } from '../styles/catalogue';
 import type { Work } from '../work';
-import { sum } from './arithmetic';
 import { briefFor, readStanzas, type Brief, type Stanza } from './brief';
 import { fitDraft, secondsNeeded, type Draft } from './form';
 import { checkLinesFit } from './given/fit';

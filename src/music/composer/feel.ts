@@ -1,7 +1,7 @@
 /** Gives each of a song's tunes rhythmic habits of its own, so that its lines belong together and its sections differ. */
+import { cheapest, mean } from '../../arithmetic';
 import type { Random } from '../random';
 import type { Work } from '../work';
-import { cheapest, mean } from './arithmetic';
 import type { Brief } from './brief';
 import { feltBeat, toSeconds, type Grid } from './metre';
 import type { Role } from './parts';

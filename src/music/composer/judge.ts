@@ -1,5 +1,5 @@
 /** The cost of a candidate tune for a section: how far it is from what real songs do. Lower is better. */
-import { mean, sum } from './arithmetic';
+import { mean, sum } from '../../arithmetic';
 import type { Option } from './pitches';
 
 export type Aim = {

@@ -1,6 +1,6 @@
 /** Gives each phrase of a section its bars. With time to spare they are all alike; without, they are packed. */
+import { cheapest, roundUp, sum } from '../../arithmetic';
 import { countSyllables } from '../lyrics/rhyme';
-import { cheapest, roundUp, sum } from './arithmetic';
 import type { Brief, Lyric } from './brief';
 import {
   beatsBetweenAccents,

@@ -1,10 +1,10 @@
 /** How long a song should be when nobody says. */
+import { clamp } from '../../arithmetic';
 import { Problem } from '../../problem';
 import type { Pronouncer } from '../lyrics/pronouncer';
 import { LENGTHS, TEMPO } from '../score/limits';
 import type { Proposal } from '../score/proposal';
 import { findStyle } from '../styles/catalogue';
-import { clamp } from './arithmetic';
 import { briefFor, type Brief } from './brief';
 import { isWithin, readLyrics } from './check';
 import { barsWithin, develop, fitDraft, secondsFor } from './form';

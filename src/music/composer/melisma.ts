@@ -1,7 +1,7 @@
 /** Lets a few stressed syllables move over several notes: at most one inside a phrase, and its last. */
+import { cheapest, modulo } from '../../arithmetic';
 import type { Random } from '../random';
 import type { Chord, SungNote } from '../score/score';
-import { cheapest, modulo } from './arithmetic';
 import { chordAt } from './harmony';
 import { beatsNear, feltBeat, gridFor, toSeconds } from './metre';
 import type { Cue } from './phrases';

@@ -1,7 +1,7 @@
 /** Finds a section's pitches: many candidates are built from motifs and judged, or a known tune is bent to new words. */
+import { cheapest, clamp, modulo } from '../../arithmetic';
 import type { Random } from '../random';
 import type { Work } from '../work';
-import { cheapest, clamp, modulo } from './arithmetic';
 import { judgeTune, type Aim } from './judge';
 import { bendMotif, inventOutline, withNewEnding, type Motif } from './motif';
 import { fitPitches, type Option } from './pitches';

@@ -1,6 +1,6 @@
 /** Bars, beats and the grid that syllables fall on. Lengths are chosen in seconds, so any tempo gets half or double time as it needs. */
+import { modulo, roundUp } from '../../arithmetic';
 import type { Note, Score } from '../score/score';
-import { modulo, roundUp } from './arithmetic';
 
 export type Metre = Pick<Score, 'tempo' | 'beatsPerBar' | 'swing'>;
 

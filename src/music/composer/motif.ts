@@ -1,6 +1,6 @@
 /** Outlines of phrases, in scale degrees: new ideas built from the figures that songs share, and old ones bent to new words. */
+import { cheapest, mean } from '../../arithmetic';
 import type { Random } from '../random';
-import { cheapest, mean } from './arithmetic';
 import type { Stroke } from './timing';
 
 /** A phrase as it was sung: onsets from the phrase's start, and a degree for each. */

@@ -1,6 +1,6 @@
 /** The pieces that a form is built from: sections with their words laid out, but no notes yet. */
+import { sum } from '../../arithmetic';
 import type { SectionKind } from '../score/proposal';
-import { sum } from './arithmetic';
 import type { Brief, Lyric, Stanza } from './brief';
 import type { Stretch } from './given/parts';
 import {

@@ -1,7 +1,7 @@
 /** Bends the outline of one phrase to its chords and the singer's range, by dynamic programming over scale degrees. */
+import { modulo, traceBack } from '../../arithmetic';
 import type { Chord } from '../score/score';
 import type { MelodyManner } from '../styles/style';
-import { modulo, traceBack } from './arithmetic';
 import { chordAt } from './harmony';
 import { feltBeat, strengthAt, toSeconds, type Metre } from './metre';
 import {

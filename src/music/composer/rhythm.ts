@@ -2,7 +2,7 @@
  * The rhythm of one phrase, from its words. Dynamic programming places each syllable on the
  * grid so that stresses take strong beats or anticipate them.
  */
-import { traceBack } from './arithmetic';
+import { traceBack } from '../../arithmetic';
 import type { Grid, Metre } from './metre';
 import {
   COSTS,

@@ -1,5 +1,5 @@
 /** What makes one rhythm for a phrase better than another. */
-import { cheapest, clamp, modulo, sum } from './arithmetic';
+import { cheapest, clamp, modulo, sum } from '../../arithmetic';
 import {
   beatsNear,
   strengthAt,

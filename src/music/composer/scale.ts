@@ -1,7 +1,7 @@
 /** Tunes are thought in degrees of the scale, counted from a home tonic; a chord from outside the key bends the scale to itself. */
 import { Chord as Chords, Note as Notes } from 'tonal';
+import { cheapest, clamp, modulo } from '../../arithmetic';
 import type { Key, Mode } from '../score/key';
-import { cheapest, clamp, modulo } from './arithmetic';
 import type { Role } from './parts';
 
 export type Range = { low: number; high: number };

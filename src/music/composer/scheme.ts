@@ -1,6 +1,6 @@
 /** Which phrases of a section state an idea, and which repeat, vary or answer an earlier one. */
+import { cheapest, sum } from '../../arithmetic';
 import type { Random } from '../random';
-import { cheapest, sum } from './arithmetic';
 
 export type Move =
   /** A new idea, `lift` scale steps above the section's centre. It may borrow an earlier phrase's rhythm. */

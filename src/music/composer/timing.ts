@@ -1,8 +1,8 @@
 /** The rhythm of a whole section: phrases echo each other, rhyming lines end alike, and line ends are held and leave a breath. */
+import { clamp, roundUp } from '../../arithmetic';
 import { rhymes } from '../lyrics/rhyme';
 import type { Note, Word } from '../score/score';
 import type { Work } from '../work';
-import { clamp, roundUp } from './arithmetic';
 import { beatsNear, toBeats, type Grid, type Metre } from './metre';
 import type { Accent } from './phrases';
 import { fitRhythm } from './rhythm';

@@ -1,6 +1,6 @@
 /** From a pitch track to a tune, or to a Problem that says why it holds none. */
+import { sum } from '../../arithmetic';
 import { Problem } from '../../problem';
-import { sum } from '../composer/arithmetic';
 import { spanOf } from '../score/time';
 import {
   MIN_TUNE_NOTES,

@@ -1,5 +1,5 @@
 /** Finds a tune's quickest regular pulse, following it as the singer hurries and drags, and counts each note in it. */
-import { clamp, sum, traceBack } from '../composer/arithmetic';
+import { clamp, sum, traceBack } from '../../arithmetic';
 import { TEMPO } from '../score/limits';
 import type { Note } from '../score/score';
 import type { Work } from '../work';

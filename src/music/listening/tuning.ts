@@ -2,7 +2,7 @@
  * Finds the key that a singer had in mind, and each note's place in it. Untrained singers start
  * between keys and drift, so the tonic is followed from note to note.
  */
-import { cheapest, mean, modulo, traceBack } from '../composer/arithmetic';
+import { cheapest, mean, modulo, traceBack } from '../../arithmetic';
 import type { Key, Mode } from '../score/key';
 import type { Work } from '../work';
 

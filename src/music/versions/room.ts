@@ -1,5 +1,5 @@
 /** How many syllables a line's melody can take, and where they may start. */
-import { sum } from '../composer/arithmetic';
+import { sum } from '../../arithmetic';
 import { gridFor, toSeconds, type Metre } from '../composer/metre';
 import type { Note, Score } from '../score/score';
 

@@ -3,7 +3,7 @@
  * syllable is held or slurred over several. No note is ever dropped or moved, so the tune outlasts
  * any number of edits. Dynamic programming chooses where each syllable starts.
  */
-import { sum, traceBack } from '../composer/arithmetic';
+import { sum, traceBack } from '../../arithmetic';
 import { feltBeat, strengthAt, toSeconds, type Metre } from '../composer/metre';
 import { cuesOf, type Cue } from '../composer/phrases';
 import { sungStresses } from '../composer/rhythmCosts';

@@ -1,4 +1,5 @@
 /** Chooses a photo's mood: what it shows and how it is lit each cast votes. */
+import { clamp } from '../../arithmetic';
 import { MOODS, type Mood } from '../../music/score/proposal';
 import type { Scene } from '../../platform/recognition';
 import { guessMood } from '../../writing/brief';
@@ -100,5 +101,5 @@ function votesOfLight({
 
 /** Goes from 0 at `none` to 1 at `full`. */
 function ramp(value: number, none: number, full: number): number {
-  return Math.max(0, Math.min(1, (value - none) / (full - none)));
+  return clamp((value - none) / (full - none), 0, 1);
 }

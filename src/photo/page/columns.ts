@@ -1,5 +1,5 @@
 /** Puts a page's runs in reading order: columns from left to right, each as rows from top to bottom. */
-import { median } from './geometry';
+import { median } from '../../arithmetic';
 import { joined, middleOf, type Run, typical } from './run';
 
 const MIN_GUTTER_EM = 1.6;

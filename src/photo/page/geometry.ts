@@ -1,4 +1,5 @@
 /** The arithmetic of places on a page. */
+import { median, sum } from '../../arithmetic';
 import type { Point } from '../../platform/recognition';
 
 /** Turned clockwise about the origin, by radians. */
@@ -6,23 +7,6 @@ export function rotated({ x, y }: Point, angle: number): Point {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
   return { x: x * cos - y * sin, y: x * sin + y * cos };
-}
-
-export function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-/** The value that `share` of the others lie below; NaN of none, which fails every comparison. */
-export function quantile(values: number[], share: number): number {
-  return (
-    [...values].sort((a, b) => a - b)[
-      Math.floor(share * (values.length - 1))
-    ] ?? NaN
-  );
-}
-
-export function median(values: number[]): number {
-  return quantile(values, 0.5);
 }
 
 export function weightedMedian(

@@ -1,5 +1,5 @@
 /** Tells the verse from what is printed around it: running heads, the title, the author and notes at the foot. */
-import { median } from './geometry';
+import { median } from '../../arithmetic';
 import { endsInPause, endsSentence, inCapitals } from './lettering';
 import { joined, lettersIn, middleOf, type Run, textOf, typical } from './run';
 

@@ -1,6 +1,7 @@
 /** Turns the page until its lines run level from left to right, undoing tilt, a quarter turn and lines that fan out. */
+import { median, sum } from '../../arithmetic';
 import type { Point, TextBox } from '../../platform/recognition';
-import { median, rotated, sum, trend, weightedMedian } from './geometry';
+import { rotated, trend, weightedMedian } from './geometry';
 import { letterCount } from '../../music/lyrics/language';
 import { widthInEms } from './lettering';
 import type { Run } from './run';

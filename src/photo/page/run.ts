@@ -1,6 +1,7 @@
 /** A run is some writing at a place on the levelled page: first a recogniser's box, then a row, then a whole line of verse. */
+import { sum } from '../../arithmetic';
 import type { TextBox } from '../../platform/recognition';
-import { sum, weightedMedian } from './geometry';
+import { weightedMedian } from './geometry';
 import { spaceBetween } from './lettering';
 
 /** Offsets into a line's text, as `slice` takes them. */

@@ -1,5 +1,6 @@
 /** Groups rows into stanzas by the space between them. */
-import { median, quantile, trend } from './geometry';
+import { median, quantile } from '../../arithmetic';
+import { trend } from './geometry';
 import { endsSentence } from './lettering';
 import { type Run, typical } from './run';
 

@@ -1,6 +1,7 @@
 /** Writing that is no part of any verse: numbers, addresses, watermarks, misread scenery and signs in the background. */
+import { sum } from '../../arithmetic';
 import type { Size } from '../../platform/images';
-import { sum, weightedMedian } from './geometry';
+import { weightedMedian } from './geometry';
 import { lettersIn, type Run, textOf, typical } from './run';
 
 const NEVER_SUNG = [

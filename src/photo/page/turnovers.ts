@@ -1,5 +1,6 @@
 /** Rejoins lines that were too long for the page, and leaves alone those that the poet indented. */
-import { median, quantile, sum, trend } from './geometry';
+import { median, quantile, sum } from '../../arithmetic';
+import { trend } from './geometry';
 import {
   endsInPause,
   endsSentence,

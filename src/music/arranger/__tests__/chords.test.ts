@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { mean } from '../../composer/arithmetic';
+import { mean } from '../../../arithmetic';
 import { tonesOf } from '../changes';
 import { pitchesOf, shapeFor } from '../guitarShapes';
 import { classOf } from '../pitches';

@@ -1,5 +1,5 @@
 /** The lead instruments, which take the melody where nobody sings. */
-import { mean } from '../../composer/arithmetic';
+import { mean } from '../../../arithmetic';
 import type { Section } from '../../score/score';
 import type { Band, Player, Soloist, Sound } from '../../styles/band';
 import type { Chart, Playing, Stroke } from '../chart';

@@ -1,4 +1,5 @@
 import { Chord } from 'tonal';
+import { mean } from '../../../arithmetic';
 import {
   CHORUS,
   composeScore,
@@ -8,7 +9,6 @@ import {
 import { expectWholeSong, slurredSyllables } from '../../../../test/wholeSong';
 import { secondsAt } from '../../score/time';
 import { findStyle } from '../../styles/catalogue';
-import { mean } from '../arithmetic';
 import { chordAt } from '../harmony';
 import { movesOf } from '../judge';
 import { chordScale } from '../scale';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { Chord, Note } from 'tonal';
+import { mean } from '../../../arithmetic';
 import {
   CHORUS,
   composeScore,
@@ -18,7 +19,6 @@ import { describeError } from '../../../i18n';
 import { english } from '../../lyrics/english/english';
 import { voicesFor } from '../../singer/voices';
 import { STYLES } from '../../styles/catalogue';
-import { mean } from '../arithmetic';
 import { checkProposal } from '../check';
 import { countExcessWords, excessWarning } from '../excess';
 import { cutTune, spacesOf } from '../given/cut';

@@ -1,6 +1,6 @@
 /** Lines take a tune's phrases in order: a long line takes several, and short lines share one. */
+import { cheapest, sum } from '../../../arithmetic';
 import type { Note } from '../../score/score';
-import { cheapest, sum } from '../arithmetic';
 
 /** A line's syllables, or nothing for a line that is still to be written. */
 export type Count = number | undefined;

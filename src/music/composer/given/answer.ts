@@ -1,7 +1,7 @@
 /** What becomes of a given tune once it has been stated: the same shape from another degree of the scale, and an ending on the tonic. */
+import { cheapest, clamp, mean, modulo } from '../../../arithmetic';
 import type { Random } from '../../random';
 import type { Note } from '../../score/score';
-import { cheapest, clamp, mean, modulo } from '../arithmetic';
 import { movesOf } from '../judge';
 import { CADENCE_NOTES, drawnTo } from '../melody';
 import type { Role } from '../parts';

@@ -1,6 +1,6 @@
 /** Puts a given tune's phrases on the band's bars. Their rhythm stays; only the gaps between them give, so that each finds its downbeat. */
+import { cheapest, modulo, roundUp, sum, traceBack } from '../../../arithmetic';
 import type { Note } from '../../score/score';
-import { cheapest, modulo, roundUp, sum, traceBack } from '../arithmetic';
 import {
   beatsNear,
   strengthAt,

@@ -1,11 +1,11 @@
 /** The key, singer and tempo that a given tune suggests. */
 import { Note as Notes } from 'tonal';
+import { cheapest, clamp, modulo } from '../../../arithmetic';
 import type { Key, Mode } from '../../score/key';
 import { TEMPO } from '../../score/limits';
 import type { Tune } from '../../score/tune';
 import type { Voice } from '../../singer/voices';
 import type { Style } from '../../styles/style';
-import { cheapest, clamp, modulo } from '../arithmetic';
 import { transpositionFor } from './register';
 
 const TONICS: Record<Mode, readonly string[]> = {

@@ -1,8 +1,8 @@
 /** Chooses chords under a given melody by dynamic programming, from the style's own chords and changes. */
+import { modulo, sum, traceBack } from '../../../arithmetic';
 import type { Mode } from '../../score/key';
 import type { Chord, Note } from '../../score/score';
 import type { Work } from '../../work';
-import { modulo, sum, traceBack } from '../arithmetic';
 import { chordAt, loopChords, spell } from '../harmony';
 import { beatsBetweenAccents, toSeconds } from '../metre';
 import type { Role } from '../parts';

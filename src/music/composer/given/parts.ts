@@ -1,7 +1,7 @@
 /** Lays stanzas out on a given tune, as parts that the form can be built from. */
+import { roundUp } from '../../../arithmetic';
 import type { Note } from '../../score/score';
 import type { Tune } from '../../score/tune';
-import { roundUp } from '../arithmetic';
 import type { Brief } from '../brief';
 import { refrainOf } from '../hook';
 import { beatsNear, gridFor } from '../metre';

@@ -1,8 +1,8 @@
 /** Brings a given tune into the song's key and the singer's range, with its intervals unchanged. */
 import { Note as Notes } from 'tonal';
+import { cheapest, modulo } from '../../../arithmetic';
 import type { Key } from '../../score/key';
 import type { Tune } from '../../score/tune';
-import { cheapest, modulo } from '../arithmetic';
 import type { Range } from '../scale';
 
 /** Semitones that the chorus's answer would like above the tune. */

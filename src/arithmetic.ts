@@ -1,4 +1,4 @@
-/** Small sums that the composer's searches share. */
+/** Small sums that the whole app shares. */
 
 export function roundUp(value: number, unit: number): number {
   return Math.ceil(value / unit - 1e-9) * unit;
@@ -18,6 +18,19 @@ export function sum(values: readonly number[]): number {
 
 export function mean(values: readonly number[]): number {
   return sum(values) / Math.max(1, values.length);
+}
+
+/** The value that `share` of the others lie below; NaN of none, which fails every comparison. */
+export function quantile(values: readonly number[], share: number): number {
+  return (
+    [...values].sort((a, b) => a - b)[
+      Math.floor(share * (values.length - 1))
+    ] ?? NaN
+  );
+}
+
+export function median(values: readonly number[]): number {
+  return quantile(values, 0.5);
 }
 
 /** The first of the items that cost least. */
