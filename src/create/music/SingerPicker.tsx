@@ -11,15 +11,18 @@ import { singerFor } from '../../writing/fromLyrics';
 import { choose } from '../draftStore';
 
 export function SingerPicker({ brief }: { brief: Brief }): ReactElement {
-  const { t } = useTranslation('translation', { keyPrefix: 'create.music' });
+  const { t } = useTranslation();
   const style = findStyle(brief.styleId);
   return (
-    <Labelled label={t('singer')}>
+    <Labelled label={t('create.music.singer')}>
       <AudibleChoices
-        label={t('singer')}
+        label={t('create.music.singer')}
         options={voicesFor(brief.language).map(voice => ({
           value: voice.id,
-          label: t(`registers.${voice.register}`, { name: voice.name }),
+          label: t(`create.music.registers.${voice.register}`, {
+            name: voice.name,
+          }),
+          about: voice.soft ? t('audition.softSinger') : undefined,
           excerpt: singerExcerpt(voice),
         }))}
         value={style && singerFor(brief, style).id}

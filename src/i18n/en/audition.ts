@@ -2,6 +2,7 @@ export const audition = {
   play: 'Hear {{name}}',
   stop: 'Stop {{name}}',
   unplayable: 'That could not be played. Try again.',
+  softSinger: 'Soft and breathy',
   allStyles: 'All {{total}} styles',
   families: {
     pop: 'Pop',
