@@ -72,7 +72,7 @@ export const JAPANESE: Cues = {
   patterns: {
     names: [
       new RegExp(
-        `(${NAME}|(?<=^|[の、\\s])[ぁ-ねは-ん][ぁ-ん]{1,3}?)(?=ちゃん|くん|さん)`,
+        `(${NAME}|(?<![^の、\\s])[ぁ-ねは-ん][ぁ-ん]{1,3}?)(?=ちゃん|くん|さん)`,
         'g',
       ),
       new RegExp(
