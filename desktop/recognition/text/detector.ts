@@ -36,6 +36,8 @@ const MAX_STRIPS = 160;
 /** A card with a picture and a few lines, or a street with its signs, has less writing than this. */
 const MIN_PAGE_LINES = 8;
 const MIN_PAGE_COVERAGE = 0.07;
+/** Fewer lines than a page has must be large to crowd out everything else. */
+const MIN_CARD_COVERAGE = 0.25;
 
 /** The longest first. Which way up they read is still unknown, but all run the same way. */
 export async function findStrips(photo: Photo): Promise<Strip[]> {
@@ -62,10 +64,11 @@ export async function findStrips(photo: Photo): Promise<Strip[]> {
 /** Whether the writing is all that there is to see. */
 export function fillsPage(strips: Strip[], { width, height }: Size): boolean {
   const lines = strips.filter(isLong);
+  const coverage =
+    sum(lines.map(line => line.length * line.height)) / (width * height);
   return (
-    lines.length >= MIN_PAGE_LINES &&
-    sum(lines.map(line => line.length * line.height)) >
-      MIN_PAGE_COVERAGE * width * height
+    coverage >
+    (lines.length >= MIN_PAGE_LINES ? MIN_PAGE_COVERAGE : MIN_CARD_COVERAGE)
   );
 }
 

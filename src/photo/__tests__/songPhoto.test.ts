@@ -30,15 +30,13 @@ const POEM = {
     title: 'Harbour',
     language: 'en',
     lines: VERSE.split('\n\n').flatMap((words, stanza) =>
-      words
-        .split('\n')
-        .map(text => ({
-          text,
-          stanza,
-          kept: true,
-          doubtful: [],
-          outlines: [],
-        })),
+      words.split('\n').map(text => ({
+        text,
+        stanza,
+        kept: true,
+        doubtful: [],
+        outlines: [],
+      })),
     ),
   },
 };

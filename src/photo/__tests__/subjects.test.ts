@@ -27,6 +27,8 @@ test.each([
   ['people on a beach with rocks in the background', 'people on a beach'],
   ['a red and white striped bus on the road', 'a bus on the road'],
   ['a cat in a small, sunny, and…', 'a cat'],
+  ['a bathroom in a small, dirty and…', 'a bathroom'],
+  ['a large, wide shot of a rocky slope', 'a rocky slope'],
   ['an space shuttle', 'a space shuttle'],
   ['an apple on a white background', 'an apple'],
   ['a black and white cat in the foreground', 'a black and white cat'],

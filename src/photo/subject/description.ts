@@ -17,7 +17,7 @@ const PREAMBLE = new RegExp(
     `in th(?:is|e) ${PICTURE},?`,
     "(?:this|it|there)(?: is| are|['’]s)",
     '(?:i|we) (?:can )?see',
-    `an? (?:[\\w-]+ |black and white )?(?:${PICTURE}|view|shot|close[- ]?up) of`,
+    `an? (?:(?:[\\w-]+, )?[\\w-]+ |black and white )?(?:${PICTURE}|view|shot|close[- ]?up) of`,
   ].join('|')})(?: |$))+`,
   'i',
 );
@@ -109,6 +109,8 @@ function isJoint(words: string[], at: number): boolean {
     /^(black|white|brown|red|blue|green|yellow|orange|gr[ae]y|pink)$/.test(
       words[at - 1],
     );
-  const endsList = words[at] === 'and' && words[at - 1].endsWith(',');
+  const endsList =
+    words[at] === 'and' &&
+    words.slice(Math.max(0, at - 2), at).some(word => word.endsWith(','));
   return JOINTS.has(words[at]) && !joinsColours && !endsList;
 }
