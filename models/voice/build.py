@@ -8,14 +8,13 @@ from pathlib import Path
 import numpy as np
 import torch
 from lessons import Lessons
-from recipes import RECIPES, Recipe
+from recipes import RECIPES, SHORTCUT_LINES, SHORTCUT_STEPS, SHORTCUT_TEACHERS, Recipe
 from shortcut import Shortcut
 from student import Student, train
 from tqdm import tqdm
 
 ROOT = Path(__file__).resolve().parents[2]
 SEED = 1
-SHORTCUT_STEPS = 1400
 
 
 def file_of(network: str) -> Path:
@@ -24,19 +23,17 @@ def file_of(network: str) -> Path:
 
 @cache
 def lines_of(network: str) -> list[str]:
-    language, count = network.split("-")[0], str(RECIPES[network].lines)
+    language, count = network.split("-")[0], str(max(RECIPES[network].lines))
     command = ["npx", "tsx", "models/dictionaries/trainingLines.ts", language, count]
     return subprocess.check_output(command, cwd=ROOT, encoding="utf8").splitlines()
 
 
 @cache
 def shortcut_for(lessons: Lessons) -> Shortcut:
-    """One shortcut serves all the teachers that take it."""
     lines = [
-        (recipe.teacher, line)
-        for network, recipe in RECIPES.items()
-        if recipe.chanted < recipe.lines
-        for line in lines_of(network)[: recipe.chanted]
+        (teacher, line)
+        for network, teacher in SHORTCUT_TEACHERS.items()
+        for line in lines_of(network)[:SHORTCUT_LINES]
     ]
     sketches, chants = [lessons.sketch(*line) for line in lines], [lessons.chant(*line) for line in lines]
     return lessons.kept(f"shortcut {lines}", lambda: Shortcut(sketches, chants, SHORTCUT_STEPS))
@@ -51,7 +48,8 @@ def build(network: str, recipe: Recipe, lessons: Lessons) -> None:
     ]
     student = Student(file_of(recipe.start) if recipe.start else None)
     student.borrow(recipe.borrowed)
-    train(student, chants, recipe.steps)
+    for count in recipe.lines:
+        train(student, chants[:count], recipe.steps)
     student.save(file_of(network), set("".join(lines_of(network))))
 
 

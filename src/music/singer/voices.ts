@@ -76,8 +76,8 @@ export const VOICES: readonly Voice[] = [
   singer('Mozu', 'ja', 'lower', { presenceDb: 6.5, formantScale: LARGER }),
   singer('Yunque', 'zh', 'higher', { presenceDb: 5.5 }),
   singer('Huamei', 'zh', 'lower', { presenceDb: 6.0, formantScale: LARGER }),
-  singer('Jebi', 'ko', 'higher', { presenceDb: 8.5 }),
-  singer('Kkachi', 'ko', 'lower', { presenceDb: 9.0, formantScale: LARGER }),
+  singer('Jebi', 'ko', 'higher', { presenceDb: 7 }),
+  singer('Kkachi', 'ko', 'lower', { presenceDb: 7.5, formantScale: LARGER }),
   singer('Koyal', 'hi', 'higher', { presenceDb: 11.5 }),
   singer('Papiha', 'hi', 'lower', { presenceDb: 12.0, formantScale: LARGER }),
 ];
