@@ -17,8 +17,9 @@ ROOT = Path(__file__).resolve().parents[2]
 SEED = 1
 
 
-def file_of(network: str) -> Path:
-    return ROOT / f"assets/voices/{network}.safetensors"
+def file_of(network: str, lessons: Lessons) -> Path:
+    folder = ROOT / "assets/voices" if RECIPES[network].ships else lessons.folder
+    return folder / f"{network}.safetensors"
 
 
 @cache
@@ -46,11 +47,11 @@ def build(network: str, recipe: Recipe, lessons: Lessons) -> None:
         else shortcut_for(lessons).chant(lessons.sketch(recipe.teacher, line))
         for nth, line in enumerate(tqdm(lines_of(network), network))
     ]
-    student = Student(file_of(recipe.start) if recipe.start else None)
+    student = Student(file_of(recipe.start, lessons) if recipe.start else None)
     student.borrow(recipe.borrowed)
     for count in recipe.lines:
         train(student, chants[:count], recipe.steps)
-    student.save(file_of(network), set("".join(lines_of(network))))
+    student.save(file_of(network, lessons), set("".join(lines_of(network))))
 
 
 def main() -> None:

@@ -11,6 +11,7 @@ class Recipe:
     lines: tuple[int, ...] = (170,)  # how many it learns in each round
     chanted: int = 10  # how many of them go through Kokoro's generator; the rest take the shortcut
     steps: int = 900  # in each round
+    ships: bool = True  # otherwise it is only another's start
 
 
 RECIPES = {
@@ -23,7 +24,8 @@ RECIPES = {
     "pt": Recipe("pf_dora", "es", "ɛe ɔo ɐa \u0303ŋ"),
     "ja": Recipe("jf_alpha+af_heart", "es", "ɯu ɨu ʲj ɕʃ ʔt ɴŋ ʥʤ ʦʧ ʨʧ çh ɸf ʣz βw"),
     "zh": Recipe("zf_xiaoxiao+af_heart", "es", "ʰh ʨʧ ꭧʧ ɨɪ ʂʃ ɤʌ ɕʃ ʦs yi ɥj ɻɹ ɚɜ"),
-    "hi": Recipe("hf_alpha", "es", "ːə ʰh \u0303n ʋv ɟʤ cʧ ʈt ɖd ɳn"),
+    "ko-beta": Recipe("hf_beta", "es", "ːə ʰh ɟʤ cʧ ɯʊ", ships=False),
+    "hi": Recipe("hf_beta", "ko-beta", "\u0303n ʋv ʈt ɖd ɳn"),
     "ko": Recipe("hf_beta+jf_alpha+zf_xiaoxiao", "zh", "ːə ɟʨ cʨ ɯɨ ʌɤ ʃɕ hx", chanted=0),
 }
 

@@ -19,13 +19,6 @@ const CONSONANTS = [
   { symbols: 'ptkbdɡʈɖcɟq', stretch: 1.05, gainDb: 8 },
   { symbols: 'ʧʤʦʣʨʥꭧ', stretch: 1.05, gainDb: 2 },
 ];
-const EXCEPTIONS: Partial<Record<Language, typeof CONSONANTS>> = {
-  hi: [
-    // Its h is a murmur, which a strong lift turns into f or p.
-    { symbols: 'hʰ', stretch: 1, gainDb: 3 },
-    { symbols: 'ɾrbdɡɟɖ', stretch: 1.05, gainDb: 12 },
-  ],
-};
 /** Speakers swallow a closing stop, where singers release it, a voiced one with a trace of a vowel. */
 const RELEASES = [
   { symbols: 'ptk', soundsSec: 0 },
@@ -50,12 +43,11 @@ export type Spelling = {
   glides: boolean;
 };
 
-function consonants(cluster: string, language: Language): Token[] {
-  const kinds = [...(EXCEPTIONS[language] ?? []), ...CONSONANTS];
+function consonants(cluster: string): Token[] {
   let base = '';
   return [...cluster].map(symbol => {
     base = base && MODIFIERS.includes(symbol) ? base : symbol;
-    const kind = kinds.find(({ symbols }) => symbols.includes(base));
+    const kind = CONSONANTS.find(({ symbols }) => symbols.includes(base));
     return kind
       ? { symbol, stretch: kind.stretch, gainDb: kind.gainDb }
       : { symbol };
@@ -73,14 +65,11 @@ export function shadowSecAfter(
 }
 
 /** The voices learnt every vowel with a stress mark before it. */
-export function spell(
-  { onset, vowel, coda, stressed }: Syllable,
-  language: Language,
-): Spelling {
+export function spell({ onset, vowel, coda, stressed }: Syllable): Spelling {
   return {
-    onset: consonants(onset, language),
+    onset: consonants(onset),
     vowel: [stressed ? 'ˈ' : 'ˌ', ...vowel].map(symbol => ({ symbol })),
-    coda: consonants(coda, language),
+    coda: consonants(coda),
     glides:
       DIPHTHONGS.test(vowel) || (coda !== '' && VOWEL_GLIDES.includes(coda[0])),
   };

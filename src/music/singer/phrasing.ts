@@ -99,7 +99,7 @@ function phraseOf(
     if (index > 0 && notes[index - 1].wordIndex !== wordIndex) {
       tokens.push(WORD_BREAK);
     }
-    const { onset, vowel, coda, glides } = spell(syllable, language);
+    const { onset, vowel, coda, glides } = spell(syllable);
     const fromToken = tokens.length + onset.length;
     const toToken = fromToken + vowel.length;
     tokens.push(...onset, ...vowel, ...coda);

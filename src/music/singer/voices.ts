@@ -69,17 +69,17 @@ export const VOICES: readonly Voice[] = [
   singer('Lerche', 'de', 'higher', { presenceDb: 4 }),
   singer('Fink', 'de', 'lower', { presenceDb: 5, formantScale: LARGER }),
   singer('Rondine', 'it', 'higher', { presenceDb: 6.5 }),
-  singer('Usignolo', 'it', 'lower', { presenceDb: 7.0, formantScale: LARGER }),
+  singer('Usignolo', 'it', 'lower', { presenceDb: 7, formantScale: LARGER }),
   singer('Cotovia', 'pt', 'higher', { presenceDb: 5.5 }),
-  singer('Melro', 'pt', 'lower', { presenceDb: 6.0, formantScale: LARGER }),
+  singer('Melro', 'pt', 'lower', { presenceDb: 6, formantScale: LARGER }),
   singer('Hibari', 'ja', 'higher', { presenceDb: 6 }),
   singer('Mozu', 'ja', 'lower', { presenceDb: 6.5, formantScale: LARGER }),
   singer('Yunque', 'zh', 'higher', { presenceDb: 5.5 }),
-  singer('Huamei', 'zh', 'lower', { presenceDb: 6.0, formantScale: LARGER }),
+  singer('Huamei', 'zh', 'lower', { presenceDb: 6, formantScale: LARGER }),
   singer('Jebi', 'ko', 'higher', { presenceDb: 7 }),
   singer('Kkachi', 'ko', 'lower', { presenceDb: 7.5, formantScale: LARGER }),
-  singer('Koyal', 'hi', 'higher', { presenceDb: 11.5 }),
-  singer('Papiha', 'hi', 'lower', { presenceDb: 12.0, formantScale: LARGER }),
+  singer('Koyal', 'hi', 'higher', { presenceDb: 9 }),
+  singer('Papiha', 'hi', 'lower', { presenceDb: 9.5, formantScale: LARGER }),
 ];
 
 export function findVoice(id: string): Voice | undefined {
