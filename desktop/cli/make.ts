@@ -1,9 +1,13 @@
 /** `linnet make` */
 import type { Command } from 'commander';
 import { checkOrder } from '../../src/generation/makeSong';
-import { SUNG_LANGUAGES } from '../../src/music/lyrics/pronouncer';
 import { MAX_SENTENCE_LENGTH, TEMPO } from '../../src/music/score/limits';
-import { FORMATS, MOODS, QUALITIES } from '../../src/music/score/proposal';
+import {
+  FORMATS,
+  LANGUAGES,
+  MOODS,
+  QUALITIES,
+} from '../../src/music/score/proposal';
 import { VOICES } from '../../src/music/singer/voices';
 import { STYLES } from '../../src/music/styles/catalogue';
 import { Problem } from '../../src/problem';
@@ -88,9 +92,7 @@ export function addMake(program: Command): void {
       ),
     )
     .addOption(choice('--mood <mood>', 'its mood', MOODS))
-    .addOption(
-      choice('--language <code>', "the lyrics' language", SUNG_LANGUAGES),
-    )
+    .addOption(choice('--language <code>', "the lyrics' language", LANGUAGES))
     .addOption(
       choice(
         '--voice <id>',

@@ -12,8 +12,6 @@ import {
   briefWithPhoto,
   broughtWith,
   offerOf,
-  whyNotSung,
-  type PhotoOffer,
   type SongPhoto,
 } from '../../src/photo/songPhoto';
 import type { Picture } from '../../src/platform/images';
@@ -41,19 +39,6 @@ type Brought = {
   reading?: PhotoReading & { picture: Picture };
   tune?: Tune;
 };
-
-/** Why a photo gives less than it might. */
-function shortfall({
-  singable,
-  language,
-  subject,
-  lyrics,
-}: PhotoOffer): string[] {
-  if (!singable) {
-    return [whyNotSung(language)];
-  }
-  return subject || lyrics ? [] : [i18n.t('cli.blankPhoto')];
-}
 
 function noModelWarning(brief: Brief): string {
   if (brief.tune && !briefAsLyrics(brief)) {
@@ -98,7 +83,8 @@ export async function writeOrder(
   // Given lyrics take the place of the photo's own, and of their heading.
   const offer = photo && given === undefined ? offerOf(photo) : undefined;
   const lyrics = offer?.lyrics || given;
-  const warnings = offer ? shortfall(offer) : [];
+  const warnings: string[] =
+    offer && !offer.subject && !offer.lyrics ? [i18n.t('cli.blankPhoto')] : [];
   const brief = briefWithPhoto(text, photo, {
     format,
     answer,

@@ -3,7 +3,7 @@
  * `npx tsx models/dictionaries/trainingLines.ts LANGUAGE COUNT`. Each line is the one, of many
  * drawn from common words, that adds the most to the phones and pairs of phones heard so far.
  */
-import { PRONOUNCERS } from '../../src/music/lyrics/pronouncer';
+import { loadPronouncer } from '../../src/music/lyrics/pronouncer';
 import { countSyllables } from '../../src/music/lyrics/rhyme';
 import { createRandom } from '../../src/music/random';
 import { LANGUAGES, type Language } from '../../src/music/score/proposal';
@@ -52,7 +52,7 @@ function phonesAndPairs(tokens: string): string[] {
 }
 
 async function printLines(language: Language, count: number): Promise<void> {
-  const pronouncer = await PRONOUNCERS[language]();
+  const pronouncer = await loadPronouncer(language);
   const common = await commonWords(language);
   const short = SHORT_WORDS[language]?.split(' ');
   const random = createRandom(1, 'training', language);

@@ -2,8 +2,6 @@
  * What a photo gives a song, for the app and the command line alike. What was read and what the
  * user changed are held apart, so a reading that arrives late never overrides an edit.
  */
-import { i18n } from '../i18n';
-import { SUNG_LANGUAGES } from '../music/lyrics/pronouncer';
 import { MAX_SENTENCE_LENGTH, MAX_TITLE_LENGTH } from '../music/score/limits';
 import type { Language, Mood } from '../music/score/proposal';
 import type { Picture, Rect } from '../platform/images';
@@ -37,8 +35,7 @@ export type PhotoOffer = {
   title: string;
   /** Of the writing. */
   language: Language;
-  singable: boolean;
-  /** The kept lines, if their language can be sung. */
+  /** The kept lines. */
   lyrics: string;
 };
 
@@ -50,7 +47,6 @@ export function offerOf(photo: SongPhoto): PhotoOffer {
   const { picture, proposes, scene, edits } = photo;
   const page: Page = { lines: [], ...photo.page, ...edits };
   const { lines, title = '', language = 'en' } = page;
-  const singable = SUNG_LANGUAGES.includes(language);
   const verseMood = moodOfVerse(page);
   const proposed = proposes
     ? { cover: scene?.cover, mood: verseMood ?? scene?.mood }
@@ -64,8 +60,7 @@ export function offerOf(photo: SongPhoto): PhotoOffer {
     lines,
     title: title.slice(0, MAX_TITLE_LENGTH),
     language,
-    singable,
-    lyrics: singable ? pageText(lines) : '',
+    lyrics: pageText(lines),
   };
 }
 
@@ -75,14 +70,6 @@ export function photoName(photo: SongPhoto): string {
   return lyrics
     ? title.trim() || lyrics.split('\n')[0]
     : capitalise(subject.trim());
-}
-
-export function whyNotSung(language: Language): string {
-  const name = (code: Language): string => i18n.t(`common.languages.${code}`);
-  return i18n.t('photoStep.words.notSung', {
-    language: name(language),
-    sung: SUNG_LANGUAGES.map(name).join(', '),
-  });
 }
 
 /** A line as the user has retyped it. A doubtful word that is still there stays marked. */

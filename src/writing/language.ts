@@ -6,7 +6,6 @@ import {
   LATIN_LANGUAGES,
   letterCount,
 } from '../music/lyrics/language';
-import { SUNG_LANGUAGES } from '../music/lyrics/pronouncer';
 import { LANGUAGES, type Language } from '../music/score/proposal';
 import { findVoice } from '../music/singer/voices';
 import { cuesFor, type Cues } from './cues/cues';
@@ -112,12 +111,7 @@ function unlessChosen(
   { language, voiceId = '' }: Chosen,
   guess?: Language,
 ): Language {
-  return (
-    language ??
-    findVoice(voiceId)?.language ??
-    SUNG_LANGUAGES.find(each => each === guess) ??
-    'en'
-  );
+  return language ?? findVoice(voiceId)?.language ?? guess ?? 'en';
 }
 
 /** `inDoubt` serves for lyrics that say too little to tell. */

@@ -2,8 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Auditions } from '../../audition/Auditions';
-import { SUNG_LANGUAGES } from '../../music/lyrics/pronouncer';
-import { MOODS, QUALITIES } from '../../music/score/proposal';
+import { LANGUAGES, MOODS, QUALITIES } from '../../music/score/proposal';
 import { Chips } from '../../ui/Chips';
 import { choose, editDraft } from '../draftStore';
 import { SingerPicker } from '../music/SingerPicker';
@@ -27,7 +26,7 @@ export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
       />
       <Chips
         label={t('create.music.language')}
-        options={SUNG_LANGUAGES.map(value => ({
+        options={LANGUAGES.map(value => ({
           value,
           label: t(`common.languages.${value}`),
         }))}

@@ -22,10 +22,8 @@ export const music = {
     "Line {{line}}, “{{start}}…”: 1 word doesn't fit; shorten the line",
   excessInLine_other:
     "Line {{line}}, “{{start}}…”: {{count}} words don't fit; shorten the line",
-  unsungLanguage:
-    'Linnet can’t sing in “{{language}}”. It sings in: {{languages}}.',
   unsingableWord:
-    '“{{word}}” can’t be sung in English. Write it in Latin letters, the way it sounds.',
+    '“{{word}}” can’t be sung in this song’s language. Choose its language, or write it in Latin letters, the way it sounds.',
   wordTooLong:
     'The word that starts “{{start}}” is too long to sing. Break it up with spaces.',
 } as const;

@@ -77,7 +77,6 @@ export const photoStep = {
     title: 'Title',
     titlePlaceholder: 'Taken from the words',
     label: 'Lines to sing',
-    found: 'Lines found',
     hint: 'Ticked lines are sung as they stand. Tap a line to fix it.',
     noneKept: 'None of this will be sung unless you tick it.',
     tick: 'Sing “{{text}}”',
@@ -86,8 +85,6 @@ export const photoStep = {
     emptyLine: 'Empty line',
     doubtful: 'Check “{{words}}”',
     language: 'Language',
-    notSung:
-      'These lines are in {{language}}, which Linnet can’t sing yet. It sings in {{sung}}.',
     rewritten:
       'You have since edited these words as lyrics, and those are what will be sung.',
     restore: 'Undo my edits',

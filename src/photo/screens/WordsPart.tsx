@@ -14,7 +14,6 @@ import { Notice } from '../../ui/Notice';
 import { Select } from '../../ui/Select';
 import { Waiting } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { whyNotSung } from '../songPhoto';
 import type { PhotoOffer, SongPhoto } from '../songPhoto';
 import { editPhoto } from './draftPhoto';
 import { LineRow } from './LineRow';
@@ -42,10 +41,7 @@ export function WordsPart({
   return (
     <>
       <OutlinedLines picture={photo.picture} lines={offer.lines} />
-      {!offer.singable && (
-        <Notice kind="info" message={whyNotSung(offer.language)} />
-      )}
-      {offer.singable && photo.page.title !== undefined && (
+      {photo.page.title !== undefined && (
         <Field
           wraps
           type="heading"
@@ -73,15 +69,13 @@ export function WordsPart({
   );
 }
 
-function Lines({ lines, singable }: PhotoOffer): ReactElement {
+function Lines({ lines }: PhotoOffer): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'photoStep.words' });
   return (
-    <Labelled label={t(singable ? 'label' : 'found')}>
-      {singable && (
-        <Text type="note" tone="secondary">
-          {t(lines.some(line => line.kept) ? 'hint' : 'noneKept')}
-        </Text>
-      )}
+    <Labelled label={t('label')}>
+      <Text type="note" tone="secondary">
+        {t(lines.some(line => line.kept) ? 'hint' : 'noneKept')}
+      </Text>
       <View>
         {lines.map((line, index) => (
           <LineRow

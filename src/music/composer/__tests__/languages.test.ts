@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SAMPLE_WORDS } from '../../../../test/sampleWords';
 import { expectWholeSong, requestsOf } from '../../../../test/wholeSong';
-import { PRONOUNCERS } from '../../lyrics/pronouncer';
+import { loadPronouncer } from '../../lyrics/pronouncer';
 import { checkProposal } from '../check';
 import { compose } from '../compose';
 import { naturalLength } from '../length';
@@ -10,7 +10,7 @@ import { runAtOnce } from '../runAtOnce';
 test.each(Object.keys(SAMPLE_WORDS).map((language, seed) => [language, seed]))(
   'whatever passes the check in %s is sung whole, in range and in its length',
   async (language, seed) => {
-    const pronouncer = await PRONOUNCERS[language]();
+    const pronouncer = await loadPronouncer(language);
     fc.assert(
       fc.property(requestsOf(SAMPLE_WORDS[language]), request => {
         const proposal = { ...request, title: 'Anna', language };

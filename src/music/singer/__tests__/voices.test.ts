@@ -1,4 +1,4 @@
-import { SUNG_LANGUAGES } from '../../lyrics/pronouncer';
+import { LANGUAGES } from '../../score/proposal';
 import { STYLES } from '../../styles/catalogue';
 import { defaultVoice, VOICES, voicesFor } from '../voices';
 
@@ -6,7 +6,7 @@ test('no two singers share a name', () => {
   expect(new Set(VOICES.map(({ id }) => id)).size).toBe(VOICES.length);
 });
 
-test.each(SUNG_LANGUAGES)(
+test.each(LANGUAGES)(
   'the styles use every singer of %s, each in its register',
   language => {
     const chosen = STYLES.map(({ vocal }) =>
