@@ -29,13 +29,13 @@ test('a bad file gets its message, and the draft is kept', async ({
   await expect(app.field('A sentence or a poem')).toHaveValue(SENTENCE);
 
   await pickPhoto(app, dog);
-  await app.field('Title').fill('Sand');
+  await ticked(app).first().click();
   const before = picturesIn(home, 'draft-photo');
   await app.press('Retake');
   await pickPhoto(app, dog.subarray(0, dog.length / 2));
   await expect(app.alert()).toContainText('cut short');
   await app.press('Keep this one');
-  await expect(app.field('Title')).toHaveValue('Sand');
+  await expect(ticked(app)).toHaveCount(3);
   expect(picturesIn(home, 'draft-photo')).toEqual(before);
 });
 

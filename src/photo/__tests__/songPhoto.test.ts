@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { briefOf, emptyDraft, isStarted } from '../../create/draft';
+import { briefOf, emptyDraft } from '../../create/draft';
 import {
   modeOf,
   stanzasOf,
