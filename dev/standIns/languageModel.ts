@@ -55,7 +55,7 @@ export function scriptedLanguageModel(
     seed,
     prompt,
   }: Question): string {
-    if (/^Write one line/m.test(prompt)) {
+    if (/^Write \d+ lines of \d+ words each/m.test(prompt)) {
       return IDEAS.join('\n');
     }
     if (maxLines !== 1) {

@@ -2,13 +2,14 @@
 import { loadPronouncer } from '../music/lyrics/pronouncer';
 import { countSyllables } from '../music/lyrics/rhyme';
 import { deriveSeed } from '../music/random';
+import type { Language } from '../music/score/proposal';
 import type { Score } from '../music/score/score';
 import { linesOf, sungLine } from '../music/versions/lineEdit';
 import { mostSyllables } from '../music/versions/room';
 import type { LanguageModel } from '../platform/languageModel';
 import { Problem } from '../problem';
 import { linesRhyme, suggestLine, syllablesIn, type Desk } from './lines';
-import { describeSong } from './prompts';
+import { describeSong, inLanguage } from './prompts';
 
 /** How far an idea's syllables may be from the number of notes. */
 const LEEWAY = 2;
@@ -51,16 +52,25 @@ function settingOf(desk: Desk, score: Score, index: number): Setting {
     above: lines
       .slice(Math.max(0, at - LINES_SHOWN_ABOVE), at)
       .map(({ text }) => text.trim()),
-    below: near(1)?.text,
+    // Shown the next line whole, a small model only copies it, so it gets that line's longest word.
+    below: near(1)
+      ?.words.map(({ text }) => text)
+      .sort((a, b) => b.length - a.length)[0],
     rhyme: partner?.words.at(-1)?.text,
   };
 }
 
-function taskFor({ below, rhyme }: Setting, words: number): string {
+function taskFor(
+  { above, below, rhyme }: Setting,
+  words: number,
+  language: Language,
+): string {
+  const place = above.length + 1;
+  // The answer starts with the lines above, so a model asked for one line would think it had finished.
   return [
-    `Write one line of ${words} words.`,
-    rhyme && `Its last word rhymes with ${JSON.stringify(rhyme)}.`,
-    below && `It leads into ${JSON.stringify(below.trim())}.`,
+    `Write ${place + 1} lines of ${words} words each${inLanguage(language)}.`,
+    rhyme && `Line ${place} rhymes with ${JSON.stringify(rhyme)}.`,
+    below && `Line ${place + 1} mentions ${JSON.stringify(below)}.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -100,7 +110,7 @@ export async function suggestIdea(
     const idea = await suggestLine(
       { ...desk, seed: deriveSeed(seed, round) },
       {
-        task: taskFor(setting, words),
+        task: taskFor(setting, words, language),
         above: setting.above,
         known,
         tries: TRIES_PER_ROUND,

@@ -23,7 +23,7 @@ function quote(text: string): string {
 }
 
 /** Asked in English, a small model drifts back to it unless the task itself says otherwise. */
-function inLanguage(language: Language): string {
+export function inLanguage(language: Language): string {
   return language === 'en' ? '' : ` in ${common.languages[language]}`;
 }
 
