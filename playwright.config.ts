@@ -26,6 +26,7 @@ export default defineConfig({
   fullyParallel: true,
   // The engine uses several cores for each song.
   workers: 2,
+  retries: process.env.CI ? 2 : 0,
   timeout: 300_000,
   expect: { timeout: 30_000 },
   use: {
