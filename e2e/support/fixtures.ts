@@ -43,7 +43,7 @@ export const test = base.extend<Fixtures>({
     const faults: string[] = [];
     const outside = (url: URL) => !LOOPBACK.includes(url.hostname);
     context.on('weberror', fault =>
-      faults.push(fault.error().stack ?? String(fault.error())),
+      faults.push(fault.error().stack || String(fault.error())),
     );
     await context.routeWebSocket(outside, socket =>
       faults.push(`Opened ${socket.url()}`),
