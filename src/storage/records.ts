@@ -14,7 +14,7 @@ import type { Rect } from '../platform/images';
 
 /** What the user brought. */
 export type Source = {
-  kind: 'text' | 'photo' | 'hum';
+  kind: 'text' | 'photo' | 'hum' | 'import' | 'capture';
   text: string | null;
   mediaPath: string | null;
   ocrText: string | null;
@@ -29,6 +29,8 @@ export type Song = {
   versionKind: 'original' | Change['kind'];
   /** The line that a line edit changed, from 0. */
   editedLine: number | null;
+  /** The moment up to which a redo kept its parent's audio. */
+  redoFromSec: number | null;
   title: string;
   styleId: string;
   mood: Mood;
@@ -40,7 +42,7 @@ export type Song = {
   formatAnswer: string;
   quality: Quality;
   audioPath: string;
-  audioCodec: 'flac';
+  audioCodec: 'flac' | 'aac';
   coverPath: string;
   sourceId: string;
   hearted: boolean;
@@ -53,6 +55,19 @@ export type ListedSong = Song & { versionCount: number };
 
 /** A song with the parts that are too large for a list. */
 export type WholeSong = Song & { score: Score; master: Master };
+
+export type Tag = { id: string; name: string };
+
+/** What a song must be, to be in a smart playlist. */
+export type Rules = { hearted: boolean; mostPlayed: boolean };
+
+/** A smart playlist follows its rules. It keeps its chosen songs, for if it stops being smart. */
+export type Playlist = {
+  id: string;
+  name: string;
+  smart: boolean;
+  rules: Rules;
+};
 
 /** Everything that decides a song: the same order gives the same audio. */
 export type SongOrder = {

@@ -21,7 +21,9 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       parentId TEXT,
       versionKind TEXT NOT NULL,
       editedLine INTEGER,
+      redoFromSec REAL,
       title TEXT NOT NULL,
+      sortKey TEXT NOT NULL DEFAULT '',
       styleId TEXT NOT NULL,
       mood TEXT NOT NULL,
       language TEXT NOT NULL,
@@ -56,6 +58,58 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       error TEXT
     )`,
     'CREATE TABLE trash (path TEXT PRIMARY KEY)',
+    `CREATE TABLE tags (
+      id TEXT PRIMARY KEY,
+      name TEXT NOT NULL
+    )`,
+    `CREATE TABLE songTags (
+      songId TEXT NOT NULL REFERENCES songs ON DELETE CASCADE,
+      tagId TEXT NOT NULL REFERENCES tags ON DELETE CASCADE,
+      PRIMARY KEY (songId, tagId)
+    )`,
+    'CREATE INDEX songTagsByTag ON songTags (tagId)',
+    `CREATE TABLE playlists (
+      id TEXT PRIMARY KEY,
+      name TEXT NOT NULL,
+      smart INTEGER NOT NULL,
+      rules TEXT NOT NULL
+    )`,
+    `CREATE TABLE playlistSongs (
+      playlistId TEXT NOT NULL REFERENCES playlists ON DELETE CASCADE,
+      songId TEXT NOT NULL REFERENCES songs ON DELETE CASCADE,
+      position INTEGER NOT NULL,
+      PRIMARY KEY (playlistId, songId)
+    )`,
+    'CREATE INDEX playlistSongsBySong ON playlistSongs (songId)',
+    `CREATE TABLE listens (
+      id TEXT PRIMARY KEY,
+      songId TEXT NOT NULL REFERENCES songs ON DELETE CASCADE,
+      at INTEGER NOT NULL,
+      secondsPlayed INTEGER NOT NULL
+    )`,
+    'CREATE INDEX listensBySong ON listens (songId)',
+    // A signal with no row is on.
+    `CREATE TABLE learnedSignals (
+      kind TEXT PRIMARY KEY,
+      enabled INTEGER NOT NULL,
+      updatedAt INTEGER NOT NULL
+    )`,
+    `CREATE TABLE learnedChoices (
+      kind TEXT NOT NULL,
+      value TEXT NOT NULL,
+      count INTEGER NOT NULL,
+      updatedAt INTEGER NOT NULL,
+      PRIMARY KEY (kind, value)
+    )`,
+    `CREATE TABLE searchEntries (
+      songId TEXT PRIMARY KEY REFERENCES songs ON DELETE CASCADE,
+      heading TEXT NOT NULL,
+      lyrics TEXT NOT NULL,
+      embedding TEXT NOT NULL
+    )`,
+    `CREATE TRIGGER searchAfterRename AFTER UPDATE OF title ON songs BEGIN
+      DELETE FROM searchEntries WHERE songId = new.id;
+    END`,
   ],
 ];
 
