@@ -8,6 +8,7 @@ import type {
   ViewfinderProps,
 } from '../../../src/platform/camera';
 import { accessTo, closeStream } from './devices';
+import { chooseFile } from './documents';
 
 /** Wishes: the browser gives the nearest that it has. */
 const VIDEO = { facingMode: 'environment', width: 2560, height: 1920 };
@@ -66,14 +67,7 @@ export const camera: Camera = {
   ...accessTo('camera', openStream),
 
   async pickFromGallery() {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*,.heic,.heif';
-    await new Promise(resolve => {
-      input.onchange = input.oncancel = resolve;
-      input.click();
-    });
-    const file = input.files?.[0];
+    const file = await chooseFile('image/*,.heic,.heif');
     return file && temporary(file);
   },
 };
