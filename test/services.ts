@@ -3,6 +3,7 @@ import { openDatabase } from '../desktop/database';
 import { openEngine } from '../desktop/engine';
 import { openFiles } from '../desktop/files';
 import { openImages } from '../desktop/images';
+import { openTranscoder } from '../desktop/transcoder';
 import { defaultVoice } from '../src/music/singer/voices';
 import { startServices } from '../src/services';
 
@@ -12,6 +13,7 @@ export function desktopPlatform(home) {
     engine: openEngine(home),
     files: openFiles(home),
     images: openImages(home),
+    transcoder: openTranscoder(home),
   };
 }
 

@@ -8,10 +8,12 @@ import { openFiles } from '../../desktop/files';
 import { openImages } from '../../desktop/images';
 import { openLanguageModel } from '../../desktop/languageModel/languageModel';
 import { openRecognition } from '../../desktop/recognition/recognition';
+import { openTranscoder } from '../../desktop/transcoder';
 import type { Database } from '../../src/platform/database';
 import type { Images, Picture } from '../../src/platform/images';
 import { BEHAVIOURS, scriptedLanguageModel } from '../standIns/languageModel';
 import { FINDINGS, fixedRecognition } from '../standIns/recognition';
+import { openPickedFiles } from './pickedFiles';
 import { openRecordings } from './recordings';
 
 function standInNamedBy<Name extends string>(
@@ -57,6 +59,7 @@ export function openAdapters(
   const findings = standInNamedBy('LINNET_RECOGNITION', FINDINGS);
   return {
     database: withoutAttach(openDatabase(home)),
+    documents: openPickedFiles(home),
     engine: openEngine(home),
     files: openFiles(home),
     images: keepingUploads(openImages(home), uploads),
@@ -65,5 +68,6 @@ export function openAdapters(
       : openLanguageModel(),
     recognition: findings ? fixedRecognition(findings) : openRecognition(home),
     recorder: openRecordings(home),
+    transcoder: openTranscoder(home),
   };
 }

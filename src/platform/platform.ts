@@ -1,6 +1,7 @@
 /** Everything outside the app. Each entry point builds one of these, and screens never import an adapter. */
 import type { Camera } from './camera';
 import type { Database } from './database';
+import type { Documents } from './documents';
 import type { Engine } from './engine';
 import type { Files } from './files';
 import type { Images } from './images';
@@ -8,15 +9,20 @@ import type { LanguageModel } from './languageModel';
 import type { Playback } from './playback';
 import type { Recognition } from './recognition';
 import type { Recorder } from './recorder';
+import type { Sharing } from './sharing';
+import type { Transcoder } from './transcoder';
 
 export type Platform = {
   camera: Camera;
   database: Database;
+  documents: Documents;
   engine: Engine;
   files: Files;
   images: Images;
   languageModel: LanguageModel;
   recognition: Recognition;
   recorder: Recorder;
+  sharing: Sharing;
+  transcoder: Transcoder;
   Playback: Playback;
 };

@@ -13,6 +13,7 @@ type Props = {
   look?: 'bare' | 'filled';
   /** Inks the icon in, as on a heart that is set. */
   solid?: boolean;
+  disabled?: boolean;
 };
 
 export function IconButton({
@@ -21,16 +22,19 @@ export function IconButton({
   onPress,
   look = 'bare',
   solid,
+  disabled,
 }: Props): ReactElement {
   const styles = useStyles();
   const filled = look === 'filled';
+  const bareTone = disabled ? 'tertiary' : 'ink';
   return (
     <Touchable
       label={label}
+      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, filled && styles.filled]}
     >
-      <Icon name={icon} tone={filled ? 'paper' : 'ink'} solid={solid} />
+      <Icon name={icon} tone={filled ? 'paper' : bareTone} solid={solid} />
     </Touchable>
   );
 }

@@ -1,7 +1,13 @@
 /** A titled sheet over the foot of the screen. Tapping outside it, or going back, closes it. */
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
@@ -39,7 +45,10 @@ export function Sheet({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top }]}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -50,7 +59,10 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
-          <ScrollView contentContainerStyle={[page, styles.body]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[page, styles.body]}
+          >
             <Text type="heading" role="heading">
               {title}
             </Text>
@@ -64,7 +76,7 @@ export function Sheet({
             />
           </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

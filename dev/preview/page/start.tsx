@@ -7,12 +7,15 @@ import { Playback } from '../../../src/platform/phone/Playback';
 import type { Platform } from '../../../src/platform/platform';
 import { FILES_ROUTE } from '../protocol';
 import { camera } from './camera';
+import { documents } from './documents';
 import { recorder } from './recorder';
 import { call, remote } from './remote';
+import { sharing } from './sharing';
 
 const platform: Platform = {
   camera,
   database: remote('database'),
+  documents,
   engine: remote('engine'),
   files: remote<Files>('files', { uri: path => `${FILES_ROUTE}/${path}` }),
   images: remote<Images>('images', {
@@ -24,6 +27,8 @@ const platform: Platform = {
   languageModel: remote('languageModel'),
   recognition: remote('recognition'),
   recorder,
+  sharing,
+  transcoder: remote('transcoder'),
   Playback,
 };
 
