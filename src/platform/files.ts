@@ -8,10 +8,17 @@ export interface Files {
   makeFolder(folder: string): Promise<void>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
+  /** For files of a few megabytes at most. Audio goes through the engine. */
+  readBytes(path: string): Promise<Uint8Array>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** A file that ships with the app, by its path below `assets/`. */
+  readAsset(path: string): Promise<Uint8Array>;
   copy(from: string, to: string): Promise<void>;
   move(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if it exists. */
   remove(path: string): Promise<void>;
+  /** The bytes in each file below a folder, by the file's path; none if the folder is missing. */
+  sizes(folder: string): Promise<Record<string, number>>;
   freeBytes(): Promise<number>;
   /** The address from which an image view or the player loads a file. */
   uri(path: string): string;

@@ -1,1 +1,3 @@
-export const exporting = {} as const;
+export const exporting = {
+  noFfmpeg: 'This kind of sound file needs FFmpeg. Install it and try again.',
+} as const;

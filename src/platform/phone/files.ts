@@ -1,10 +1,44 @@
 /** `Files` on react-native-fs. */
 import * as fs from '@dr.pogodin/react-native-fs';
+import { fromByteArray, toByteArray } from 'base64-js';
 import type { Files } from '../files';
+import { runSystem } from './system';
+
+/** Bytes cross as Base64, in pieces that the JavaScript thread converts in a few milliseconds. */
+const PIECE_BYTES = 96_000;
 
 export const HOME = fs.DocumentDirectoryPath;
 
 export const absolute = (path: string): string => `${HOME}/${path}`;
+
+async function readPieces(file: string): Promise<Uint8Array> {
+  const bytes = new Uint8Array((await fs.stat(file)).size);
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+    bytes.set(toByteArray(await fs.read(file, PIECE_BYTES, at, 'base64')), at);
+  }
+  return bytes;
+}
+
+async function writePieces(file: string, bytes: Uint8Array): Promise<void> {
+  await fs.writeFile(file, '');
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+    const piece = bytes.subarray(at, at + PIECE_BYTES);
+    await fs.appendFile(file, fromByteArray(piece), 'base64');
+  }
+}
+
+async function sizesIn(folder: string): Promise<[string, number][]> {
+  const sizes: [string, number][] = [];
+  for (const entry of await fs.readDir(absolute(folder))) {
+    const path = `${folder}/${entry.name}`;
+    if (entry.isDirectory()) {
+      sizes.push(...(await sizesIn(path)));
+    } else {
+      sizes.push([path, entry.size]);
+    }
+  }
+  return sizes;
+}
 
 export const files: Files = {
   list: async folder =>
@@ -16,6 +50,10 @@ export const files: Files = {
     }),
   readText: path => fs.readFile(absolute(path)),
   writeText: (path, text) => fs.writeFile(absolute(path), text),
+  readBytes: path => readPieces(absolute(path)),
+  writeBytes: (path, bytes) => writePieces(absolute(path), bytes),
+  readAsset: async path =>
+    readPieces(`${(await runSystem('findAssets', {})).path}/${path}`),
   copy: (from, to) => fs.copyFile(absolute(from), absolute(to)),
   move: (from, to) => fs.moveFile(absolute(from), absolute(to)),
   async remove(path) {
@@ -23,6 +61,10 @@ export const files: Files = {
       await fs.unlink(absolute(path));
     }
   },
+  sizes: async folder =>
+    (await fs.exists(absolute(folder)))
+      ? Object.fromEntries(await sizesIn(folder))
+      : {},
   freeBytes: async () => (await fs.getFSInfo()).freeSpace,
   uri: path => `file://${absolute(path)}`,
 };

@@ -1,0 +1,18 @@
+/** `Transcoder` on AVFoundation and MediaCodec. */
+import { AAC_BITS_PER_SEC, type Transcoder } from '../transcoder';
+import { absolute } from './files';
+import { runSystem } from './system';
+
+export const transcoder: Transcoder = {
+  async encode(wav, m4a, signal) {
+    await runSystem(
+      'encodeAac',
+      { from: absolute(wav), to: absolute(m4a), bitsPerSec: AAC_BITS_PER_SEC },
+      signal,
+    );
+  },
+  async decode(from, wav, maxSec, signal) {
+    const request = { from: absolute(from), to: absolute(wav), maxSec };
+    return (await runSystem('decodeSound', request, signal)).readable;
+  },
+};
