@@ -12,8 +12,8 @@ import type {
   WholeSong,
 } from '../storage/records';
 
-const SONGS = ['songs'];
-const LISTS = [...SONGS, 'lists'];
+export const SONGS = ['songs'];
+export const LISTS = [...SONGS, 'lists'];
 
 export function useSongs(): UseQueryResult<ListedSong[]> {
   const { library } = useServices();

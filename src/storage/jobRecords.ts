@@ -1,10 +1,10 @@
 /** The repository of jobs. A job ends in one transaction, which also discards the files it no longer needs. */
 import { checkpointFolder, songFolder, sourceFolder } from './folders';
-import { insertSong } from './library';
+import { insertSong, joinGroup } from './library';
 import { isVersion } from './orders';
 import type { Job, WholeSong } from './records';
 import { insert, update } from './sql';
-import { discard, emptyTrash, type Stores } from './trash';
+import { discard, sweep, type Stores } from './trash';
 
 const UNFINISHED = "state NOT IN ('done', 'cancelled')";
 
@@ -21,11 +21,9 @@ export interface JobRecords {
 
 export function openJobRecords(stores: Stores): JobRecords {
   const { database } = stores;
-  // A file that won't go stays listed for the next sweep, and must not undo a finished job.
-  const sweep = (): Promise<void> => emptyTrash(stores).catch(() => {});
   return {
     async reopen() {
-      await sweep();
+      await sweep(stores);
       const rows = await database.select<
         Omit<Job, 'order'> & { params: string }
       >(`SELECT * FROM jobs WHERE ${UNFINISHED} ORDER BY rowid`);
@@ -50,14 +48,16 @@ export function openJobRecords(stores: Stores): JobRecords {
     async finish(job, song) {
       await database.write([
         ...(isVersion(job.order)
-          ? []
-          : [insert('sources', { id: song.sourceId, ...job.order.source })]),
-        ...insertSong(song),
+          ? [...insertSong(song), ...joinGroup(song)]
+          : [
+              insert('sources', { id: song.sourceId, ...job.order.source }),
+              ...insertSong(song),
+            ]),
         // An ended job keeps none of the user's words.
         update('jobs', job.id, { state: 'done', progress: 1, params: '{}' }),
         discard(checkpointFolder(job.id)),
       ]);
-      await sweep();
+      await sweep(stores);
     },
     async cancel({ id, songId }) {
       await database.write([
@@ -66,7 +66,7 @@ export function openJobRecords(stores: Stores): JobRecords {
           discard,
         ),
       ]);
-      await sweep();
+      await sweep(stores);
     },
   };
 }

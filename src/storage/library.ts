@@ -1,28 +1,43 @@
 /** The repository of songs. */
 import type { Database, Statement } from '../platform/database';
 import { Problem } from '../problem';
+import { selectListing } from './listing';
+import type { Listing, Page } from './listing';
+import { checkedName, sortKey } from './names';
 import type { ListedSong, Song, Source, WholeSong } from './records';
 import { insert, update } from './sql';
 
+/** Part of a list, and the length of the whole. */
+export type SongPage = { songs: ListedSong[]; total: number };
+
 export interface Library {
-  /** One for each group, newest first. */
-  listSongs(): Promise<ListedSong[]>;
+  /** With no listing: one for each group, newest first. */
+  listSongs(listing?: Listing): Promise<ListedSong[]>;
+  listPage(listing: Listing, page: Page): Promise<SongPage>;
   /** Oldest first. */
   listVersions(groupId: string): Promise<Song[]>;
   getSource(id: string): Promise<Source>;
   getSong(id: string): Promise<WholeSong>;
   setHearted(id: string, hearted: boolean): Promise<void>;
+  /** Renames every version. */
+  rename(groupId: string, title: string): Promise<void>;
 }
 
-type SongRow = Omit<Song, 'hearted'> & { hearted: number };
+export type SongRow = Omit<Song, 'hearted'> & { hearted: number };
 
-function toSong(row: SongRow): Song {
+export function toSong<Row extends SongRow>(
+  row: Row,
+): Omit<Row, 'hearted'> & Pick<Song, 'hearted'> {
   return { ...row, hearted: row.hearted === 1 };
 }
 
 export function insertSong({ score, master, ...song }: WholeSong): Statement[] {
   return [
-    insert('songs', { ...song, hearted: Number(song.hearted) }),
+    insert('songs', {
+      ...song,
+      hearted: Number(song.hearted),
+      sortKey: sortKey(song.title),
+    }),
     insert('scores', {
       songId: song.id,
       score: JSON.stringify(score),
@@ -31,17 +46,48 @@ export function insertSong({ score, master, ...song }: WholeSong): Statement[] {
   ];
 }
 
+/** Exports and later versions take their title from the Score. */
+function retitleScores(groupId: string): Statement {
+  return [
+    `UPDATE scores SET score = json_set(score, '$.title', title)
+    FROM songs WHERE songId = id AND groupId = ? AND score ->> 'title' != title`,
+    [groupId],
+  ];
+}
+
+/** Gives a new version its parent's title and tags, which may have changed while it was being made. */
+export function joinGroup({ id, parentId, groupId }: Song): Statement[] {
+  return [
+    [
+      `UPDATE songs SET title = parent.title, sortKey = parent.sortKey
+      FROM songs AS parent WHERE songs.id = ? AND parent.id = ?`,
+      [id, parentId],
+    ],
+    retitleScores(groupId),
+    [
+      'INSERT INTO songTags SELECT ?, tagId FROM songTags WHERE songId = ?',
+      [id, parentId],
+    ],
+  ];
+}
+
 export function openLibrary(database: Database): Library {
+  async function listPage(listing: Listing, page?: Page): Promise<SongPage> {
+    const [listed, ...values] = selectListing(listing, page);
+    const rows = await database.select<
+      SongRow & { versionCount: number; total: number }
+    >(
+      `SELECT songs.*, total,
+        (SELECT count(*) FROM songs AS version WHERE version.groupId = songs.groupId) AS versionCount
+      FROM (${listed}) JOIN songs ON songs.rowid = shown ORDER BY rank`,
+      values,
+    );
+    return { songs: rows.map(toSong), total: rows[0]?.total ?? 0 };
+  }
+
   return {
-    async listSongs() {
-      return (
-        await database.select<SongRow & { versionCount: number }>(
-          `SELECT songs.*, versionCount FROM songs JOIN (
-            SELECT max(rowid) AS newest, count(*) AS versionCount FROM songs GROUP BY groupId
-          ) ON songs.rowid = newest ORDER BY createdAt DESC`,
-        )
-      ).map(row => ({ ...row, ...toSong(row) }));
-    },
+    listPage,
+    listSongs: async (listing = {}) => (await listPage(listing)).songs,
     async listVersions(groupId) {
       return (
         await database.select<SongRow>(
@@ -78,5 +124,15 @@ export function openLibrary(database: Database): Library {
     },
     setHearted: (id, hearted) =>
       database.write([update('songs', id, { hearted: Number(hearted) })]),
+    async rename(groupId, typed) {
+      const title = checkedName('song', typed);
+      await database.write([
+        [
+          'UPDATE songs SET title = ?, sortKey = ? WHERE groupId = ?',
+          [title, sortKey(title), groupId],
+        ],
+        retitleScores(groupId),
+      ]);
+    },
   };
 }

@@ -5,6 +5,9 @@
 import type { Database, Statement } from '../platform/database';
 import { Problem } from '../problem';
 
+/** The error for deleting a song that an unfinished job is making a version of. */
+export const PARENT_IN_USE = 'parentInUse';
+
 const MIGRATIONS: readonly (readonly string[])[] = [
   [
     `CREATE TABLE sources (
@@ -18,7 +21,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE songs (
       id TEXT PRIMARY KEY,
       groupId TEXT NOT NULL,
-      parentId TEXT,
+      parentId TEXT REFERENCES songs ON DELETE SET NULL,
       versionKind TEXT NOT NULL,
       editedLine INTEGER,
       redoFromSec REAL,
@@ -43,6 +46,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     'CREATE INDEX songsByDate ON songs (createdAt)',
     'CREATE INDEX songsByGroup ON songs (groupId)',
+    'CREATE INDEX songsBySource ON songs (sourceId)',
     `CREATE TABLE scores (
       songId TEXT PRIMARY KEY REFERENCES songs ON DELETE CASCADE,
       score TEXT NOT NULL,
@@ -57,10 +61,16 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       progress REAL NOT NULL,
       error TEXT
     )`,
+    `CREATE TRIGGER keepParentOfJob BEFORE DELETE ON songs WHEN EXISTS (
+      SELECT 1 FROM jobs WHERE state NOT IN ('done', 'cancelled') AND params ->> 'parentId' = old.id
+    ) BEGIN
+      SELECT raise(ABORT, '${PARENT_IN_USE}');
+    END`,
     'CREATE TABLE trash (path TEXT PRIMARY KEY)',
     `CREATE TABLE tags (
       id TEXT PRIMARY KEY,
-      name TEXT NOT NULL
+      name TEXT NOT NULL,
+      sortKey TEXT NOT NULL
     )`,
     `CREATE TABLE songTags (
       songId TEXT NOT NULL REFERENCES songs ON DELETE CASCADE,
@@ -82,24 +92,22 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     )`,
     'CREATE INDEX playlistSongsBySong ON playlistSongs (songId)',
     `CREATE TABLE listens (
-      id TEXT PRIMARY KEY,
       songId TEXT NOT NULL REFERENCES songs ON DELETE CASCADE,
       at INTEGER NOT NULL,
       secondsPlayed INTEGER NOT NULL
     )`,
     'CREATE INDEX listensBySong ON listens (songId)',
-    // A signal with no row is on.
-    `CREATE TABLE learnedSignals (
+    `CREATE TABLE signals (
       kind TEXT PRIMARY KEY,
       enabled INTEGER NOT NULL,
       updatedAt INTEGER NOT NULL
     )`,
-    `CREATE TABLE learnedChoices (
-      kind TEXT NOT NULL,
+    `CREATE TABLE choices (
+      field TEXT NOT NULL,
       value TEXT NOT NULL,
       count INTEGER NOT NULL,
-      updatedAt INTEGER NOT NULL,
-      PRIMARY KEY (kind, value)
+      lastAt INTEGER NOT NULL,
+      PRIMARY KEY (field, value)
     )`,
     `CREATE TABLE searchEntries (
       songId TEXT PRIMARY KEY REFERENCES songs ON DELETE CASCADE,

@@ -19,3 +19,8 @@ export async function emptyTrash({ database, files }: Stores): Promise<void> {
     await database.write([['DELETE FROM trash WHERE path = ?', [path]]]);
   }
 }
+
+/** Never throws: a file that won't go stays listed for the next sweep, and must not undo what listed it. */
+export function sweep(stores: Stores): Promise<void> {
+  return emptyTrash(stores).catch(() => {});
+}

@@ -1,0 +1,111 @@
+/** The query behind every list of songs: a shelf, narrowed by filters and a search, in some order. */
+import type { Format } from '../music/score/proposal';
+import type { SqlValue } from '../platform/database';
+import type { Playlist } from './records';
+import { signalIsOn } from './signals';
+
+export const MOST_PLAYED_SONGS = 25;
+
+export type Sort = 'date' | 'title' | 'plays';
+
+export type Filters = {
+  hearted: boolean;
+  /** A song has any one of these. */
+  formats: Format[];
+  /** A song has every one of these. */
+  tagIds: string[];
+};
+
+export type Listing = Partial<Filters> & {
+  playlist?: Omit<Playlist, 'name'>;
+  /** Only these songs, and in this order, as a search gives them. */
+  among?: string[];
+  /** For a list with no order of its own. */
+  sort?: Sort;
+};
+
+export type Page = { offset: number; limit: number };
+
+/** A piece of SQL, with the values of its placeholders. */
+type Clause = [sql: string, ...values: SqlValue[]];
+
+const PLAYS = `CASE WHEN ${signalIsOn('listen')}
+  THEN (SELECT sum(playCount) FROM songs AS version WHERE version.groupId = songs.groupId) END DESC`;
+
+const MOST_PLAYED = `groupId IN (
+  SELECT groupId FROM songs WHERE ${signalIsOn('listen')} AND playCount > 0
+  GROUP BY groupId ORDER BY sum(playCount) DESC, max(rowid) DESC LIMIT ${MOST_PLAYED_SONGS})`;
+
+const NEWEST = 'createdAt DESC, songs.rowid DESC';
+
+const ORDERS: Record<Sort, string> = {
+  date: NEWEST,
+  title: `sortKey, ${NEWEST}`,
+  plays: `${PLAYS}, ${NEWEST}`,
+};
+
+function conditions({
+  playlist,
+  hearted,
+  formats = [],
+  tagIds = [],
+}: Listing): Clause {
+  const rules = playlist?.smart ? playlist.rules : undefined;
+  const all: Clause[] = tagIds.map(id => [
+    'songs.id IN (SELECT songId FROM songTags WHERE tagId = ?)',
+    id,
+  ]);
+  if (playlist && !rules) {
+    all.push(['playlistId = ?', playlist.id]);
+  }
+  if (hearted || rules?.hearted) {
+    all.push(['hearted']);
+  }
+  if (rules?.mostPlayed) {
+    all.push([MOST_PLAYED]);
+  }
+  if (formats.length > 0) {
+    all.push([`format IN (${formats.map(() => '?').join()})`, ...formats]);
+  }
+  return [
+    all.map(([sql]) => sql).join(' AND ') || 'TRUE',
+    ...all.flatMap(([, ...values]) => values),
+  ];
+}
+
+/**
+ * The rows to show, each with its `place` if the list has an order of its own. A playlist shows the
+ * very versions that were put in it. Other lists show one for each group: the best found, or else
+ * the newest that passes the filters.
+ */
+function shownRows(listing: Listing): Clause {
+  const { among, playlist } = listing;
+  const [where, ...values] = conditions(listing);
+  const from = among
+    ? 'json_each(?) AS found CROSS JOIN songs ON songs.id = found.value'
+    : 'songs';
+  const sql =
+    playlist && !playlist.smart
+      ? `SELECT songs.rowid AS shown, ${among ? 'found.key' : 'position'} AS place
+        FROM ${from} JOIN playlistSongs ON songId = songs.id WHERE ${where}`
+      : `SELECT ${among ? 'songs.rowid AS shown, min(found.key)' : 'max(songs.rowid) AS shown, NULL'} AS place
+        FROM ${from} WHERE ${where} GROUP BY groupId`;
+  return [sql, ...(among ? [JSON.stringify(among)] : []), ...values];
+}
+
+/** Selects a page of `shown` rowids, each with its `rank` in the list and the list's `total`. */
+export function selectListing(
+  listing: Listing,
+  { offset, limit }: Page = { offset: 0, limit: -1 },
+): Clause {
+  const { playlist, sort = 'date' } = listing;
+  const order = playlist?.smart && playlist.rules.mostPlayed ? 'plays' : sort;
+  const [rows, ...values] = shownRows(listing);
+  return [
+    `SELECT shown, row_number() OVER (ORDER BY place, ${ORDERS[order]}) AS rank, count(*) OVER () AS total
+    FROM (${rows}) JOIN songs ON songs.rowid = shown ORDER BY rank LIMIT ? OFFSET ?`,
+    ...values,
+    limit,
+    offset,
+  ];
+}

@@ -1,0 +1,61 @@
+/** The repository of tags. A tag is on every version of a song, and lasts as long as some song has it. */
+import pLimit from 'p-limit';
+import { v4 as uuid } from 'uuid';
+import type { Database, Statement } from '../platform/database';
+import { checkedName, isSameName, sortKey } from './names';
+import type { Tag } from './records';
+
+export interface Tags {
+  /** In alphabetical order. */
+  list(): Promise<Tag[]>;
+  idsOn(songId: string): Promise<string[]>;
+  /** A name that differs from a tag's only in case or spacing means that tag. */
+  add(groupId: string, name: string): Promise<void>;
+  remove(groupId: string, tagId: string): Promise<void>;
+}
+
+export const DROP_UNUSED_TAGS: Statement = [
+  'DELETE FROM tags WHERE NOT EXISTS (SELECT 1 FROM songTags WHERE tagId = id)',
+];
+
+export function openTags(database: Database): Tags {
+  const inTurn = pLimit(1);
+  const list = (): Promise<Tag[]> =>
+    database.select('SELECT id, name FROM tags ORDER BY sortKey, name');
+
+  async function add(groupId: string, typed: string): Promise<void> {
+    const name = checkedName('tag', typed);
+    const id =
+      (await list()).find(tag => isSameName(tag.name, name))?.id ?? uuid();
+    await database.write([
+      [
+        'INSERT OR IGNORE INTO tags (id, name, sortKey) VALUES (?, ?, ?)',
+        [id, name, sortKey(name)],
+      ],
+      [
+        'INSERT OR IGNORE INTO songTags SELECT id, ? FROM songs WHERE groupId = ?',
+        [id, groupId],
+      ],
+    ]);
+  }
+
+  return {
+    list,
+    idsOn: async songId =>
+      (
+        await database.select<{ tagId: string }>(
+          'SELECT tagId FROM songTags WHERE songId = ?',
+          [songId],
+        )
+      ).map(({ tagId }) => tagId),
+    add: (groupId, name) => inTurn(add, groupId, name),
+    remove: (groupId, tagId) =>
+      database.write([
+        [
+          'DELETE FROM songTags WHERE tagId = ? AND songId IN (SELECT id FROM songs WHERE groupId = ?)',
+          [tagId, groupId],
+        ],
+        DROP_UNUSED_TAGS,
+      ]),
+  };
+}
