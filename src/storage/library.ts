@@ -23,19 +23,25 @@ export interface Library {
   rename(groupId: string, title: string): Promise<void>;
 }
 
-export type SongRow = Omit<Song, 'hearted'> & { hearted: number };
+type Flag = 'hearted' | 'instrumental';
+export type SongRow = Omit<Song, Flag> & Record<Flag, number>;
 
 export function toSong<Row extends SongRow>(
   row: Row,
-): Omit<Row, 'hearted'> & Pick<Song, 'hearted'> {
-  return { ...row, hearted: row.hearted === 1 };
+): Omit<Row, Flag> & Pick<Song, Flag> {
+  return {
+    ...row,
+    hearted: row.hearted === 1,
+    instrumental: row.instrumental === 1,
+  };
 }
 
 export function insertSong({ score, master, ...song }: WholeSong): Statement[] {
   return [
     insert('songs', {
       ...song,
-      hearted: Number(song.hearted),
+      hearted: song.hearted ? 1 : 0,
+      instrumental: song.instrumental ? 1 : 0,
       sortKey: sortKey(song.title),
     }),
     insert('scores', {

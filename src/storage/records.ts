@@ -41,6 +41,7 @@ export type Song = {
   format: Format;
   formatAnswer: string;
   quality: Quality;
+  instrumental: boolean;
   audioPath: string;
   audioCodec: 'flac' | 'aac';
   coverPath: string;

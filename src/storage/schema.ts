@@ -36,6 +36,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       format TEXT NOT NULL,
       formatAnswer TEXT NOT NULL,
       quality TEXT NOT NULL,
+      instrumental INTEGER NOT NULL,
       audioPath TEXT NOT NULL,
       audioCodec TEXT NOT NULL,
       coverPath TEXT NOT NULL,
