@@ -1,4 +1,4 @@
-/** The query behind every list of songs: a shelf, narrowed by filters and a search, in some order. */
+/** The query behind every list of songs: the library or a playlist, narrowed by filters and a search, in some order. */
 import type { Format } from '../music/score/proposal';
 import type { SqlValue } from '../platform/database';
 import type { Playlist } from './records';
@@ -17,7 +17,9 @@ export type Filters = {
 };
 
 export type Listing = Partial<Filters> & {
-  playlist?: Omit<Playlist, 'name'>;
+  mostPlayed?: boolean;
+  /** Only the songs that were put in this playlist, and in its order. */
+  playlistId?: string;
   /** Only these songs, and in this order, as a search gives them. */
   among?: string[];
   /** For a list with no order of its own. */
@@ -25,6 +27,12 @@ export type Listing = Partial<Filters> & {
 };
 
 export type Page = { offset: number; limit: number };
+
+export function playlistListing({ id, smart, rules }: Playlist): Listing {
+  return smart
+    ? { ...rules, sort: rules.mostPlayed ? 'plays' : 'date' }
+    : { playlistId: id };
+}
 
 /** A piece of SQL, with the values of its placeholders. */
 type Clause = [sql: string, ...values: SqlValue[]];
@@ -45,23 +53,23 @@ const ORDERS: Record<Sort, string> = {
 };
 
 function conditions({
-  playlist,
+  playlistId,
   hearted,
+  mostPlayed,
   formats = [],
   tagIds = [],
 }: Listing): Clause {
-  const rules = playlist?.smart ? playlist.rules : undefined;
   const all: Clause[] = tagIds.map(id => [
     'songs.id IN (SELECT songId FROM songTags WHERE tagId = ?)',
     id,
   ]);
-  if (playlist && !rules) {
-    all.push(['playlistId = ?', playlist.id]);
+  if (playlistId) {
+    all.push(['playlistId = ?', playlistId]);
   }
-  if (hearted || rules?.hearted) {
+  if (hearted) {
     all.push(['hearted']);
   }
-  if (rules?.mostPlayed) {
+  if (mostPlayed) {
     all.push([MOST_PLAYED]);
   }
   if (formats.length > 0) {
@@ -79,16 +87,15 @@ function conditions({
  * the newest that passes the filters.
  */
 function shownRows(listing: Listing): Clause {
-  const { among, playlist } = listing;
+  const { among, playlistId } = listing;
   const [where, ...values] = conditions(listing);
   const from = among
     ? 'json_each(?) AS found CROSS JOIN songs ON songs.id = found.value'
     : 'songs';
-  const sql =
-    playlist && !playlist.smart
-      ? `SELECT songs.rowid AS shown, ${among ? 'found.key' : 'position'} AS place
+  const sql = playlistId
+    ? `SELECT songs.rowid AS shown, ${among ? 'found.key' : 'position'} AS place
         FROM ${from} JOIN playlistSongs ON songId = songs.id WHERE ${where}`
-      : `SELECT ${among ? 'songs.rowid AS shown, min(found.key)' : 'max(songs.rowid) AS shown, NULL'} AS place
+    : `SELECT ${among ? 'songs.rowid AS shown, min(found.key)' : 'max(songs.rowid) AS shown, NULL'} AS place
         FROM ${from} WHERE ${where} GROUP BY groupId`;
   return [sql, ...(among ? [JSON.stringify(among)] : []), ...values];
 }
@@ -98,11 +105,10 @@ export function selectListing(
   listing: Listing,
   { offset, limit }: Page = { offset: 0, limit: -1 },
 ): Clause {
-  const { playlist, sort = 'date' } = listing;
-  const order = playlist?.smart && playlist.rules.mostPlayed ? 'plays' : sort;
+  const { sort = 'date' } = listing;
   const [rows, ...values] = shownRows(listing);
   return [
-    `SELECT shown, row_number() OVER (ORDER BY place, ${ORDERS[order]}) AS rank, count(*) OVER () AS total
+    `SELECT shown, row_number() OVER (ORDER BY place, ${ORDERS[sort]}) AS rank, count(*) OVER () AS total
     FROM (${rows}) JOIN songs ON songs.rowid = shown ORDER BY rank LIMIT ? OFFSET ?`,
     ...values,
     limit,

@@ -38,3 +38,7 @@ export function sortKey(name: string): string {
     .replace(/ß/g, 'ss')
     .replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'));
 }
+
+export function compareNames(one: string, other: string): number {
+  return `${sortKey(one)}\n${one}` < `${sortKey(other)}\n${other}` ? -1 : 1;
+}

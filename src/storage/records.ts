@@ -1,4 +1,5 @@
 /** What the library stores. Times are milliseconds since 1970; paths are as in `Files`. */
+import type { Original } from '../covers/original';
 import type {
   Format,
   Language,
@@ -80,6 +81,8 @@ export type SongOrder = {
   coverSquare?: Rect;
   /** The photo's reading and the user's edits to it, which a cancelled job gives back. */
   photo?: SongPhoto;
+  /** The song that the tune was read from, which a cancelled job gives back. */
+  original?: Original;
 };
 
 /** A new version of a song in the library. */

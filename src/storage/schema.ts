@@ -70,8 +70,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
     'CREATE TABLE trash (path TEXT PRIMARY KEY)',
     `CREATE TABLE tags (
       id TEXT PRIMARY KEY,
-      name TEXT NOT NULL,
-      sortKey TEXT NOT NULL
+      name TEXT NOT NULL UNIQUE
     )`,
     `CREATE TABLE songTags (
       songId TEXT NOT NULL REFERENCES songs ON DELETE CASCADE,

@@ -1,5 +1,5 @@
 /** A row that is on or off: a switch for a setting, or a box to tick in a list. On is marked by a tick. */
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER, SIZE, SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
@@ -9,7 +9,9 @@ import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
+  type?: 'body' | 'heading';
   hint?: string;
+  picture?: ReactNode;
   role?: 'switch' | 'checkbox';
   value: boolean;
   onChange(value: boolean): void;
@@ -17,7 +19,9 @@ type Props = {
 
 export function Toggle({
   label,
+  type,
   hint,
+  picture,
   role = 'switch',
   value,
   onChange,
@@ -33,8 +37,9 @@ export function Toggle({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
+      {picture}
       <View style={styles.words}>
-        <Text>{label}</Text>
+        <Text type={type}>{label}</Text>
         {hint !== undefined && (
           <Text type="note" tone="secondary">
             {hint}

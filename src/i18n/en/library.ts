@@ -13,14 +13,16 @@ export const library = {
   row: {
     plays: 'Plays the list from this song',
     opens: 'Opens the song',
-    playing: 'Playing · Open',
-    paused: 'Paused · Open',
+    playing: 'Playing',
+    paused: 'Paused',
+    open: '{{mark}} · Open',
     more: 'More for {{title}}',
   },
   search: {
     label: 'Search',
     placeholder: 'Title, style, lyrics or meaning',
     clear: 'Clear search',
+    waiting: 'Searching',
     byMeaning: 'By meaning',
   },
   sort: {
@@ -31,7 +33,6 @@ export const library = {
   },
   filters: {
     label: 'Filter',
-    some: 'Filter · {{count}}',
     hearted: 'Favorites only',
     tags: 'Tags',
     noTags: 'No tags yet. Add one from a song’s menu.',
@@ -47,8 +48,12 @@ export const library = {
     foundHere: 'Only part of your library was searched.',
     searchAll: 'Search all songs',
     filtered: 'No songs match these filters',
+    filteredHint: 'Untick some of them to see more.',
+    showAll: 'Show all songs',
     favorites: 'No favorites yet',
     playlist: 'This playlist is empty',
+    playlistHint: 'Choose its songs here, or add one from a song’s menu.',
+    choose: 'Choose songs',
     heartHint: 'Tap the heart beside a song, and it appears here.',
     playHint: 'Songs appear here as you listen to them.',
     heartAndPlayHint: 'Hearted songs appear here as you listen to them.',
@@ -60,33 +65,41 @@ export const library = {
     playlists: 'Add to playlist',
     rename: 'Rename',
     delete: 'Delete',
-    done: 'Done',
-    cancel: 'Cancel',
   },
   names: {
     empty: 'Type a name first.',
     tooLong: 'That name is too long. Keep it to {{max}} characters.',
   },
-  tags: {
-    title: 'Tags for “{{title}}”',
-    name: 'New tag',
-    add: 'Add tag',
-  },
-  renaming: {
-    title: 'Rename “{{title}}”',
-    name: 'Title',
-    save: 'Save',
+  sheets: {
+    menu: { title: '{{title}}', close: 'Close' },
+    tags: {
+      title: 'Tags for “{{title}}”',
+      field: 'New tag',
+      confirm: 'Add tag',
+      close: 'Done',
+    },
+    playlists: {
+      title: 'Playlists for “{{title}}”',
+      field: 'New playlist',
+      confirm: 'Create playlist',
+      close: 'Done',
+    },
+    rename: {
+      title: 'Rename “{{title}}”',
+      field: 'Title',
+      confirm: 'Save',
+      close: 'Cancel',
+    },
+    delete: { title: 'Delete “{{title}}”?', close: 'Keep it' },
   },
   deleting: {
-    title: 'Delete “{{title}}”?',
-    warning:
-      'Its audio, its lyrics and any photo or recording that it came from can’t be brought back.',
+    warning: 'Its audio and lyrics can’t be brought back.',
     groupWarning:
-      'This is version {{number}} of {{count}}. What you delete can’t be brought back.',
+      'Delete one version, or the whole song. Neither can be brought back.',
+    which: 'Version',
     song: 'Delete song',
     version: 'Delete this version',
     group: 'Delete all {{count}} versions',
-    keep: 'Keep it',
     inUse:
       'A new version is being made from this song. Let it finish, or cancel it at the top of your library, and then delete.',
   },
