@@ -1,100 +1,90 @@
 /** Home: the library, under whatever is still being written or made. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { LineDrawing } from '../motion/LineDrawing';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../navigation/routes';
+import { MiniPlayer } from '../player/MiniPlayer';
 import { SIZE, SPACE } from '../theme/measures';
-import { clockTime } from '../ui/figures';
-import { useCramped, usePageStyle } from '../ui/page';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../ui/states';
 import { Text } from '../ui/Text';
-import { Cover } from './Cover';
+import { useKeyboardOpen } from '../ui/useKeyboardOpen';
+import {
+  browse,
+  isNarrowed,
+  isSearching,
+  useBrowsing,
+} from './browsing/browsing';
+import { ListTools } from './browsing/ListTools';
+import { SearchBar } from './browsing/SearchBar';
+import { Shelves } from './browsing/Shelves';
+import { useSongList } from './browsing/useSongList';
 import { CreateButton } from './CreateButton';
-import { Heart } from './Heart';
-import { useOpenJobs, useSongs } from './queries';
-import { Row } from './Row';
-import { styleName } from './styleName';
+import { SmartOffer } from './playlists/SmartOffer';
+import { SongRows } from './SongRows';
 import { DraftRow, JobRows } from './Unfinished';
+
+/** Smart playlists are offered to a library of this many songs. */
+const OFFER_FROM_SONGS = 3;
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
-  const page = usePageStyle();
-  const { data: songs = [] } = useSongs();
-  const openCreate = (): void => navigation.navigate('Create');
+  const typing = useKeyboardOpen();
+  const browsing = useBrowsing();
+  const list = useSongList(browsing);
+  const { total, behind, shown } = list;
+  const narrowed =
+    isNarrowed(browsing) || (shown && isNarrowed(shown.browsing));
+  const openCreate = (): void => {
+    // A search or filter left standing would hide the new song.
+    browse(EVERYTHING);
+    navigation.navigate('Create');
+  };
   return (
-    <Screen footer={<CreateButton onOpen={openCreate} />}>
-      <FlatList
-        data={songs}
-        contentContainerStyle={[page, styles.list]}
-        ListHeaderComponent={
+    <Screen footer={!typing && <CreateButton onOpen={openCreate} />}>
+      <SongRows list={list}>
+        <View style={styles.masthead}>
+          <Text type="masthead" role="heading">
+            {t('common.appName')}
+          </Text>
+          <IconButton
+            icon="settings"
+            label={t('library.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </View>
+        {(total > 0 || narrowed) && (
+          <View style={styles.controls}>
+            <SearchBar
+              query={browsing.query}
+              onChange={query => browse({ query })}
+            />
+            <Shelves shelf={browsing.shelf} />
+            <ListTools browsing={browsing} total={total} behind={behind} />
+          </View>
+        )}
+        {total >= OFFER_FROM_SONGS && !narrowed && <SmartOffer />}
+        {!isSearching(browsing) && (
           <>
-            <View style={styles.masthead}>
-              <Text type="masthead" role="heading">
-                {t('common.appName')}
-              </Text>
-              {songs.length > 0 && (
-                <Text type="caps" tone="secondary">
-                  {t('library.count', { count: songs.length })}
-                </Text>
-              )}
-            </View>
             <DraftRow onOpen={openCreate} />
             <JobRows
               onOpen={jobId => navigation.navigate('Generating', { jobId })}
             />
           </>
-        }
-        ListEmptyComponent={NoSongs}
-        renderItem={({ item: song }) => (
-          <Row
-            picture={<Cover path={song.coverPath} size={SIZE.thumbnail} />}
-            title={song.title}
-            details={[
-              styleName(song.styleId),
-              clockTime(song.durationSec),
-              ...(song.versionCount > 1
-                ? [t('library.versions', { count: song.versionCount })]
-                : []),
-            ]}
-            onPress={() => navigation.navigate('Song', { songId: song.id })}
-            action={<Heart song={song} />}
-          />
         )}
-      />
+      </SongRows>
+      {!typing && <MiniPlayer />}
     </Screen>
   );
 }
 
-function NoSongs(): ReactElement | null {
-  const { t } = useTranslation();
-  const cramped = useCramped();
-  const oneIsComing = useOpenJobs().length > 0;
-  const { isPending, error, refetch } = useSongs();
-  if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
-  }
-  if (isPending) {
-    return <LoadingState label={t('common.opening')} />;
-  }
-  return oneIsComing ? null : (
-    <EmptyState
-      drawing={!cramped && <LineDrawing name="linnet" />}
-      message={t('library.empty')}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  list: { flexGrow: 1 },
   masthead: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACE.md,
-    paddingTop: SPACE.xl,
-    paddingBottom: SPACE.md,
+    marginRight: (SIZE.icon - SIZE.target) / 2,
+    paddingVertical: SPACE.md,
   },
+  controls: { gap: SPACE.sm },
 });

@@ -1,6 +1,7 @@
-/** A row of the library: a picture, a title, a line of detail and one action. */
+/** A row of the library: a picture, a title, a line of detail, and its actions. */
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import type { PressableProps } from 'react-native';
 import { SIZE, SPACE, STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
 import { useLargeText } from '../theme/type';
@@ -9,29 +10,37 @@ import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-type Props = {
+type Props = Pick<
+  PressableProps,
+  'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'
+> & {
   picture: ReactNode;
   title: string;
   details: string[];
   onPress(): void;
   action?: ReactNode;
+  /** A last line, and what a screen reader says for it. */
+  children?: ReactNode;
+  spokenState?: string;
 };
 
 export function Row({
   picture,
   title,
   details,
-  onPress,
   action,
+  children,
+  spokenState,
+  ...pressing
 }: Props): ReactElement {
   const styles = useStyles();
   const largeText = useLargeText();
   return (
     <View style={styles.row}>
       <Touchable
-        label={[title, ...details].join(', ')}
-        onPress={onPress}
-        style={[styles.main, !largeText && styles.beside]}
+        {...pressing}
+        label={[title, ...details, spokenState].filter(Boolean).join(', ')}
+        style={[styles.main, largeText ? styles.stacked : styles.beside]}
       >
         {picture}
         <View style={styles.words}>
@@ -41,9 +50,12 @@ export function Row({
           <Text type="note" tone="secondary">
             {details.join(' · ')}
           </Text>
+          {children}
         </View>
       </Touchable>
-      <View style={styles.action}>{action}</View>
+      <View style={[styles.action, largeText && styles.byPicture]}>
+        {action}
+      </View>
     </View>
   );
 }
@@ -59,19 +71,30 @@ export function BlankCover({ icon }: { icon: IconName }): ReactElement {
 }
 
 const useStyles = themedStyles(palette => ({
-  row: { borderTopWidth: STROKE.hairline, borderColor: palette.rule },
-  main: { gap: SPACE.md, paddingVertical: SPACE.md },
+  row: {
+    flexDirection: 'row',
+    borderTopWidth: STROKE.hairline,
+    borderColor: palette.rule,
+  },
+  main: { flex: 1, gap: SPACE.md },
+  stacked: { paddingVertical: SPACE.md },
   beside: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: SIZE.target,
+    minHeight: SIZE.thumbnail + SPACE.lg,
+    paddingVertical: SPACE.sm,
   },
   words: { flexShrink: 1 },
-  // Level with the picture, and with its icon on the page's margin.
+  // The last icon stands on the page's margin.
   action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: (SIZE.icon - SIZE.target) / 2,
+  },
+  byPicture: {
     position: 'absolute',
     top: SPACE.md + (SIZE.thumbnail - SIZE.target) / 2,
-    right: (SIZE.icon - SIZE.target) / 2,
+    right: 0,
   },
   blank: {
     width: SIZE.thumbnail,

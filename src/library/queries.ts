@@ -4,21 +4,11 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../navigation/servicesContext';
-import type {
-  Job,
-  JobState,
-  ListedSong,
-  Song,
-  WholeSong,
-} from '../storage/records';
+import type { Services } from '../services';
+import type { Job, JobState, Song, Tag, WholeSong } from '../storage/records';
 
 export const SONGS = ['songs'];
 export const LISTS = [...SONGS, 'lists'];
-
-export function useSongs(): UseQueryResult<ListedSong[]> {
-  const { library } = useServices();
-  return useQuery({ queryKey: LISTS, queryFn: () => library.listSongs() });
-}
 
 export function useVersions(groupId: string): UseQueryResult<Song[]> {
   const { library } = useServices();
@@ -39,11 +29,25 @@ export function useSong(id: string): UseQueryResult<WholeSong> {
 export function useSetHearted(
   id: string,
 ): UseMutationResult<void, Error, boolean> {
-  const { library } = useServices();
+  return useLibraryChange(({ library }, hearted: boolean) =>
+    library.setHearted(id, hearted),
+  );
+}
+
+export function useTags(): UseQueryResult<Tag[]> {
+  const { tags } = useServices();
+  return useQuery({ queryKey: [...LISTS, 'tags'], queryFn: () => tags.list() });
+}
+
+/** Makes a change, after any that were asked for before it, and then has every list and song read again. */
+export function useLibraryChange<Input = void>(
+  change: (services: Services, input: Input) => Promise<void>,
+): UseMutationResult<void, Error, Input> {
+  const services = useServices();
   const client = useQueryClient();
   return useMutation({
-    scope: { id },
-    mutationFn: hearted => library.setHearted(id, hearted),
+    scope: { id: 'library' },
+    mutationFn: input => change(services, input),
     onSettled: () => client.invalidateQueries({ queryKey: SONGS }),
   });
 }
