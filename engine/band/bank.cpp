@@ -9,7 +9,8 @@
 namespace linnet::band {
 namespace {
 
-constexpr size_t kBudgetBytes = 32 << 20;
+/** A bank keeps as much decoded as it takes on disk, within these. */
+constexpr uint64_t kLeastBudgetBytes = 32 << 20, kMostBudgetBytes = 160 << 20;
 constexpr int kFewestFrames = 1 << 15;
 
 std::mutex openMutex;
@@ -29,14 +30,16 @@ void Bank::release() {
 }
 
 Bank::Bank(const std::filesystem::path& folder)
-    : folder_(folder), recordings_(folder / "recordings.bin") {}
+    : folder_(folder),
+      recordings_(folder / "recordings.bin"),
+      budgetBytes_(std::clamp(recordings_.size(), kLeastBudgetBytes, kMostBudgetBytes)) {}
 
 const Preset& Bank::preset(const std::string& name) {
   const std::lock_guard lock(presetsMutex_);
   if (const auto found = presets_.find(name); found != presets_.end()) return found->second;
   const auto path = folder_ / (name + ".json");
   if (!std::filesystem::exists(path)) {
-    throw std::invalid_argument("Bad request: the bank has no instrument " + name);
+    throw std::invalid_argument("Bad request: the bank has no instrument " + path.string());
   }
   const InputFile file(path);
   try {
@@ -76,7 +79,7 @@ void Bank::keep(int offset, std::shared_ptr<const Pcm> pcm) {
   if (slot.pcm) decodedBytes_ -= std::span(*slot.pcm).size_bytes();
   decodedBytes_ += std::span(*pcm).size_bytes();
   slot = {std::move(pcm), ++uses_};
-  while (decodedBytes_ > kBudgetBytes) {
+  while (decodedBytes_ > budgetBytes_) {
     const auto oldest = std::min_element(decoded_.begin(), decoded_.end(), [](auto& a, auto& b) {
       return a.second.lastUse < b.second.lastUse;
     });

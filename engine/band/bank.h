@@ -38,6 +38,7 @@ class Bank {
 
   std::filesystem::path folder_;
   InputFile recordings_;
+  uint64_t budgetBytes_;
   mutable std::mutex presetsMutex_, decodedMutex_;
   std::map<std::string, Preset> presets_;
   std::map<int, Decoded> decoded_;

@@ -16,10 +16,10 @@ constexpr int kPlaceFeatures = 4;
 constexpr int kFarthestSlots = 6;
 constexpr float kMostSlots = 80;
 
-std::vector<Block> readBlocks(const Weights& weights, const std::string& name, int count,
-                              int kernel) {
+/** A larger voice has more blocks in each stage. */
+std::vector<Block> readBlocks(const Weights& weights, const std::string& name, int kernel) {
   std::vector<Block> blocks;
-  for (int i = 0; i < count; ++i) {
+  for (int i = 0; weights.has(name + "." + std::to_string(i) + ".mix.weight"); ++i) {
     blocks.emplace_back(weights, name + "." + std::to_string(i), kWidth, kernel);
   }
   return blocks;
@@ -35,10 +35,10 @@ Matrix through(const std::vector<Block>& blocks, Matrix rows) {
 Network::Network(const Weights& weights)
     : embedding_(weights.tensor("embed.weight", weights.rows("embed.weight") * kWidth)),
       mean_(weights.tensor("mean", kFrameSize)),
-      byToken_(readBlocks(weights, "by_token", 3, 5)),
-      bySlot_(readBlocks(weights, "by_slot", 4, 7)),
-      byHalfSlot_(readBlocks(weights, "by_half_slot", 2, 7)),
-      lastNorm_(weights, "by_half_slot.2", kWidth),
+      byToken_(readBlocks(weights, "by_token", 5)),
+      bySlot_(readBlocks(weights, "by_slot", 7)),
+      byHalfSlot_(readBlocks(weights, "by_half_slot", 7)),
+      lastNorm_(weights, "by_half_slot." + std::to_string(byHalfSlot_.size()), kWidth),
       logSlots_(weights, "log_slots", kWidth, 1),
       place_(weights, "place", kPlaceFeatures, kWidth),
       split_(weights, "split", kWidth, 2 * kWidth),
@@ -54,7 +54,11 @@ std::shared_ptr<const Network> Network::load(const std::filesystem::path& path) 
   static std::shared_ptr<const Network> latest;
   const std::lock_guard lock(mutex);
   if (path != latestPath) {
-    latest = std::make_shared<const Network>(Weights(path));
+    try {
+      latest = std::make_shared<const Network>(Weights(path));
+    } catch (const std::invalid_argument&) {
+      InputFile(path).damaged();
+    }
     latestPath = path;
   }
   return latest;

@@ -13,6 +13,7 @@ class Weights {
  public:
   explicit Weights(const std::filesystem::path& path);
 
+  bool has(const std::string& name) const { return header_.has(name); }
   /** Throws unless the tensor holds `count` values. */
   std::vector<float> tensor(const std::string& name, int count) const;
   int rows(const std::string& name) const;

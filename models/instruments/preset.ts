@@ -7,6 +7,7 @@ import {
 import { Pool } from './pool';
 import type { Recording, Recordings } from './recordings';
 import {
+  COARSE_FRAMES,
   resolveTone,
   SETTING_NAMES,
   type Curve,
@@ -40,7 +41,6 @@ export type Preset = {
 const KEPT_KEYS: Range = [27, 100];
 /** A voice whose envelope sinks by this many centibels dies away even while its key is held. */
 const DYING_SUSTAIN = 600;
-const COARSE_FRAMES = 32768;
 
 function overlap(...ranges: Range[]): Range {
   return [

@@ -1,6 +1,7 @@
 /**
- * Packs a SoundFont's samples as FLAC streams, one after another. Each block is first rounded to
- * the coarsest step whose noise its own sound hides; FLAC stores nothing for the bits so emptied.
+ * Packs a SoundFont's samples as FLAC streams, one after another. For a compact bank, each block is
+ * first rounded to the coarsest step whose noise its own sound hides; FLAC stores nothing for the
+ * bits so emptied.
  */
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
@@ -14,6 +15,9 @@ export type Recording = {
   rate: number;
 };
 
+export type Fidelity = 'compact' | 'lossless';
+
+const FULL_SCALE = 32768;
 const BLOCK_FRAMES = 1024;
 /** Rounding noise stays this far under a block's treble, which is where it would be heard... */
 const NOISE_UNDER_TREBLE_DB = 16;
@@ -51,16 +55,20 @@ function toCoarsePcm(sound: Float32Array): Int16Array {
   for (let first = 0; first < sound.length; first += BLOCK_FRAMES) {
     const block = sound
       .subarray(first, first + BLOCK_FRAMES)
-      .map(value => value * 32768);
+      .map(value => value * FULL_SCALE);
     const step = roundingStep(block);
     pcm.set(
       block.map(value =>
-        Math.min(32768 - step, Math.round(value / step) * step),
+        Math.min(FULL_SCALE - step, Math.round(value / step) * step),
       ),
       first,
     );
   }
   return pcm;
+}
+
+function toExactPcm(sound: Float32Array): Int16Array {
+  return new Int16Array(sound.map(value => value * FULL_SCALE));
 }
 
 function shortened(sound: Float32Array, rate: number): Float32Array {
@@ -79,7 +87,10 @@ export class Recordings {
   private readonly streams: Buffer[] = [];
   private bytes = 0;
 
-  constructor(private readonly scratchFolder: string) {}
+  constructor(
+    private readonly scratchFolder: string,
+    private readonly fidelity: Fidelity,
+  ) {}
 
   /** A sample that `sustains` is looped for as long as its key is held, so it is kept whole. */
   add(sample: BasicSample, sustains: boolean): Recording {
@@ -87,7 +98,10 @@ export class Recordings {
     if (!recording) {
       const rate = sample.sampleRate;
       const sound = sample.getAudioData();
-      const pcm = toCoarsePcm(sustains ? sound : shortened(sound, rate));
+      const pcm =
+        this.fidelity === 'lossless'
+          ? toExactPcm(sound)
+          : toCoarsePcm(sustains ? sound : shortened(sound, rate));
       const stream = this.encode(pcm, rate);
       recording = {
         offset: this.bytes,

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { openEngine } from '../../desktop/engine';
 import { measureLoudness } from '../../test/sound';
 import type { Instrument, PlayedNote } from '../../src/music/arranger/bandClip';
+import type { SoundPack } from '../../src/music/soundPack';
 
 /** The synthesisers hold the same two figures, in engine/band/instrument.h. */
 export const REFERENCE_LUFS = -23;
@@ -41,16 +42,20 @@ function backbeat(): PlayedNote[] {
   ]).flat();
 }
 
-/** Plays notes with no effect and no change of level, and returns the FLAC file made in `scratch`. */
+/**
+ * Plays notes with no effect and no change of level, and returns the FLAC file made in `scratch`.
+ * A `pack` is looked for there too.
+ */
 export async function playAlone(
   scratch: string,
   instrument: Instrument,
   notes: PlayedNote[],
+  pack?: SoundPack,
 ): Promise<string> {
-  const engine = openEngine(scratch);
+  const engine = openEngine(scratch, scratch);
   const parts = [{ instrument, channel: { gainDb: 0 }, notes }];
   await engine.play(
-    { seed: 1, beatSec: BEAT_SEC, firstBeatSec: 0, roomSec: 1, parts },
+    { seed: 1, beatSec: BEAT_SEC, firstBeatSec: 0, roomSec: 1, pack, parts },
     'alone.clip',
   );
   await engine.mix(
@@ -72,8 +77,10 @@ export async function referenceLoudness(
   scratch: string,
   instrument: Instrument,
   middleKey = 60,
+  pack?: SoundPack,
 ): Promise<number> {
   const drums = instrument.kind === 'kit' || instrument.kind === 'drumMachine';
   const notes = drums ? backbeat() : line(middleKey);
-  return measureLoudness(await playAlone(scratch, instrument, notes)).lufs;
+  return measureLoudness(await playAlone(scratch, instrument, notes, pack))
+    .lufs;
 }

@@ -45,6 +45,9 @@ const SETTINGS = {
 
 export const SETTING_NAMES = Object.keys(SETTINGS);
 
+/** The unit of an address's coarse part. */
+export const COARSE_FRAMES = 32768;
+
 /** Times that shorten, by another generator's amount, for each key above middle C. */
 const KEY_SCALED = new Map<number, number>([
   [Generators.holdVolEnv, Generators.keyNumToVolEnvHold],
@@ -113,8 +116,12 @@ function curveOver(index: number, sources: ModulatorSource[]): Curve {
 export function resolveTone(voice: Voice, curves: Pool<Curve>): Sum[] {
   return Object.values(SETTINGS).map(generator => {
     const scaling = KEY_SCALED.get(generator);
+    const coarse =
+      generator === SETTINGS.startFrame
+        ? voice.generators[Generators.startAddrsCoarseOffset]
+        : 0;
     const terms: [number, Curve, Curve][] = [
-      [voice.generators[generator], FLAT, FLAT],
+      [voice.generators[generator] + coarse * COARSE_FRAMES, FLAT, FLAT],
       [scaling ? 100 * voice.generators[scaling] : 0, BELOW_MIDDLE_C, FLAT],
     ];
     for (const modulator of voice.modulators) {

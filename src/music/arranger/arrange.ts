@@ -1,8 +1,10 @@
 /** From a Score to what each member of its style's band plays. */
 import { Problem } from '../../problem';
+import { withVocalCues } from '../score/instrumental';
 import type { Quality } from '../score/proposal';
 import type { Score } from '../score/score';
 import { secondsAt } from '../score/time';
+import { soundPackOf } from '../soundPack';
 import type { Band, Player } from '../styles/band';
 import { findStyle } from '../styles/catalogue';
 import type { Work } from '../work';
@@ -89,7 +91,7 @@ export function* arrange(score: Score, quality: Quality): Work<Arrangement> {
     throw new Problem('music.unknownStyle', { id: score.styleId });
   }
   const { band } = style;
-  const chart = drawChart(score, style);
+  const chart = drawChart(withVocalCues(score), style);
   const players =
     quality === 'light' ? band.core : [...band.core, ...band.extras];
 
@@ -108,6 +110,7 @@ export function* arrange(score: Score, quality: Quality): Work<Arrangement> {
     barSec: secondsAt(score, score.beatsPerBar),
     beatSec: secondsAt(score, 1) * chart.stretch,
     roomSec: band.roomSec,
+    pack: soundPackOf(quality),
     parts: parts.filter(part => part.notes.length > 0),
   };
 }

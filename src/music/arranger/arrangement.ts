@@ -1,4 +1,5 @@
 /** The band's whole performance of a song, which the engine plays in clips and MIDI holds as tracks. */
+import type { SoundPack } from '../soundPack';
 import type { BandPart } from './bandClip';
 
 /** Its notes are in order, timed from the song's start, and no pitch overlaps itself. */
@@ -16,5 +17,6 @@ export type Arrangement = {
   beatSec: number;
   /** The room's decay time. */
   roomSec: number;
+  pack?: SoundPack;
   parts: Part[];
 };

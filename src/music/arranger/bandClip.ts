@@ -1,4 +1,5 @@
 /** What the arranger hands the engine. Times are seconds from the clip's own start. */
+import type { SoundPack } from '../soundPack';
 
 export type Envelope = {
   attackSec: number;
@@ -81,5 +82,6 @@ export type BandClip = {
   firstBeatSec: number;
   /** The room's decay time. */
   roomSec: number;
+  pack?: SoundPack;
   parts: BandPart[];
 };

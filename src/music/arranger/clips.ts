@@ -18,6 +18,7 @@ export function cutIntoClips({
   barSec,
   beatSec,
   roomSec,
+  pack,
   parts,
 }: Arrangement): Placed<BandClip>[] {
   const clipSec = Math.round(CLIP_SEC / barSec) * barSec;
@@ -32,6 +33,7 @@ export function cutIntoClips({
         beatSec,
         firstBeatSec,
         roomSec,
+        pack,
         parts: [],
       },
     };

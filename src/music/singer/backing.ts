@@ -1,5 +1,6 @@
 /** The singers behind the lead in a chorus. */
 import { deriveSeed } from '../random';
+import type { Quality } from '../score/proposal';
 import type { Score } from '../score/score';
 import { takeOf, type Delivery } from './expression';
 import { harmonise, type Side } from './harmonise';
@@ -13,16 +14,39 @@ type Singer = Pick<VocalPart, 'gainDb' | 'pan' | 'lateSec' | 'formantScale'> & {
 
 export type Choir = readonly Singer[];
 
-export const CHORUS: Choir = [
+const CHORUS: Choir = [
   { gainDb: -15, pan: -0.7, lateSec: 0.014, formantScale: 0.98 },
   { gainDb: -13, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
 ];
-export const LAST_CHORUS: Choir = [
+const LAST_CHORUS: Choir = [
   { gainDb: -15, pan: -0.85, lateSec: 0.014, formantScale: 0.98 },
   { gainDb: -15, pan: 0.85, lateSec: 0.02, formantScale: 1.015 },
   { gainDb: -12, pan: 0.5, lateSec: 0.008, formantScale: 1.02, side: 'above' },
   { gainDb: -13, pan: -0.5, lateSec: 0.011, formantScale: 0.97, side: 'below' },
 ];
+
+const HALF_POWER_DB = -3;
+const PARTNER = { lateSec: 0.007, formantScale: 0.975 };
+
+/** Each singer gains a partner across the stage. The choir grows no louder, so the words stay as clear. */
+function doubled(choir: Choir): Choir {
+  const partners = choir.map(singer => ({
+    ...singer,
+    pan: -singer.pan,
+    lateSec: singer.lateSec + PARTNER.lateSec,
+    formantScale: singer.formantScale * PARTNER.formantScale,
+  }));
+  return [...choir, ...partners].map(singer => ({
+    ...singer,
+    gainDb: singer.gainDb + HALF_POWER_DB,
+  }));
+}
+
+export const CHOIRS: Record<Quality, { chorus: Choir; lastChorus: Choir }> = {
+  light: { chorus: [], lastChorus: [] },
+  standard: { chorus: CHORUS, lastChorus: LAST_CHORUS },
+  quality: { chorus: doubled(CHORUS), lastChorus: doubled(LAST_CHORUS) },
+};
 
 /** The words are left to the lead. */
 const CONSONANTS_DB = -9;

@@ -7,10 +7,11 @@ import type { Placed } from '../score/placed';
 import type { Quality } from '../score/proposal';
 import type { Line, Score, Section } from '../score/score';
 import { secondsAt } from '../score/time';
+import { soundPackOf } from '../soundPack';
 import { findStyle } from '../styles/catalogue';
 import type { VocalManner } from '../styles/style';
 import type { Work } from '../work';
-import { backingOf, CHORUS, LAST_CHORUS, type Choir } from './backing';
+import { backingOf, CHOIRS, type Choir } from './backing';
 import { takeOf, type Delivery } from './expression';
 import { breathsBefore, phrasesOf, roundTo, timeNotes } from './phrasing';
 import { dried, rap } from './rap';
@@ -83,14 +84,14 @@ function performLine(
 }
 
 function choirFor(score: Score, section: Section, quality: Quality): Choir {
-  if (quality === 'light' || section.kind !== 'chorus') {
+  if (section.kind !== 'chorus') {
     return [];
   }
   const more = score.sections.some(
     ({ kind, beat, lines }) =>
       kind === 'chorus' && beat > section.beat && lines.length > 0,
   );
-  return more ? CHORUS : LAST_CHORUS;
+  return CHOIRS[quality][more ? 'chorus' : 'lastChorus'];
 }
 
 export function* perform(
@@ -107,7 +108,8 @@ export function* perform(
     const delivery = { voice, manner, mood: score.mood, section: section.kind };
     const choir = choirFor(score, section, quality);
     for (const line of section.lines.filter(({ notes }) => notes.length > 0)) {
-      clips.push(performLine(score, line, delivery, choir));
+      const { startSec, clip } = performLine(score, line, delivery, choir);
+      clips.push({ startSec, clip: { ...clip, pack: soundPackOf(quality) } });
       yield;
     }
   }

@@ -139,7 +139,7 @@ test('a line with nothing to sing has no clip, and changes no other', () => {
   expect(clipsOf(edited)).toEqual(clipsOf(song).slice(1));
 });
 
-test('only Standard choruses have backing, and the last has most', () => {
+test('only choruses have backing, the last has most, and Light has none', () => {
   const kinds = song.sections.flatMap(({ kind, lines }) =>
     lines.map(() => kind),
   );
@@ -153,6 +153,18 @@ test('only Standard choruses have backing, and the last has most', () => {
   expect(clipsOf(song, 'light').flatMap(({ clip }) => clip.backing)).toEqual(
     [],
   );
+});
+
+test('Quality has twice the backing singers, each with a take of their own, and is no louder', () => {
+  const [standard, quality] = ['standard', 'quality'].map(
+    level => clipsOf(song, level).at(-1).clip.backing,
+  );
+  const power = parts =>
+    parts.reduce((sum, { gainDb }) => sum + 10 ** (gainDb / 10), 0);
+  expect(new Set(quality.map(({ seed }) => seed)).size).toBe(
+    2 * standard.length,
+  );
+  expect(power(quality)).toBeCloseTo(power(standard), 2);
 });
 
 test.each([
