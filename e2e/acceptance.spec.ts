@@ -3,6 +3,7 @@ import { TEST_LYRICS_MODEL } from '../desktop/languageModel/models';
 import { PATIENT } from './support/app';
 import { holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
+import { openSong } from './support/library';
 import { COUPLET, POEM, STANZAS } from './support/poems';
 
 test.describe(() => {
@@ -33,8 +34,9 @@ test.describe(() => {
     await app.press('Generate');
     await app.expectPlaying();
 
+    await app.press('Back');
     await page.reload();
-    await page.getByRole('button', { name: `${title}, ` }).click();
+    await openSong(page, title);
     await expect(app.heading(title)).toBeVisible();
     await app.expectPlaying();
   });

@@ -1,9 +1,11 @@
-/** A song's square picture, framed so that a pale one keeps its edge. */
+/** A song's square picture, framed so that a pale one keeps its edge. A photo is in no backup, so it may be missing. */
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 import { useServices } from '../navigation/servicesContext';
 import { STROKE } from '../theme/measures';
 import { themedStyles } from '../theme/palette';
+import { Icon } from '../ui/Icon';
 
 /** Without a label it is passed over by screen readers. */
 type Props = { path: string; size: number; label?: string };
@@ -11,17 +13,26 @@ type Props = { path: string; size: number; label?: string };
 export function Cover({ path, size, label }: Props): ReactElement {
   const styles = useStyles();
   const { files } = useServices().platform;
-  return (
+  const [missing, setMissing] = useState<string>();
+  const onError = useCallback(() => setMissing(path), [path]);
+  const frame = [styles.cover, { width: size, height: size }];
+  return missing === path ? (
+    <View style={[frame, styles.blank]}>
+      <Icon name="wave" tone="tertiary" />
+    </View>
+  ) : (
     <Image
       source={{ uri: files.uri(path) }}
       accessible={label !== undefined}
       aria-label={label}
       accessibilityIgnoresInvertColors
-      style={[styles.cover, { width: size, height: size }]}
+      onError={onError}
+      style={frame}
     />
   );
 }
 
 const useStyles = themedStyles(palette => ({
   cover: { borderWidth: STROKE.outline, borderColor: palette.rule },
+  blank: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isStarted } from '../create/draft';
+import { DraftQuestion } from '../create/DraftQuestion';
 import { discardDraft, useDraft } from '../create/draftStore';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 export function CreateButton({ onOpen }: { onOpen(): void }): ReactElement {
   const { t } = useTranslation();
@@ -28,15 +27,11 @@ export function CreateButton({ onOpen }: { onOpen(): void }): ReactElement {
         label={t('library.create')}
         onPress={underWay ? () => setAsking(true) : openAfresh}
       />
-      <Sheet
+      <DraftQuestion
         visible={asking}
-        title={t('library.draft.underWay')}
+        onOpen={open}
         onClose={() => setAsking(false)}
-      >
-        <Text tone="secondary">{t('library.draft.restartWarning')}</Text>
-        <Button label={t('library.draft.continue')} onPress={open} />
-        <Button label={t('library.draft.restart')} onPress={openAfresh} />
-      </Sheet>
+      />
     </>
   );
 }

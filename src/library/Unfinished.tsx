@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftName, isStarted } from '../create/draft';
 import { discardDraft, useDraft } from '../create/draftStore';
+import { nameOf } from '../hum/screens/summary';
 import { PhotoThumbnail } from '../photo/screens/PhotoSource';
 import { headingOf } from '../storage/orders';
 import { Confirm } from '../ui/Confirm';
@@ -47,6 +48,7 @@ export function DraftRow({ onOpen }: { onOpen(): void }): ReactElement | null {
     isStarted(draft) ? draftName(draft) : undefined,
   );
   const photo = useDraft(draft => draft.photo);
+  const hum = useDraft(draft => draft.hum);
   const [asking, setAsking] = useState(false);
   if (name === undefined) {
     return null;
@@ -61,7 +63,7 @@ export function DraftRow({ onOpen }: { onOpen(): void }): ReactElement | null {
             <BlankCover icon="pencil" />
           )
         }
-        title={name || t(photo ? 'photoStep.unnamed' : 'hum.source.name')}
+        title={name || (hum && !photo ? nameOf(hum) : t('photoStep.unnamed'))}
         details={[t('library.draft.label')]}
         onPress={onOpen}
         action={
