@@ -4,16 +4,7 @@ import { PATIENT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
-
-/** The files that can be heard. */
-const sounding = (page: Page) =>
-  page
-    .locator('video')
-    .evaluateAll((players: HTMLVideoElement[]) =>
-      players
-        .filter(player => !player.paused && player.currentTime > 0)
-        .map(player => player.currentSrc),
-    );
+import { sounding } from './support/sound';
 
 async function heard(page: Page) {
   await expect.poll(() => sounding(page), PATIENT).toHaveLength(1);

@@ -69,6 +69,7 @@ test('a draft outlives a restart, and is discarded only after a question', async
   await app.create(COUPLET, 'Proposal');
   await app.field('Title').fill('Sailors');
   await page.reload();
+  await app.press('Close and keep the draft');
   await app.press('Create');
   await app.press('Continue the draft');
   await expect(app.field('Title')).toHaveValue('Sailors');

@@ -1,9 +1,9 @@
 /** Lets the choices inside it be heard, one at a time. The sound stops when it leaves the screen. */
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { createContext, useCallback, useState } from 'react';
+import { createContext, useCallback, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useServices } from '../navigation/servicesContext';
-import { player } from '../player/playerStore';
+import { player, usePlayer } from '../player/playerStore';
 import { Problem } from '../problem';
 import type { Excerpt } from './excerpts';
 
@@ -40,6 +40,13 @@ export function Auditions({ children }: { children: ReactNode }): ReactElement {
     (id: string) => setTurn(now => (now?.id === id ? undefined : now)),
     [],
   );
+  // A song can also be started from outside the app, as by a headset's button.
+  const songSounds = usePlayer(state => state.status === 'playing');
+  useEffect(() => {
+    if (songSounds) {
+      setTurn(undefined);
+    }
+  }, [songSounds]);
   const audition: Audition = {
     id: turn?.id,
     isReady: path !== undefined,

@@ -24,6 +24,7 @@ import { useDraft, useUnsaved } from './draftStore';
 import { modeOf } from './lyrics/stanzas';
 import { useWriter } from './lyrics/useWriter';
 import type { Writer } from './lyrics/useWriter';
+import { useSuitedQuality } from './music/useQualities';
 import { STEPS } from './steps/steps';
 import { useFlow } from './useFlow';
 import type { Flow } from './useFlow';
@@ -59,6 +60,7 @@ export function CreateScreen({
     }
   }
   useSystemBack(back);
+  useSuitedQuality();
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { describeError } from '../i18n';
+import { useNoteOrder } from '../learning/queries';
 import { useServices } from '../navigation/servicesContext';
 import type { Job } from '../storage/records';
 import { hasErrors } from './checks';
@@ -29,6 +30,7 @@ export function useFlow(
   onStarted: (job: Job) => void,
 ): Flow {
   const { jobs } = useServices();
+  const { mutate: noteOrder } = useNoteOrder();
   const [refusal, setRefusal] = useState<Refusal>();
   const index = STEPS.findIndex(step => step.name === draft.step);
 
@@ -42,6 +44,7 @@ export function useFlow(
         return;
       }
       onStarted(await jobs.start(order));
+      noteOrder(order);
       // Words typed while the job was starting are not in it, so they stay.
       if (useDraft.getState() === draft) {
         discardDraft();

@@ -1,4 +1,4 @@
-/** The loudspeaker: a component that draws nothing and plays one file. */
+/** The loudspeaker: a component that draws nothing and plays one file at a time. */
 import type { ComponentType, Ref } from 'react';
 
 export type PlaybackHandle = { seek(seconds: number): void };

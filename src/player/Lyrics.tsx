@@ -9,6 +9,7 @@ import { useSize } from '../motion/useSize';
 import { SPACE } from '../theme/measures';
 import { usePageStyle } from '../ui/page';
 import type { Scroller } from '../ui/ScrollBody';
+import { EmptyState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { LyricLine } from './LyricLine';
 import { lineAt, shareSung, wordAt } from './lyricSheet';
@@ -66,6 +67,7 @@ export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
       contentContainerStyle={[page, styles.page]}
     >
       {header}
+      {sheet.length === 0 && <EmptyState message={t('player.instrumental')} />}
       {sheet.map((line, index) => (
         <View
           key={index}
@@ -91,6 +93,6 @@ export function Lyrics({ sheet, header, onPressLine }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingBottom: SPACE.xxl },
+  page: { flexGrow: 1, paddingBottom: SPACE.xxl },
   section: { paddingTop: SPACE.lg },
 });

@@ -1,12 +1,11 @@
 /** A song's cover, title and particulars. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Cover } from '../library/Cover';
 import { styleName } from '../library/styleName';
 import type { Song } from '../storage/records';
-import { SIZE, SPACE, STROKE } from '../theme/measures';
-import { themedStyles } from '../theme/palette';
+import { SIZE, SPACE } from '../theme/measures';
 import { useLargeText } from '../theme/type';
 import { Text } from '../ui/Text';
 import { VersionMenu } from './VersionMenu';
@@ -18,7 +17,6 @@ type Props = { song: Song; onVersion(songId: string): void };
 
 export function SongHeader({ song, onVersion }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const beside = !useLargeText();
   return (
     <View style={[styles.header, beside && styles.row]}>
@@ -46,13 +44,8 @@ export function SongHeader({ song, onVersion }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  header: {
-    gap: SPACE.md,
-    paddingBottom: SPACE.md,
-    borderBottomWidth: STROKE.hairline,
-    borderColor: palette.rule,
-  },
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingTop: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flexShrink: 1, gap: SPACE.xs },
-}));
+});

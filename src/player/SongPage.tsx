@@ -1,21 +1,26 @@
-/** A song's page: the cover, the lyrics as they are sung, and the controls. */
+/** A song's page: its tools, the cover, the lyrics or the score as they are sung, and the controls. */
 import { useCallback, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Heart } from '../library/Heart';
+import { isInstrumental } from '../music/score/instrumental';
+import { useFlags } from '../settings/flags';
 import type { WholeSong } from '../storage/records';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useCramped, usePageStyle } from '../ui/page';
 import { Screen } from '../ui/Screen';
+import { Segmented } from '../ui/Segmented';
+import { Tool } from '../ui/Tool';
 import { TopBar } from '../ui/TopBar';
+import { VersionButtons } from '../workshop/VersionButtons';
 import { Lyrics } from './Lyrics';
 import { lyricSheet } from './lyricSheet';
 import type { SheetLine } from './lyricSheet';
 import { player, usePlayer } from './playerStore';
 import { SongHeader } from './SongHeader';
 import { Transport } from './Transport';
+
+const TABS = ['lyrics', 'score'] as const;
 
 type Props = {
   song: WholeSong;
@@ -33,42 +38,60 @@ export function SongPage({
   const { t } = useTranslation();
   const page = usePageStyle();
   const cramped = useCramped();
+  const tab = useFlags(flags => flags.songTab);
   const failed = usePlayer(state => state.status === 'failed');
   const sheet = useMemo(() => lyricSheet(song.score), [song.score]);
   const playFrom = useCallback(
     (line: SheetLine) => {
-      player.seek(line.cueSec);
       player.play(song);
+      player.seek(line.cueSec);
     },
     [song],
   );
 
-  const actions = (
-    <View style={styles.actions}>
-      <Button
-        look="bare"
-        icon="notebook"
-        label={t('notebook.title')}
-        onPress={onNotebook}
-      />
-      <Heart song={song} />
+  const tools = (
+    <View style={styles.tools}>
+      {!isInstrumental(song.score) && (
+        <Tool
+          icon="notebook"
+          label={t('notebook.title')}
+          onPress={onNotebook}
+        />
+      )}
+      <VersionButtons song={song} />
     </View>
   );
-  const header = (
-    <>
-      <SongHeader song={song} onVersion={onVersion} />
-      {failed && <Notice kind="error" message={t('player.failed')} />}
-    </>
-  );
+  const header = <SongHeader song={song} onVersion={onVersion} />;
   return (
     <Screen
-      bar={<TopBar onBack={onBack} action={actions} />}
+      bar={<TopBar onBack={onBack} action={tools} />}
       footer={<Transport song={song} sheet={sheet} />}
     >
-      {!cramped && <View style={page}>{header}</View>}
-      <Lyrics sheet={sheet} header={cramped && header} onPressLine={playFrom} />
+      <View style={page}>
+        {!cramped && header}
+        <Segmented
+          compact
+          label={t('player.view')}
+          options={TABS.map(value => ({ value, label: t(`player.${value}`) }))}
+          value={tab}
+          onChange={songTab => useFlags.setState({ songTab })}
+        />
+        {failed && (
+          <Notice
+            kind="error"
+            message={t(cramped ? 'player.failedBriefly' : 'player.failed')}
+          />
+        )}
+      </View>
+      {tab === 'score' ? null : (
+        <Lyrics
+          sheet={sheet}
+          header={cramped && header}
+          onPressLine={playFrom}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ tools: { flexDirection: 'row' } });

@@ -1,23 +1,27 @@
-/** Song: its page, or the same song as the Notebook. It plays for as long as it is open. */
-import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffectEvent, useLayoutEffect } from 'react';
+/** Song: its page, or the same song as the Notebook. It follows the player to the list's next song. */
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useSong } from '../library/queries';
-import type { ScreenProps } from '../navigation/routes';
+import { isInstrumental } from '../music/score/instrumental';
+import type { Routes, ScreenProps } from '../navigation/routes';
 import { melodyLines } from '../notebook/melodyLines';
 import { Notebook } from '../notebook/Notebook';
 import type { WholeSong } from '../storage/records';
 import { Opening } from './Opening';
-import { player } from './playerStore';
+import { player, usePlayer } from './playerStore';
 import { SongPage } from './SongPage';
+import { useStayOnSong } from './useStayOnSong';
 import { useTurning } from './useTurning';
 
-function begin(song: WholeSong, line: number | undefined): void {
+function begin(song: WholeSong, { line, quiet }: Routes['Song']): void {
   const alone =
     line !== undefined &&
     melodyLines(song.score).find(({ index }) => index === line);
   if (alone) {
     player.playPart(song, alone.cueSec, alone.stopSec);
+  } else if (quiet) {
+    player.load(song);
   } else {
     player.play(song);
   }
@@ -27,12 +31,16 @@ export function SongScreen({
   navigation,
   route,
 }: ScreenProps<'Song'>): ReactElement {
-  const { songId, notebook = false, line } = route.params;
+  const { songId } = route.params;
   const { data: song, error, refetch } = useSong(songId);
+  const focused = useIsFocused();
+  const notebook = Boolean(
+    route.params.notebook && song && !isInstrumental(song.score),
+  );
   const showNotebook = (shown: boolean): void =>
     navigation.setParams({ notebook: shown });
   const showVersion = (id: string): void =>
-    navigation.setParams({ songId: id, line: undefined });
+    navigation.setParams({ songId: id, line: undefined, quiet: false });
   const edit = useCallback(
     (index: number, withIdea: boolean) => {
       player.pause();
@@ -41,17 +49,30 @@ export function SongScreen({
     [navigation, songId],
   );
 
-  useTurning(landscape => navigation.isFocused() && showNotebook(landscape));
-  usePreventRemove(notebook && song !== undefined, ({ data: { action } }) =>
+  useTurning(landscape => focused && showNotebook(landscape));
+  usePreventRemove(notebook, ({ data: { action } }) =>
     ['GO_BACK', 'POP'].includes(action.type)
       ? showNotebook(false)
       : navigation.dispatch(action),
   );
-  const opened = useEffectEvent(() => song && begin(song, line));
+  const opened = useEffectEvent(() => song && begin(song, route.params));
   useLayoutEffect(() => {
     opened();
-    return player.pause;
   }, [song?.id]);
+  const follow = useEffectEvent(
+    (id: string) =>
+      id !== songId &&
+      navigation.setParams({ songId: id, line: undefined, quiet: true }),
+  );
+  useEffect(
+    () =>
+      usePlayer.subscribe(
+        ({ track }, before) =>
+          track && track.id !== before.track?.id && follow(track.id),
+      ),
+    [],
+  );
+  useStayOnSong(notebook || !focused);
 
   if (!song) {
     return (

@@ -1,10 +1,10 @@
-/** The waveform, the times and the play controls. */
+/** The waveform, the times, the play controls and the heart. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Heart } from '../library/Heart';
 import type { WholeSong } from '../storage/records';
-import { SPACE } from '../theme/measures';
-import { useLargeText } from '../theme/type';
+import { SIZE, SPACE } from '../theme/measures';
 import { clockTime } from '../ui/figures';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -22,7 +22,6 @@ export function Transport({
   sheet: SheetLine[];
 }): ReactElement {
   const { t } = useTranslation();
-  const largeText = useLargeText();
   const elapsed = usePlayer(state => clockTime(state.positionSec));
   const jumpTo = (cue: typeof nextCue): void =>
     player.seek(
@@ -32,7 +31,7 @@ export function Transport({
     <>
       <Waveform levels={song.master.waveform} durationSec={song.durationSec} />
       <View>
-        <View aria-hidden style={[styles.times, !largeText && styles.beside]}>
+        <View aria-hidden style={styles.times}>
           <Text type="mono" tone="secondary">
             {elapsed}
           </Text>
@@ -41,6 +40,7 @@ export function Transport({
           </Text>
         </View>
         <View style={styles.buttons}>
+          <View style={styles.side} />
           <IconButton
             icon="previous"
             label={t('player.previousLine')}
@@ -52,6 +52,9 @@ export function Transport({
             label={t('player.nextLine')}
             onPress={() => jumpTo(nextCue)}
           />
+          <View style={styles.side}>
+            <Heart song={song} />
+          </View>
         </View>
       </View>
     </>
@@ -59,12 +62,21 @@ export function Transport({
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', justifyContent: 'space-between' },
-  beside: { position: 'absolute', left: 0, right: 0 },
+  times: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginBottom: -SPACE.sm,
+  },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: SPACE.md,
-    paddingTop: SPACE.sm,
+    gap: SPACE.sm,
+  },
+  // The heart's icon stands on the page's margin.
+  side: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    marginRight: (SIZE.icon - SIZE.target) / 2,
   },
 });

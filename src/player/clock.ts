@@ -6,6 +6,8 @@ const MAX_COAST_SEC = 0.6;
 const JITTER_SEC = 0.3;
 /** For this long after a jump, a report may still come from before it. */
 const SETTLE_MS = 1000;
+/** Reports further apart than this have a jump between them. */
+const MAX_STEP_SEC = 2;
 
 export type Clock = {
   seconds: number;
@@ -28,6 +30,12 @@ export function afterReport(
     nowMs - clock.atMs < SETTLE_MS &&
     Math.abs(seconds - clock.seconds) > MAX_COAST_SEC;
   return stale ? clock : { seconds, atMs: nowMs, heard: true };
+}
+
+/** How long the song sounded from one report to the next. */
+export function heardBetween(earlier: Clock, later: Clock): number {
+  const step = later.seconds - earlier.seconds;
+  return earlier.heard && step > 0 && step <= MAX_STEP_SEC ? step : 0;
 }
 
 export function readClock(

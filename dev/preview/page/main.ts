@@ -2,6 +2,7 @@
 /// <reference types="vite/client" />
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { handleRefusedPlays } from './devices';
 
 const FONTS = import.meta.glob<string>('../../../assets/fonts/*.ttf', {
   eager: true,
@@ -14,6 +15,7 @@ async function loadFont([file, url]: [string, string]): Promise<void> {
   document.fonts.add(await new FontFace(family, `url(${url})`).load());
 }
 
+handleRefusedPlays();
 Promise.all([
   LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
   ...Object.entries(FONTS).map(loadFont),

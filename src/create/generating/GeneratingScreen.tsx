@@ -1,9 +1,10 @@
 /** Generating: follows one job, and opens the song when it is done. */
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { styleName } from '../../library/styleName';
+import { withVoice } from '../../music/score/instrumental';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../navigation/servicesContext';
 import { headingOf, isVersion } from '../../storage/orders';
@@ -25,10 +26,12 @@ export function GeneratingScreen({
     ({ jobs }) => jobs[route.params.jobId],
   );
   const { title, styleId } = headingOf(job.order);
+  const sung = useMemo(() => job.score && withVoice(job.score), [job.score]);
 
   useEffect(() => {
     if (job.state === 'done') {
-      navigation.replace('Song', { songId: job.songId });
+      // A new version goes back to the Song screen that asked for it.
+      navigation.popTo('Song', { songId: job.songId });
     }
   }, [job.state, job.songId, navigation]);
 
@@ -54,7 +57,7 @@ export function GeneratingScreen({
       <ScrollBody pageKey={job.state}>
         <Heading above={styleName(styleId)} title={title} />
         <JobStatus job={job} />
-        <MelodyDrawing score={job.score} progress={job.progress} />
+        <MelodyDrawing score={sung} progress={job.progress} />
       </ScrollBody>
     </Screen>
   );

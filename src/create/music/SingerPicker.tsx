@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AudibleChoices } from '../../audition/AudibleChoices';
 import { singerExcerpt } from '../../audition/excerpts';
+import { useUsual } from '../../learning/queries';
+import { usualFirst } from '../../learning/usualFirst';
 import { voicesFor } from '../../music/singer/voices';
 import { findStyle } from '../../music/styles/catalogue';
 import { Labelled } from '../../ui/Labelled';
@@ -13,11 +15,16 @@ import { choose } from '../draftStore';
 export function SingerPicker({ brief }: { brief: Brief }): ReactElement {
   const { t } = useTranslation();
   const style = findStyle(brief.styleId);
+  const voices = usualFirst(
+    voicesFor(brief.language),
+    useUsual('singer'),
+    ({ id }) => id,
+  );
   return (
     <Labelled label={t('create.music.singer')}>
       <AudibleChoices
         label={t('create.music.singer')}
-        options={voicesFor(brief.language).map(voice => ({
+        options={voices.map(voice => ({
           value: voice.id,
           label: t(`create.music.registers.${voice.register}`, {
             name: voice.name,

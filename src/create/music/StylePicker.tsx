@@ -7,6 +7,7 @@ import {
   type AudibleOption,
 } from '../../audition/AudibleChoices';
 import { styleExcerpt } from '../../audition/excerpts';
+import { useUsual } from '../../learning/queries';
 import { styleName } from '../../library/styleName';
 import { STYLES } from '../../music/styles/catalogue';
 import type { Style } from '../../music/styles/style';
@@ -16,28 +17,30 @@ import { Labelled } from '../../ui/Labelled';
 import { Sheet } from '../../ui/Sheet';
 import type { Brief } from '../../writing/brief';
 import { choose } from '../draftStore';
-import { namedFamilies, searchStyles, suggestStyles } from './findStyles';
-
-function optionsOf(styles: readonly Style[], brief: Brief): AudibleOption[] {
-  return styles.map(({ id, name, about }) => ({
-    value: id,
-    label: name,
-    about,
-    excerpt: styleExcerpt(id, brief),
-  }));
-}
+import { namedFamilies, suggestStyles } from './findStyles';
+import { MAX_QUERY_LENGTH, searchStyles } from './searchStyles';
 
 export function StylePicker({ brief }: { brief: Brief }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [browsing, setBrowsing] = useState(false);
+  const usual = useUsual('style');
   const searching = query.trim() !== '';
-  const shown = searching ? searchStyles(query) : suggestStyles(brief);
+  const shown = searching
+    ? searchStyles(query, usual)
+    : suggestStyles(brief, usual);
   const kept = t(
     shown.length > 0 ? 'create.music.styleKept' : 'create.music.noStyle',
     { style: styleName(brief.styleId) },
   );
   const allStyles = t('audition.allStyles', { total: STYLES.length });
+  const optionsOf = (styles: readonly Style[]): AudibleOption[] =>
+    styles.map(({ id, name, about }) => ({
+      value: id,
+      label: name,
+      about: usual.includes(id) ? t('create.music.usual', { about }) : about,
+      excerpt: styleExcerpt(id, brief),
+    }));
   return (
     <Labelled
       label={t('create.music.style')}
@@ -49,6 +52,7 @@ export function StylePicker({ brief }: { brief: Brief }): ReactElement {
         placeholder={t('create.music.search')}
         autoCorrect={false}
         autoCapitalize="none"
+        maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() =>
@@ -58,7 +62,7 @@ export function StylePicker({ brief }: { brief: Brief }): ReactElement {
       {shown.length > 0 && (
         <AudibleChoices
           label={t('create.music.style')}
-          options={optionsOf(shown, brief)}
+          options={optionsOf(shown)}
           value={brief.styleId}
           onChange={styleId => choose({ styleId })}
         />
@@ -73,7 +77,7 @@ export function StylePicker({ brief }: { brief: Brief }): ReactElement {
           <Labelled key={name} label={name}>
             <AudibleChoices
               label={name}
-              options={optionsOf(styles, brief)}
+              options={optionsOf(styles)}
               value={brief.styleId}
               onChange={styleId => {
                 choose({ styleId });

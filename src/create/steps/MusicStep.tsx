@@ -2,22 +2,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Auditions } from '../../audition/Auditions';
-import { LANGUAGES, MOODS, QUALITIES } from '../../music/score/proposal';
+import { useUsual } from '../../learning/queries';
+import { usualFirst } from '../../learning/usualFirst';
+import { LANGUAGES, MOODS } from '../../music/score/proposal';
 import { Chips } from '../../ui/Chips';
 import { choose, editDraft } from '../draftStore';
 import { SingerPicker } from '../music/SingerPicker';
 import { StylePicker } from '../music/StylePicker';
+import { useQualities } from '../music/useQualities';
 import { LengthField } from './LengthField';
 import type { StepProps } from './step';
 
 export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
   const { t } = useTranslation();
+  const moods = usualFirst(MOODS, useUsual('mood'));
+  const qualities = useQualities();
   return (
     <Auditions>
       <StylePicker brief={brief} />
       <Chips
         label={t('create.music.mood')}
-        options={MOODS.map(value => ({
+        options={moods.map(value => ({
           value,
           label: t(`common.moods.${value}`),
         }))}
@@ -41,7 +46,7 @@ export function MusicStep({ draft, brief, errors }: StepProps): ReactElement {
       <Chips
         label={t('create.music.quality')}
         hint={t(`create.qualities.${draft.quality}.about`)}
-        options={QUALITIES.map(value => ({
+        options={qualities.map(value => ({
           value,
           label: t(`create.qualities.${value}.name`),
         }))}

@@ -62,6 +62,7 @@ export const create = {
     style: 'Style',
     search: 'Search',
     searchStyles: 'Search styles',
+    usual: 'Used before · {{about}}',
     styleKept: 'The style is {{style}} until you choose another.',
     noStyle: 'No style matches that. Try another word, or keep {{style}}.',
     mood: 'Mood',
@@ -76,6 +77,10 @@ export const create = {
       about: 'One voice and a small band. The quickest.',
     },
     standard: { name: 'Standard', about: 'The full band, with harmonies.' },
+    quality: {
+      name: 'Quality',
+      about: 'The richest sound, from the Quality pack. The slowest.',
+    },
   },
   length: {
     label: 'Length in seconds',

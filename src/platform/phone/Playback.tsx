@@ -1,8 +1,15 @@
 /** `Playback` on react-native-video, which also plays audio-only files. */
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 import type { PlaybackProps } from '../playback';
+
+/**
+ * A locked Android phone obeys commands, but holds changed props back and replays them on waking.
+ * A replayed `source` would start the song over, so there that prop never changes.
+ */
+const BY_COMMAND = Platform.OS === 'android';
 
 export function Playback({
   ref,
@@ -14,26 +21,35 @@ export function Playback({
   onError,
 }: PlaybackProps): ReactElement {
   const video = useRef<VideoRef>(null);
-  const loadedUri = useRef<string>(null);
-  // The players drop a seek that comes before the file has loaded.
+  const [firstUri] = useState(uri);
+  // Until a file has loaded, the players drop seeks, and may still report on the one before.
+  const loaded = useRef(false);
   const earlySeek = useRef<number>(null);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      seek(seconds) {
-        if (loadedUri.current === uri) {
-          video.current?.seek(seconds, 0);
-        } else {
-          earlySeek.current = seconds;
-        }
-      },
-    }),
-    [uri],
-  );
+  useEffect(() => {
+    loaded.current = false;
+    earlySeek.current = null;
+    if (BY_COMMAND) {
+      video.current?.setSource({ uri });
+    }
+  }, [uri]);
+  useEffect(() => {
+    if (BY_COMMAND) {
+      video.current?.[paused ? 'pause' : 'resume']();
+    }
+  }, [paused, uri]);
+  useImperativeHandle(ref, () => ({
+    seek(seconds) {
+      if (loaded.current) {
+        video.current?.seek(seconds, 0);
+      } else {
+        earlySeek.current = seconds;
+      }
+    },
+  }));
 
   function onLoad(): void {
-    loadedUri.current = uri;
+    loaded.current = true;
     if (earlySeek.current !== null) {
       video.current?.seek(earlySeek.current, 0);
       earlySeek.current = null;
@@ -44,18 +60,22 @@ export function Playback({
     <View aria-hidden style={styles.unseen}>
       <Video
         ref={video}
-        source={{ uri }}
+        source={{ uri: BY_COMMAND ? firstUri : uri }}
         paused={paused}
         playInBackground
         playWhenInactive
         ignoreSilentSwitch="ignore"
+        disableAudioSessionManagement
+        preventsDisplaySleepDuringVideoPlayback={false}
         onLoad={onLoad}
-        onProgress={({ currentTime }) => onPosition(currentTime)}
+        onProgress={({ currentTime }) =>
+          loaded.current && onPosition(currentTime)
+        }
         onAudioBecomingNoisy={onInterrupted}
         onAudioFocusChanged={({ hasAudioFocus }) =>
           hasAudioFocus || onInterrupted()
         }
-        onEnd={onEnd}
+        onEnd={() => loaded.current && onEnd()}
         onError={onError}
       />
     </View>

@@ -1,6 +1,7 @@
+import { aTrack } from '../../../test/tracks';
 import { player, reports, usePlayer } from '../playerStore';
 
-const TRACK = { id: 'a', audioPath: 'a.flac', durationSec: 60 };
+const TRACK = aTrack('a');
 
 function positionAfter(milliseconds) {
   jest.advanceTimersByTime(milliseconds);
