@@ -14,7 +14,7 @@ const ES_MODULES = [
 
 module.exports = {
   testEnvironment: 'node',
-  roots: ['src', 'desktop', 'dev'],
+  roots: ['scripts', 'src', 'desktop', 'dev'],
   testMatch: ['**/__tests__/*.test.ts'],
   testTimeout: 120_000,
   transform: {

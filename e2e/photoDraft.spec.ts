@@ -107,7 +107,6 @@ test('the photo and its fixed lines outlive a restart and a cancelled job', asyn
   await ticked(app).nth(1).click();
 
   await page.reload();
-  await app.press('Sand on your paws, Draft');
   await app.press(/3 lines to sing$/);
   await goOnToLyrics(app, 30);
   const release = await holdCalls(page, /engine\.sing/);

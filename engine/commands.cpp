@@ -6,10 +6,14 @@
 
 #include "band/bank.h"
 #include "band/play.h"
+#include "codec/audio_commands.h"
 #include "codec/sound_decoder.h"
 #include "core/parallel.h"
+#include "listen/melody.h"
 #include "listen/tracker.h"
+#include "meaning/embed.h"
 #include "mix/mix.h"
+#include "packs/packs.h"
 #include "voice/sing.h"
 
 namespace linnet {
@@ -19,8 +23,19 @@ std::filesystem::path folder(const Json& request, std::string_view name) {
   return request["folders"][name].string();
 }
 
+std::filesystem::path inputOf(const Json& request) {
+  return pathInside(folder(request, "home"), request["file"].string());
+}
+
 std::filesystem::path outputOf(const Json& request) {
   return pathInside(folder(request, "home"), request["path"].string());
+}
+
+/** The folder of voices and instruments: the app's own, or those of the clip's pack. */
+std::filesystem::path soundsFor(const Json& request) {
+  const Json& clip = request["clip"];
+  return clip.has("pack") ? pathInside(folder(request, "packs"), clip["pack"].string())
+                          : folder(request, "assets");
 }
 
 std::string jsonList(const std::vector<float>& values) {
@@ -32,21 +47,21 @@ std::string jsonList(const std::vector<float>& values) {
   return json.str();
 }
 
-std::string toJson(const listen::PitchTrack& track) {
+std::string toJson(const listen::PitchTrack& track, const std::string& more = "") {
   return R"({"pitches":)" + jsonList(track.pitches) + R"(,"levelsDb":)" + jsonList(track.levelsDb) +
-         R"(,"vowelsDb":)" + jsonList(track.vowelsDb) + "}";
+         R"(,"vowelsDb":)" + jsonList(track.vowelsDb) + more + "}";
 }
 
 std::string runThreads(const Json&) { return std::to_string(usefulThreads()); }
 
 std::string runSing(const Json& request) {
-  voice::sing(request["clip"], folder(request, "assets"), outputOf(request));
+  voice::sing(request["clip"], soundsFor(request), outputOf(request));
   return "null";
 }
 
 std::string runPlay(const Json& request) {
   const auto out = outputOf(request);
-  writeClip(out, band::play(request["clip"], folder(request, "assets")));
+  writeClip(out, band::play(request["clip"], soundsFor(request)));
   return "null";
 }
 
@@ -63,9 +78,8 @@ std::string runMix(const Json& request) {
 }
 
 std::string runTrackFile(const Json& request) {
-  const auto file = pathInside(folder(request, "home"), request["file"].string());
   return toJson(listen::trackPitch(
-      codec::decodeSound(file, listen::kRateHz, request["maxSec"].number(0, 600))));
+      codec::decodeSound(inputOf(request), listen::kRateHz, request["maxSec"].number(0, 600))));
 }
 
 std::string runTrackSamples(const Json& request) {
@@ -74,18 +88,60 @@ std::string runTrackSamples(const Json& request) {
   return toJson(listen::trackPitch(std::move(samples)));
 }
 
+std::string runCopySound(const Json& request) {
+  const double seconds = codec::copySound(inputOf(request), listen::kRateHz,
+                                          request["maxSec"].number(0, 3600), outputOf(request));
+  return std::to_string(std::lround(seconds * listen::kFramesPerSec));
+}
+
+std::string runTrackMelody(const Json& request) {
+  const auto track = listen::trackMelody(
+      folder(request, "packs") / "covers",
+      codec::decodeSound(inputOf(request), listen::kRateHz, request["durSec"].number(0, 120),
+                         request["startSec"].number(0, 3600)));
+  return toJson(track, R"(,"singing":)" + jsonList(track.singing));
+}
+
+std::string runEmbed(const Json& request) {
+  return jsonList(meaning::embed(request["text"].string(), folder(request, "assets")));
+}
+
+std::string runUnpack(const Json& request) {
+  return packs::unpack(request["pack"], folder(request, "home"), outputOf(request));
+}
+
+std::string runInstalledPacks(const Json& request) {
+  return packs::installed(folder(request, "packs"));
+}
+
 }  // namespace
 
 std::string run(std::string_view command, std::string_view request) {
   static const std::map<std::string_view, std::string (*)(const Json&)> commands = {
-      {"threads", runThreads}, {"sing", runSing},           {"play", runPlay},
-      {"mix", runMix},         {"trackFile", runTrackFile}, {"trackSamples", runTrackSamples}};
+      {"threads", runThreads},
+      {"sing", runSing},
+      {"play", runPlay},
+      {"mix", runMix},
+      {"trackFile", runTrackFile},
+      {"trackSamples", runTrackSamples},
+      {"copySound", runCopySound},
+      {"trackMelody", runTrackMelody},
+      {"writeFlac", codec::runWriteFlac},
+      {"writeWav", codec::runWriteWav},
+      {"writeM4a", codec::runWriteM4a},
+      {"compareSound", codec::runCompareSound},
+      {"embed", runEmbed},
+      {"unpack", runUnpack},
+      {"installedPacks", runInstalledPacks},
+  };
   const auto found = commands.find(command);
   if (found == commands.end()) {
     throw std::invalid_argument("Bad request: no command is called " + std::string(command));
   }
   const FlushDenormals flush;
-  return found->second(Json::parse(request));
+  const Json json = Json::parse(request);
+  const PartialFolder partials(folder(json, "home") / "partial");
+  return found->second(json);
 }
 
 }  // namespace linnet

@@ -1,16 +1,27 @@
 /** What screens work with, built once from an entry point's adapters. */
 import { openRecordings, type Recordings } from './audition/recordings';
 import { openJobs, type Jobs } from './generation/jobs';
+import { reopenPacks, type Packs } from './packs/packs';
 import type { Platform } from './platform/platform';
+import { openSearch, type Search } from './search/search';
 import { openJobRecords } from './storage/jobRecords';
 import { openLibrary, type Library } from './storage/library';
+import { openPlaylists, type Playlists } from './storage/playlists';
 import { migrate } from './storage/schema';
+import { openSearchEntries } from './storage/searchEntries';
+import { openSignals, type Signals } from './storage/signals';
+import { openTags, type Tags } from './storage/tags';
 
 export type Services = {
   platform: Platform;
   library: Library;
+  tags: Tags;
+  playlists: Playlists;
+  signals: Signals;
   jobs: Jobs;
   auditions: Recordings;
+  packs: Packs;
+  search: Search;
 };
 
 export async function startServices(platform: Platform): Promise<Services> {
@@ -19,7 +30,12 @@ export async function startServices(platform: Platform): Promise<Services> {
   return {
     platform,
     library,
+    tags: openTags(platform.database),
+    playlists: openPlaylists(platform.database),
+    signals: openSignals(platform.database),
     auditions: openRecordings(platform),
+    packs: await reopenPacks(platform),
+    search: openSearch(openSearchEntries(platform.database), platform.engine),
     jobs: await openJobs(platform, openJobRecords(platform), library),
   };
 }

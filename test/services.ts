@@ -1,5 +1,6 @@
 /** The app's services on the real desktop adapters. */
 import { openDatabase } from '../desktop/database';
+import { openDownloads } from '../desktop/downloads';
 import { openEngine } from '../desktop/engine';
 import { openFiles } from '../desktop/files';
 import { openImages } from '../desktop/images';
@@ -10,7 +11,8 @@ import { startServices } from '../src/services';
 export function desktopPlatform(home) {
   return {
     database: openDatabase(home),
-    engine: openEngine(home),
+    downloads: openDownloads(home),
+    engine: openEngine(home, `${home}/packs`),
     files: openFiles(home),
     images: openImages(home),
     transcoder: openTranscoder(home),

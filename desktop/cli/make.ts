@@ -1,5 +1,5 @@
 /** `linnet make` */
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
 import { checkOrder } from '../../src/generation/makeSong';
 import { MAX_SENTENCE_LENGTH, TEMPO } from '../../src/music/score/limits';
 import {
@@ -8,13 +8,14 @@ import {
   MOODS,
   QUALITIES,
 } from '../../src/music/score/proposal';
+import type { Tune } from '../../src/music/score/tune';
 import { VOICES } from '../../src/music/singer/voices';
 import { STYLES } from '../../src/music/styles/catalogue';
 import { Problem } from '../../src/problem';
 import { choice, readLyrics, wholeNumber } from './options';
 import { writeOrder, type Choices } from './order';
 import { readPhotoFile } from './readPhoto';
-import { readTuneFile } from './readTune';
+import { readCoverTune, readTuneFile } from './readTune';
 import { openSongFolder } from './songFolder';
 
 type Options = Choices & {
@@ -22,15 +23,32 @@ type Options = Choices & {
   lyrics?: string;
   photo?: string;
   hum?: string;
+  coverOf?: string;
+  coverFrom?: number;
   stems: boolean;
   out: string;
 };
+
+async function tuneOf({
+  hum,
+  coverOf,
+  coverFrom,
+}: Options): Promise<Tune | undefined> {
+  if (coverOf !== undefined) {
+    return readCoverTune(coverOf, coverFrom);
+  }
+  if (coverFrom !== undefined) {
+    throw new Problem('covers.cli.fromAlone');
+  }
+  return hum === undefined ? undefined : (await readTuneFile(hum)).tune;
+}
 
 async function make(options: Options): Promise<void> {
   const { text = '' } = options;
   if (
     !text.trim() &&
-    (options.lyrics ?? options.photo ?? options.hum) === undefined
+    (options.lyrics ?? options.photo ?? options.hum ?? options.coverOf) ===
+      undefined
   ) {
     throw new Problem('cli.noSource');
   }
@@ -39,10 +57,7 @@ async function make(options: Options): Promise<void> {
   }
   const lyrics =
     options.lyrics === undefined ? undefined : await readLyrics(options.lyrics);
-  const tune =
-    options.hum === undefined
-      ? undefined
-      : (await readTuneFile(options.hum)).tune;
+  const tune = await tuneOf(options);
   const folder = openSongFolder(options.out);
   const reading =
     options.photo === undefined
@@ -75,6 +90,17 @@ export function addMake(program: Command): void {
     .option(
       '--hum <audio>',
       'a hummed, sung or whistled tune, which becomes the melody',
+    )
+    .addOption(
+      new Option(
+        '--cover-of <audio>',
+        'a song whose melody is sung again; needs the covers pack',
+      ).conflicts('hum'),
+    )
+    .option(
+      '--cover-from <seconds>',
+      'take that melody from the line nearest this, and not from the first that is sung',
+      wholeNumber,
     )
     .addOption(
       choice('--format <format>', 'its shape; guessed from --text', FORMATS),

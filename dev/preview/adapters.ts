@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { openDatabase } from '../../desktop/database';
+import { openDownloads } from '../../desktop/downloads';
 import { openEngine } from '../../desktop/engine';
 import { openFiles } from '../../desktop/files';
 import { openImages } from '../../desktop/images';
@@ -11,7 +12,9 @@ import { openRecognition } from '../../desktop/recognition/recognition';
 import { openTranscoder } from '../../desktop/transcoder';
 import type { Database } from '../../src/platform/database';
 import type { Images, Picture } from '../../src/platform/images';
+import { localBilling } from '../standIns/billing';
 import { BEHAVIOURS, scriptedLanguageModel } from '../standIns/languageModel';
+import { CONDITIONS, standInDownloads } from '../standIns/packLocation';
 import { FINDINGS, fixedRecognition } from '../standIns/recognition';
 import { openPickedFiles } from './pickedFiles';
 import { openRecordings } from './recordings';
@@ -57,9 +60,16 @@ export function openAdapters(
 ): Record<string, object> {
   const behaviour = standInNamedBy('LINNET_LANGUAGE_MODEL', BEHAVIOURS);
   const findings = standInNamedBy('LINNET_RECOGNITION', FINDINGS);
+  const location = standInNamedBy('LINNET_PACK_LOCATION', CONDITIONS);
   return {
+    ...(standInNamedBy('LINNET_BILLING', ['local']) && {
+      billing: localBilling(openFiles(home)),
+    }),
     database: withoutAttach(openDatabase(home)),
     documents: openPickedFiles(home),
+    downloads: location
+      ? standInDownloads(home, location)
+      : openDownloads(home),
     engine: openEngine(home),
     files: openFiles(home),
     images: keepingUploads(openImages(home), uploads),

@@ -41,7 +41,9 @@ export function inspector(page: Page, info: TestInfo) {
       .evaluateAll(texts =>
         texts
           .filter(
-            text => text.getBoundingClientRect().right > window.innerWidth,
+            text =>
+              text.getBoundingClientRect().right > window.innerWidth &&
+              !text.closest('[data-testid=sideways]'),
           )
           .map(text => text.textContent),
       );

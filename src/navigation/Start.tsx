@@ -63,18 +63,18 @@ function Running(): ReactElement {
 
 /** Jobs run only while the app is in front. On iOS, `inactive` is a passing state and changes nothing. */
 function useForeground(): void {
-  const { jobs } = useServices();
+  const { jobs, platform } = useServices();
   useEffect(() => {
     const follow = (state: string | null | undefined): void => {
       if (state === 'active') {
         jobs.wake();
       } else if (state === 'background') {
-        jobs.pause();
+        platform.surfaces.finishFirst(jobs.pause());
       }
       focusManager.setFocused(state === 'active');
     };
     follow(AppState.currentState);
     const subscription = AppState.addEventListener('change', follow);
     return () => subscription.remove();
-  }, [jobs]);
+  }, [jobs, platform]);
 }

@@ -1,8 +1,12 @@
 /** The native engine, which makes every sample. Each call runs off the JavaScript thread. */
 import type { BandClip } from '../music/arranger/bandClip';
+import type { MelodyTrack } from '../music/listening/melodyTrack';
 import type { PitchTrack } from '../music/listening/pitchTrack';
 import type { Placed } from '../music/score/placed';
+import type { Span } from '../music/score/time';
 import type { VocalClip } from '../music/singer/vocalClip';
+import type { PackId } from '../packs/manifest';
+import { audioFileCommands, type AudioFiles } from './audioFiles';
 
 /** What balances a mix and brings it to its loudness. */
 export type Gains = { vocalsDb: number; bandDb: number };
@@ -38,8 +42,12 @@ export type Master = {
   waveform: number[];
 };
 
+/** The files that, joined, are a pack, and the hash that they must have. */
+export type PackParts = { id: PackId; parts: string[]; sha256?: string };
+export type Verdict = 'whole' | 'notPack' | 'otherPack' | 'damaged';
+
 /** Paths are as in `Files`. A file appears whole or not at all. */
-export interface Engine {
+export interface Engine extends AudioFiles {
   /** How many calls are worth running at once. */
   threads(): Promise<number>;
   sing(clip: VocalClip, path: string): Promise<void>;
@@ -49,6 +57,16 @@ export interface Engine {
   trackFile(file: string, maxSec: number): Promise<PitchTrack>;
   /** The same for 16-bit samples at `LISTENING_RATE_HZ`, as they come from the microphone. */
   trackSamples(samples: number[]): Promise<PitchTrack>;
+  /** Writes at most the first `maxSec` of a WAV, FLAC or MP3 file as the recorder would have, and counts its `PitchTrack` frames. */
+  copySound(file: string, maxSec: number, path: string): Promise<number>;
+  /** Follows the melody through a part of such a file, which holds a full mix. It needs the covers pack. */
+  trackMelody(file: string, part: Span): Promise<MelodyTrack>;
+  /** What folded text means, as a vector of unit length; all zeros if no word is known. */
+  embed(text: string): Promise<number[]>;
+  /** Joins, checks and unpacks in one pass. Unless the pack is whole, the folder must not be used. */
+  unpack(pack: PackParts, folder: string): Promise<Verdict>;
+  /** The bytes that each takes on disk. */
+  installedPacks(): Promise<Partial<Record<PackId, number>>>;
 }
 
 /** What the Node-API addon and the TurboModule both offer: a named command, JSON in and JSON out. */
@@ -56,10 +74,10 @@ export type EngineBinding = {
   run(command: string, request: string): Promise<string>;
 };
 
-/** The folders are absolute: the shipped assets, and the home that paths are relative to. */
+/** The folders are absolute: the shipped assets, the installed packs, and the home that paths are relative to. */
 export function createEngine(
   binding: EngineBinding,
-  findFolders: () => Promise<{ assets: string; home: string }>,
+  findFolders: () => Promise<{ assets: string; home: string; packs: string }>,
 ): Engine {
   async function run<T>(command: string, request: object): Promise<T> {
     const folders = await findFolders();
@@ -68,11 +86,17 @@ export function createEngine(
     );
   }
   return {
+    ...audioFileCommands(run),
     threads: () => run('threads', {}),
     sing: (clip, path) => run('sing', { clip, path }),
     play: (clip, path) => run('play', { clip, path }),
     mix: (mix, path) => run('mix', { mix, path }),
     trackFile: (file, maxSec) => run('trackFile', { file, maxSec }),
     trackSamples: samples => run('trackSamples', { samples }),
+    copySound: (file, maxSec, path) => run('copySound', { file, maxSec, path }),
+    trackMelody: (file, part) => run('trackMelody', { file, ...part }),
+    embed: text => run('embed', { text }),
+    unpack: (pack, path) => run('unpack', { pack, path }),
+    installedPacks: () => run('installedPacks', {}),
   };
 }

@@ -2,6 +2,7 @@
 import type { Camera } from './camera';
 import type { Database } from './database';
 import type { Documents } from './documents';
+import type { Downloads } from './downloads';
 import type { Engine } from './engine';
 import type { Files } from './files';
 import type { Images } from './images';
@@ -10,12 +11,14 @@ import type { Playback } from './playback';
 import type { Recognition } from './recognition';
 import type { Recorder } from './recorder';
 import type { Sharing } from './sharing';
+import type { Surfaces } from './surfaces';
 import type { Transcoder } from './transcoder';
 
 export type Platform = {
   camera: Camera;
   database: Database;
   documents: Documents;
+  downloads: Downloads;
   engine: Engine;
   files: Files;
   images: Images;
@@ -23,6 +26,7 @@ export type Platform = {
   recognition: Recognition;
   recorder: Recorder;
   sharing: Sharing;
+  surfaces: Surfaces;
   transcoder: Transcoder;
   Playback: Playback;
 };

@@ -7,9 +7,17 @@ import { RadioGroup } from './RadioGroup';
 import type { Choice } from './RadioGroup';
 import { Text } from './Text';
 
-export function Segmented<T extends string>(choice: Choice<T>): ReactElement {
+type Props<T extends string> = Choice<T> & {
+  /** Stays on one row, with its text growing less. */
+  compact?: boolean;
+};
+
+export function Segmented<T extends string>({
+  compact,
+  ...choice
+}: Props<T>): ReactElement {
   const styles = useStyles();
-  const largeText = useLargeText();
+  const largeText = useLargeText() && !compact;
   return (
     <RadioGroup
       {...choice}
@@ -19,6 +27,7 @@ export function Segmented<T extends string>(choice: Choice<T>): ReactElement {
     >
       {(label, chosen) => (
         <Text
+          {...(compact && { maxFontSizeMultiplier: 2 })}
           tone={chosen ? 'ink' : 'secondary'}
           style={[!largeText && styles.centred, chosen && styles.bold]}
         >

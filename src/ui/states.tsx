@@ -13,9 +13,11 @@ import { Text } from './Text';
 export function EmptyState({
   drawing,
   message,
+  children,
 }: {
   drawing?: ReactNode;
   message: string;
+  children?: ReactNode;
 }): ReactElement {
   return (
     <View style={styles.middle}>
@@ -23,6 +25,7 @@ export function EmptyState({
       <Text type="heading" style={styles.centred}>
         {message}
       </Text>
+      {children}
     </View>
   );
 }

@@ -11,11 +11,13 @@ import { documents } from './documents';
 import { recorder } from './recorder';
 import { call, remote } from './remote';
 import { sharing } from './sharing';
+import { surfaces } from './surfaces';
 
 const platform: Platform = {
   camera,
   database: remote('database'),
   documents,
+  downloads: remote('downloads'),
   engine: remote('engine'),
   files: remote<Files>('files', { uri: path => `${FILES_ROUTE}/${path}` }),
   images: remote<Images>('images', {
@@ -28,6 +30,7 @@ const platform: Platform = {
   recognition: remote('recognition'),
   recorder,
   sharing,
+  surfaces,
   transcoder: remote('transcoder'),
   Playback,
 };

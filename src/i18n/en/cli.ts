@@ -1,6 +1,6 @@
 export const cli = {
   noSource:
-    'There is nothing to sing. Give --text, --lyrics, --photo or --hum.',
+    'There is nothing to sing. Give --text, --lyrics, --photo, --hum or --cover-of.',
   sentenceTooLong:
     '--text takes up to {{max}} characters. Put longer words in a file and give --lyrics.',
   lyricsTooLong: '{{file}} is too long: lyrics take up to {{max}} characters.',
