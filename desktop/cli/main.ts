@@ -4,16 +4,26 @@ import { describeError } from '../../src/i18n';
 import { Problem } from '../../src/problem';
 import { addEdit } from './edit';
 import { addMake } from './make';
+import { addPack } from './pack';
 import { addReadPhoto } from './readPhoto';
 import { addReadTune } from './readTune';
 import { addStyles } from './styles';
+import { addVersion } from './version';
 
 const program = new Command('linnet')
   .description('Makes a complete sung song on this machine.')
   .showSuggestionAfterError(false)
   .exitOverride();
 
-for (const add of [addMake, addEdit, addReadPhoto, addReadTune, addStyles]) {
+for (const add of [
+  addMake,
+  addEdit,
+  addVersion,
+  addReadPhoto,
+  addReadTune,
+  addStyles,
+  addPack,
+]) {
   add(program);
 }
 

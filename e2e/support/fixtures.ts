@@ -13,6 +13,8 @@ type Fixtures = {
   languageModel: string;
   /** As the LINNET_RECOGNITION setting. It is real unless this names a stand-in. */
   recognition: string;
+  /** As the LINNET_PACK_LOCATION setting. */
+  packLocation: string;
   /** The library's folder. */
   home: string;
   app: App;
@@ -21,6 +23,7 @@ type Fixtures = {
 export const test = base.extend<Fixtures>({
   languageModel: ['stand-in:good', { option: true }],
   recognition: ['', { option: true }],
+  packLocation: ['', { option: true }],
 
   // Playwright reads a fixture's needs from this pattern, so it must be there even when empty.
   home: async ({}, provide) => {
@@ -29,11 +32,15 @@ export const test = base.extend<Fixtures>({
     rmSync(home, { recursive: true, force: true });
   },
 
-  baseURL: async ({ home, languageModel, recognition }, provide) => {
+  baseURL: async (
+    { home, languageModel, recognition, packLocation },
+    provide,
+  ) => {
     const preview = await startPreview({
       LINNET_HOME: home,
       LINNET_LANGUAGE_MODEL: languageModel,
       LINNET_RECOGNITION: recognition,
+      LINNET_PACK_LOCATION: packLocation,
     });
     await provide(preview.address);
     await preview.stop();

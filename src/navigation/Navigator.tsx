@@ -27,6 +27,8 @@ import { TermsScreen } from '../settings/TermsScreen';
 import { useLastScreen } from '../settings/useLastScreen';
 import { Outside } from '../surfaces/Outside';
 import { useIsDark, usePalette } from '../theme/palette';
+import { NewVersionScreen } from '../workshop/NewVersionScreen';
+import { WorkshopScreen } from '../workshop/WorkshopScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -67,6 +69,8 @@ export function Navigator(): ReactElement | null {
         <Stack.Screen name="Playlist" component={PlaylistScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="NewVersion" component={NewVersionScreen} />
+        <Stack.Screen name="Workshop" component={WorkshopScreen} />
       </Stack.Navigator>
       <Outside />
     </NavigationContainer>
