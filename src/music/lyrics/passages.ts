@@ -1,5 +1,9 @@
 /** Groups a pasted poem into verses and choruses. Only the grouping is ours: lines stay byte for byte. */
 import type { Passage, SectionKind } from '../score/proposal';
+import { readRows, type Heading, type Row } from './rows';
+import { wordsKey } from './wordsKey';
+
+export { wordsKey };
 
 const USUAL_LINES = 4;
 /** A longer run of lines is divided into several passages. */
@@ -7,84 +11,16 @@ const MOST_LINES = 8;
 /** Two lines that come back together are a refrain; one may be chance. */
 const FEWEST_REFRAIN_LINES = 2;
 
-/** Each as its `wordsKey`. */
-const HEADINGS: Record<string, string> = {
-  intro: 'intro イントロ 前奏 인트로',
-  verse: `verse stanza prechorus verso estrofa precoro couplet prérefrain strophe strofa preritornello
-    estrofe prérefrão aメロ bメロ 主歌 벌스 अंतरा अन्तरा`,
-  chorus: `chorus postchorus refrain hook estribillo coro ritornello refrão サビ 大サビ 副歌 후렴 코러스
-    मुखड़ा कोरस`,
-  bridge: 'bridge puente pont ponte cメロ 桥段 橋段 브릿지',
-  outro: 'outro coda アウトロ 尾奏 아웃트로',
-};
-const HEADING_KINDS = Object.fromEntries(
-  Object.entries(HEADINGS).flatMap(([kind, words]) =>
-    words.split(/\s+/).map(word => [word, kind as SectionKind]),
-  ),
-);
-/** Matched against a line's `wordsKey`. */
-const HEADING = new RegExp(
-  '^(?:repeat|first|second|third|fourth|last|final|\\d(?:st|nd|rd|th)?)?' +
-    `(${Object.keys(HEADING_KINDS).join('|')}|(?<=\\d)[番절])` +
-    '(?:\\d{1,2}|one|two|three|four|five|i{1,3}|iv|vi{0,3}|[一二三四])??' +
-    '(?:repeat)?(?:x([1-9])|([1-9])x)?$',
-);
 /** Alone on a line, these may as well be the end of a sentence. */
 const EVERYDAY_HEADING = /^\s*(?:hook|bridge|coda|puente|ponte?)\.?\s*$/i;
-/** Matched against a bracketed line's `wordsKey`. The composer decides where the band plays alone. */
-const DIRECTION = /^(?:instrumental|interlude|fadeout|\w*solo$|break$|end$)/;
 const ROMAN_NUMERALS =
   'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(
     ' ',
   );
-const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-/** A rule between stanzas, such as "* * *", counts as a blank line. */
-const BLANK = /^[\s\p{Cf}\p{Pd}*_=~•·]*$/u;
-const NOT_WORDS = /[^\p{L}\p{M}\p{N}]|\p{Variation_Selector}/gu;
-
-type Heading = { kind: SectionKind; times: number };
-/** `gap` counts the blank lines above the row. */
-type Row = { text: string; gap: number; heading?: Heading };
-type Stanza = { lines: string[]; heading?: Heading };
-
-/** What is left of a text without its capitals, spacing and punctuation. */
-export function wordsKey(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(NOT_WORDS, '');
-}
+type Stanza = { lines: string[]; heading?: Heading; times?: number };
 
 function stanzaKey({ lines }: Stanza): string {
   return wordsKey(lines.join(''));
-}
-
-function readHeading(line: string): Heading | undefined {
-  // In square brackets, a heading may go on to say who sings: "[Verse 1: Anna]".
-  const label = /^\[([^:\]]*):[^\]]*\]$/.exec(line.trim())?.[1] ?? line;
-  const match = HEADING.exec(wordsKey(label.replace('×', 'x')));
-  // "bridge." is the end of a sentence that was wrapped, and "Hook!" is a cry.
-  return match && !/(?:^\s*\p{Ll}.*\.|[,;!?])\s*$/u.test(line)
-    ? {
-        kind: HEADING_KINDS[match[1]] ?? 'verse',
-        times: Number(match[2] ?? match[3] ?? 1),
-      }
-    : undefined;
-}
-
-function isDirection(line: string): boolean {
-  return /^\s*\[.*\]\s*$/.test(line) && DIRECTION.test(wordsKey(line));
-}
-
-function readRows(text: string): Row[] {
-  const rows: Row[] = [];
-  let gap = 0;
-  for (const line of text.replace(/^\uFEFF/, '').split(LINE_END)) {
-    if (!BLANK.test(line) && !isDirection(line)) {
-      rows.push({ text: line, gap, heading: readHeading(line) });
-      gap = 0;
-    } else {
-      gap++;
-    }
-  }
-  return rows;
 }
 
 /** In double-spaced text every line has a blank one above it, and only a wider gap parts stanzas. */
@@ -128,9 +64,9 @@ function readStanzas(rows: Row[]): Stanza[] {
   const spacing = spacingOf(rows);
   const stanzas: Stanza[] = [];
   let chorusOpening: string | undefined;
-  for (const { text, gap, heading } of rows) {
+  for (const { text, gap, heading, stanzaTimes } of rows) {
     if (heading) {
-      stanzas.push({ heading, lines: [] });
+      stanzas.push({ heading, lines: [], times: heading.times });
       continue;
     }
     const open = stanzas.at(-1);
@@ -146,6 +82,9 @@ function readStanzas(rows: Row[]): Stanza[] {
       open.lines.push(text);
     } else {
       stanzas.push({ lines: [text] });
+    }
+    if (stanzaTimes) {
+      stanzas[stanzas.length - 1].times = stanzaTimes;
     }
   }
   return stanzas;
@@ -209,7 +148,7 @@ function divideLongStanzas(
 ): Stanza[] {
   const counts = countEach(stanzas.map(stanzaKey));
   return stanzas.flatMap(stanza =>
-    !stanza.heading &&
+    !stanza.times &&
     stanza.lines.length >= MOST_LINES &&
     counts.get(stanzaKey(stanza)) === 1
       ? cut(stanza.lines).map(lines => ({ lines }))
@@ -236,7 +175,7 @@ export function splitPoem(text: string): Passage[] {
       chorus = stanza.lines;
     }
     const lines = kind === 'chorus' ? chorus : stanza.lines;
-    const times = lines.length > 0 ? (stanza.heading?.times ?? 1) : 0;
+    const times = lines.length > 0 ? (stanza.times ?? 1) : 0;
     return Array.from({ length: times }, () => ({ kind, lines }));
   });
 }
