@@ -3,58 +3,27 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { openDatabase } from '../desktop/database';
-import config from '../playwright.config';
 import type { Score } from '../src/music/score/score';
 import { intervalsOf, ODE_TO_JOY, pitchesOf, writeHum } from '../test/hums';
 import { PATIENT, type App } from './support/app';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
+import {
+  microphonePlaying,
+  recordingsIn,
+  untilPlayedBack,
+  untilRecorded,
+} from './support/microphone';
 
 const HUM = path.join(os.tmpdir(), `linnet-hum-${process.pid}.wav`);
 const WHOLE_HUM_SEC = 11;
-const { launchOptions } = config.use!;
 
-test.use({
-  permissions: ['microphone'],
-  launchOptions: {
-    ...launchOptions,
-    args: [
-      ...launchOptions!.args!,
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${HUM}%noloop`,
-      '--deny-permission-prompts',
-    ],
-  },
-});
+test.use(microphonePlaying(HUM));
 test.beforeAll(() => {
   const manner = { transpose: -5, scoop: 1, vibrato: 0.15, drift: -0.4 };
   writeHum(HUM, [[null, 3], ...ODE_TO_JOY], manner);
 });
 test.afterAll(() => fs.rmSync(HUM));
-
-const recordingsIn = (home: string) =>
-  fs
-    .readdirSync(home, { recursive: true })
-    .filter(name => String(name).endsWith('.wav'));
-
-async function untilRecorded(app: App, seconds: number) {
-  const shown = async () =>
-    Number((await app.page.getByRole('timer').innerText()).slice(2, 4));
-  await expect
-    .poll(shown, { intervals: [100] })
-    .toBeGreaterThanOrEqual(seconds);
-}
-
-async function untilPlayedBack(app: App) {
-  await expect(app.button('Stop playing')).toBeVisible();
-  await expect
-    .poll(() =>
-      app.page
-        .locator('video')
-        .evaluate((sound: HTMLVideoElement) => sound.currentTime),
-    )
-    .toBeGreaterThan(0.5);
-}
 
 async function startRecording(app: App) {
   await app.press('Create');
@@ -106,7 +75,6 @@ test('an interrupted recording is kept, and every discarded one is deleted', asy
   expect(first).toHaveLength(1);
 
   await page.reload();
-  await app.press(/^Your tune/);
   await app.press(/^Your tune, \d+ notes/);
   await app.press('Retake');
   await app.button('Stop').dispatchEvent('click');

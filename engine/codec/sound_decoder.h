@@ -7,7 +7,12 @@
 
 namespace linnet::codec {
 
-/** At most the first `maxSec` of a file, in mono at `rateHz`. */
-Samples decodeSound(const std::filesystem::path& path, int rateHz, double maxSec);
+/** At most `maxSec` of a file, in mono at `rateHz`. Only in a WAV file is `fromSec` exact. */
+Samples decodeSound(const std::filesystem::path& path, int rateHz, double maxSec,
+                    double fromSec = 0);
+
+/** Streams the same into a 16-bit WAV file, and returns its length in seconds. */
+double copySound(const std::filesystem::path& from, int rateHz, double maxSec,
+                 const std::filesystem::path& to);
 
 }  // namespace linnet::codec

@@ -1,10 +1,10 @@
 #include "listen/tracker.h"
 
 #include <algorithm>
-#include <limits>
 
 #include "dsp/biquad.h"
 #include "dsp/vectors.h"
+#include "listen/path.h"
 
 namespace linnet::listen {
 namespace {
@@ -62,33 +62,6 @@ float costOfMove(float from, float to) {
   return kCostPerOctaveJump * std::abs(to - from) / 12;
 }
 
-/** The strongest path through the frames' candidates, by Viterbi's method. */
-std::vector<float> follow(const std::vector<std::vector<Candidate>>& frames) {
-  std::vector<std::vector<size_t>> cameFrom(frames.size());
-  std::vector<double> totals = {0};
-  for (size_t frame = 0; frame < frames.size(); ++frame) {
-    std::vector<double> next;
-    for (const auto [pitch, strength] : frames[frame]) {
-      double best = std::numeric_limits<double>::lowest();
-      size_t source = 0;
-      for (size_t from = 0; from < totals.size(); ++from) {
-        const double total =
-            totals[from] - (frame > 0 ? costOfMove(frames[frame - 1][from].pitchMidi, pitch) : 0);
-        if (total > best) best = total, source = from;
-      }
-      next.push_back(best + strength);
-      cameFrom[frame].push_back(source);
-    }
-    totals = std::move(next);
-  }
-  std::vector<float> pitches(frames.size());
-  size_t chosen = std::ranges::max_element(totals) - totals.begin();
-  for (size_t frame = frames.size(); frame-- > 0; chosen = cameFrom[frame][chosen]) {
-    pitches[frame] = frames[frame][chosen].pitchMidi;
-  }
-  return pitches;
-}
-
 }  // namespace
 
 PitchTrack trackPitch(Samples sound) {
@@ -118,7 +91,7 @@ PitchTrack trackPitch(Samples sound) {
     if (needed < 1) frames[frame] = finder.candidates(around(sound, frame, finder.kWindow));
     frames[frame].push_back({0, needed});
   }
-  track.pitches = follow(frames);
+  track.pitches = strongestPath(frames, costOfMove);
 
   highPass(sound, kVowelHz);
   track.vowelsDb = levels(sound, count);

@@ -2,6 +2,7 @@
  * The song that is being asked for. It holds only what the user has typed or chosen; all else is
  * guessed from that when it is read, so going back a step never overwrites a choice.
  */
+import type { Original } from '../covers/original';
 import { LENGTHS, MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Quality, SectionKind } from '../music/score/proposal';
 import type { Tune } from '../music/score/tune';
@@ -19,14 +20,18 @@ export const TYPED_FIELDS = ['title', 'key', 'tempo', 'durationSec'] as const;
 /** A passage as it is typed: its lines in one text. */
 export type Stanza = { kind: SectionKind; text: string; kindChosen?: boolean };
 
+/** The melody that the user brought, and its recording. A cancelled job that had a photo too gives back no recording. */
+export type DraftTune = { tune: Tune; path?: string; original?: Original };
+export type TuneKind = 'hum' | Original['kind'];
+
 export type Draft = {
   step: StepName;
   seed: number;
   /** What the user brought: a sentence, or a whole poem. */
   text: string;
   photo?: SongPhoto;
-  /** The melody that the user brought, and its recording. A cancelled job that had a photo too gives back only the melody. */
-  hum?: { tune: Tune; path?: string };
+  /** Hummed, or read from a song. */
+  hum?: DraftTune;
   chosen: Partial<
     Pick<Brief, 'format' | 'styleId' | 'mood' | 'language' | 'voiceId'>
   >;
@@ -60,6 +65,10 @@ export function emptyDraft(seed: number): Draft {
     poem: '',
     stanzas: {},
   };
+}
+
+export function kindOf({ original }: DraftTune): TuneKind {
+  return original?.kind ?? 'hum';
 }
 
 export function isPoem(text: string): boolean {

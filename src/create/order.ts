@@ -7,7 +7,7 @@ import { broughtWith, offerOf } from '../photo/songPhoto';
 import type { SongPhoto } from '../photo/songPhoto';
 import type { SongOrder } from '../storage/records';
 import { proposalFromLyrics } from '../writing/fromLyrics';
-import { emptyDraft, readTempo, TYPED_FIELDS } from './draft';
+import { emptyDraft, kindOf, readTempo, TYPED_FIELDS } from './draft';
 import type { Draft, Errors, LyricsMode } from './draft';
 import {
   briefIn,
@@ -74,10 +74,11 @@ export async function orderOf(
     // The cover is cut from the source's file, so a photo outranks a recording.
     source:
       hum && !photo
-        ? { ...source, kind: 'hum', mediaPath: hum.path ?? null }
+        ? { ...source, kind: kindOf(hum), mediaPath: hum.path ?? null }
         : source,
     coverSquare,
     photo,
+    original: hum?.original,
   };
 }
 

@@ -9,16 +9,23 @@ import { Problem } from '../problem';
 /** Encoders pad a file, and a recorder takes a moment to stop. */
 const GRACE_SEC = 0.5;
 
-function trackOf(
+/** Undefined if the engine can't decode the file that it was given. */
+export function unlessDamaged<T>(reading: Promise<T>): Promise<T | undefined> {
+  return reading.catch((error: Error) =>
+    error.message.includes('Damaged file:') ? undefined : Promise.reject(error),
+  );
+}
+
+async function trackOf(
   engine: Engine,
   path: string,
   maxSec: number,
 ): Promise<PitchTrack> {
-  return engine.trackFile(path, maxSec).catch((error: Error) => {
-    throw error.message.includes('Damaged file:')
-      ? new Problem('hum.unreadable')
-      : error;
-  });
+  const track = await unlessDamaged(engine.trackFile(path, maxSec));
+  if (!track) {
+    throw new Problem('hum.unreadable');
+  }
+  return track;
 }
 
 /** Throws a `Problem` for a file that is unreadable or too long, or that holds no tune. */

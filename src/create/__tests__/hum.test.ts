@@ -60,3 +60,14 @@ test('another tune calls for another proposal', () => {
   const retaken = { ...draft, hum: { ...hum, tune: tuneOf('C4 D4 E4 F4') } };
   expect([draft, retaken].map(awaitsProposal)).toEqual([false, true]);
 });
+
+test('an imported song is the order’s source, and keeps its name and part', async () => {
+  const stretch = { from: 0, to: 900, sung: true };
+  const original = { kind: 'import', name: 'Fado', frames: 9000, stretch };
+  expect(
+    await orderOf({ ...hummed(), hum: { ...hum, original } }, 'steps'),
+  ).toMatchObject({
+    source: { kind: 'import', mediaPath: hum.path },
+    original,
+  });
+});

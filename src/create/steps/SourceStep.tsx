@@ -1,7 +1,7 @@
-/** Source: what the user brings. One box takes a sentence or a whole poem, and a photo can join it or stand alone. */
+/** Source: what the user brings. One box takes a sentence or a whole poem, and a photo or a tune can join it or stand alone. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HumSource } from '../../hum/screens/HumSource';
+import { TuneSource } from '../../hum/screens/TuneSource';
 import { PhotoSource } from '../../photo/screens/PhotoSource';
 import { Field } from '../../ui/Field';
 import { isPoem } from '../draft';
@@ -24,7 +24,7 @@ export function SourceStep({ draft, errors }: StepProps): ReactElement {
         onChangeText={text => editDraft(withText(draft, text))}
       />
       <PhotoSource photo={draft.photo} />
-      <HumSource tune={draft.hum?.tune} />
+      <TuneSource kept={draft.hum} />
     </>
   );
 }

@@ -1,17 +1,20 @@
-/** The notes that were found, to see and to hear. They have their own loudspeaker, since they are no song of the library's. */
+/** The notes that were found, to see and to hear beside any song that they came from. They have their own loudspeaker, since they are no song of the library's. */
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { DraftTune } from '../../create/draft';
 import { describeError } from '../../i18n';
+import { spanOfFrames } from '../../music/listening/pitchTrack';
 import type { Tune } from '../../music/score/tune';
 import { useServices } from '../../navigation/servicesContext';
 import type { PlaybackHandle } from '../../platform/playback';
 import { player } from '../../player/playerStore';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { SideBySide } from '../../ui/SideBySide';
 import { Text } from '../../ui/Text';
 import { renderNotes } from '../renderNotes';
 import { discardHumFile, newHumPath } from './draftHum';
@@ -22,14 +25,17 @@ import { TuneDrawing } from './TuneDrawing';
 const REPORT_SEC = 0.25;
 const GLIDE = { duration: 1000 * REPORT_SEC, easing: Easing.linear };
 
-type Props = { tune: Tune; playAtOnce: boolean };
+export type FoundProps = { found: DraftTune; playAtOnce: boolean };
 
-export function FoundTune({ tune, playAtOnce }: Props): ReactElement {
-  const { t } = useTranslation('translation', { keyPrefix: 'hum.found' });
+type Sound = 'notes' | 'original';
+
+export function FoundTune({ found, playAtOnce }: FoundProps): ReactElement {
+  const { t } = useTranslation();
   const { platform } = useServices();
   const { Playback, files } = platform;
-  const [status, setStatus] = useState<'playing' | 'stopped' | 'failed'>(
-    playAtOnce ? 'playing' : 'stopped',
+  const { tune, original } = found;
+  const [status, setStatus] = useState<Sound | 'stopped' | 'failed'>(
+    playAtOnce ? 'notes' : 'stopped',
   );
   const handle = useRef<PlaybackHandle>(null);
   const cursorSec = useSharedValue(0);
@@ -51,13 +57,41 @@ export function FoundTune({ tune, playAtOnce }: Props): ReactElement {
     };
   }, [render, tune, files]);
 
-  const playing = status === 'playing' && !error;
+  const part =
+    status === 'original' && original && spanOfFrames(original.stretch);
+  const startSec = part ? part.startSec : 0;
+  const file = part ? found.path : status === 'notes' && path;
+  useEffect(() => {
+    if (file) {
+      player.pause();
+      cursorSec.set(0);
+      handle.current?.seek(startSec);
+    }
+  }, [file, startSec, cursorSec]);
+
   const stop = (): void => setStatus('stopped');
-  function play(): void {
-    player.pause();
-    cursorSec.set(0);
-    setStatus('playing');
+  function follow(seconds: number): void {
+    if (!part) {
+      cursorSec.set(withTiming(seconds + REPORT_SEC, GLIDE));
+    } else if (seconds >= part.startSec + part.durSec) {
+      stop();
+    }
   }
+  const buttonFor = (
+    sound: Sound,
+    label: string,
+    disabled = false,
+  ): ReactElement =>
+    status === sound && !disabled ? (
+      <Button label={t('hum.found.stop')} onPress={stop} />
+    ) : (
+      <Button
+        icon="play"
+        label={label}
+        disabled={disabled}
+        onPress={() => setStatus(sound)}
+      />
+    );
 
   return (
     <>
@@ -65,29 +99,33 @@ export function FoundTune({ tune, playAtOnce }: Props): ReactElement {
         <Text type="mono" tone="secondary">
           {detailsOf(tune).join(' · ')}
         </Text>
-        {playing && path && (
+        {file && (
           <Playback
+            key={`${file} ${startSec}`}
             ref={handle}
-            uri={files.uri(path)}
+            uri={files.uri(file)}
             paused={false}
-            onPosition={seconds =>
-              cursorSec.set(withTiming(seconds + REPORT_SEC, GLIDE))
-            }
+            onPosition={follow}
             onInterrupted={stop}
             onEnd={stop}
             onError={() => setStatus('failed')}
           />
         )}
       </View>
-      <Button
-        icon={playing ? undefined : 'play'}
-        label={t(playing ? 'stop' : 'play')}
-        disabled={error !== null}
-        onPress={playing ? stop : play}
-      />
+      <SideBySide>
+        {buttonFor('notes', t('hum.found.play'), error !== null)}
+        {original &&
+          found.path &&
+          buttonFor('original', t('covers.found.playOriginal'))}
+      </SideBySide>
       {error && <Notice kind="error" message={describeError(error)} />}
-      {status === 'failed' && <Notice kind="error" message={t('unplayable')} />}
-      <TuneDrawing tune={tune} cursorSec={playing ? cursorSec : undefined} />
+      {status === 'failed' && (
+        <Notice kind="error" message={t('hum.found.unplayable')} />
+      )}
+      <TuneDrawing
+        tune={tune}
+        cursorSec={file && !part ? cursorSec : undefined}
+      />
     </>
   );
 }

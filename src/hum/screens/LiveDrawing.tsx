@@ -20,19 +20,24 @@ const WIDEST_STROKE = 3;
 const LEVEL_DB = { quiet: -60, loud: -10 };
 /** Where things lie, as shares of the height. */
 const STAVE = { top: 0.14, height: 0.48, lowest: 0.76 };
-const BARS = { middle: 0.89, reach: 0.1 };
+const BARS_BELOW = { middle: 0.89, reach: 0.1 };
+const BARS_ON_STAVE = { middle: STAVE.top + STAVE.height / 2, reach: 0.3 };
+
+/** A band has no one pitch, so only its level is drawn. */
+type Props = { moments: Moment[]; oneVoice: boolean };
 
 function trace(
-  moments: Moment[],
+  { moments, oneVoice }: Props,
   { width, height }: Size,
 ): Record<'contour' | 'bars', SkPath> {
   const first = Math.max(0, moments.length - SHOWN);
   const shown = moments.slice(first);
   const pitches = shown.map(({ pitch, levelDb }) =>
-    levelDb > LEVEL_DB.quiet ? pitch : 0,
+    oneVoice && levelDb > LEVEL_DB.quiet ? pitch : 0,
   );
   const usual = median(pitches.filter(Boolean));
   const centre = mean(pitches.filter(pitch => Math.abs(pitch - usual) <= 12));
+  const { middle, reach } = oneVoice ? BARS_BELOW : BARS_ON_STAVE;
   const contour = Skia.PathBuilder.Make();
   const bars = Skia.PathBuilder.Make();
   pitches.forEach((pitch, index) => {
@@ -52,24 +57,24 @@ function trace(
         1,
       );
       bars
-        .moveTo(x, height * (BARS.middle - BARS.reach * level))
-        .lineTo(x, height * (BARS.middle + BARS.reach * level));
+        .moveTo(x, height * (middle - reach * level))
+        .lineTo(x, height * (middle + reach * level));
     }
   });
   return { contour: contour.build(), bars: bars.build() };
 }
 
-export function LiveDrawing({ moments }: { moments: Moment[] }): ReactElement {
+export function LiveDrawing(props: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [size, onLayout] = useSize();
-  const { contour, bars } = trace(moments, size);
+  const { contour, bars } = trace(props, size);
   return (
     <View
       accessible
       tabIndex={0}
       role="img"
-      aria-label={t('hum.live')}
+      aria-label={t(props.oneVoice ? 'hum.live' : 'covers.capture.live')}
       onLayout={onLayout}
       style={styles.frame}
     >

@@ -1,11 +1,17 @@
 /** Keeps the draft's recording, and deletes every other. */
 import { useEffect } from 'react';
 import { v4 as uuid } from 'uuid';
+import { kindOf, type DraftTune, type TuneKind } from '../../create/draft';
 import { useDraft } from '../../create/draftStore';
 import { useServices } from '../../navigation/servicesContext';
 import { exists, type Files } from '../../platform/files';
 
 const FOLDER = 'draft-hum';
+
+/** The draft's tune, if it came this way. */
+export function useDraftTune(kind: TuneKind): DraftTune | undefined {
+  return useDraft(({ hum }) => (hum && kindOf(hum) === kind ? hum : undefined));
+}
 
 export async function newHumPath(
   files: Files,
@@ -24,7 +30,7 @@ export function discardHumFile(files: Files, path: string): void {
 export async function tidyDraftHums(files: Files): Promise<void> {
   const { hum } = useDraft.getState();
   if (hum?.path && !(await exists(files, hum.path))) {
-    useDraft.setState({ hum: { tune: hum.tune } });
+    useDraft.setState({ hum: { ...hum, path: undefined } });
   }
   (await files.list(FOLDER))
     .map(name => `${FOLDER}/${name}`)

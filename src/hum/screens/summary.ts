@@ -1,5 +1,6 @@
 /** A tune, in words. */
 import { Midi, Scale } from 'tonal';
+import type { DraftTune } from '../../create/draft';
 import { i18n } from '../../i18n';
 import { keyName } from '../../music/score/key';
 import type { Tune } from '../../music/score/tune';
@@ -10,6 +11,12 @@ const SPOKEN_NOTES = 12;
 export function beatsOf({ notes }: Tune): number {
   const { beat, beats } = notes[notes.length - 1];
   return beat + beats;
+}
+
+export function nameOf({ original }: DraftTune): string {
+  return original
+    ? original.name || i18n.t(`covers.${original.kind}.name`)
+    : i18n.t('hum.source.name');
 }
 
 export function detailsOf(tune: Tune): string[] {

@@ -2,11 +2,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import type { DraftTune } from '../../create/draft';
 import { editDraft } from '../../create/draftStore';
 import { useServices } from '../../navigation/servicesContext';
 import { player } from '../../player/playerStore';
+import { useKeepAwake } from '../../surfaces/useKeepAwake';
 import type { Moment } from '../liveTrack';
-import { readRecording } from '../readTune';
 import { record, type Ending } from '../record';
 import { discardHumFile, newHumPath } from './draftHum';
 
@@ -20,7 +21,7 @@ export type Take = {
   stop(): void;
 };
 
-export function useTake(): Take {
+export function useTake(read: (path: string) => Promise<DraftTune>): Take {
   const { platform } = useServices();
   const [moments, setMoments] = useState<Moment[]>([]);
   const [reading, setReading] = useState(false);
@@ -48,8 +49,7 @@ export function useTake(): Take {
       // Going back while recording is how a try is given up.
       if (onScreen.current) {
         setReading(true);
-        const { tune } = await readRecording(platform.engine, path);
-        editDraft({ hum: { tune, path } });
+        editDraft({ hum: await read(path) });
         kept = true;
       }
       return ending;
@@ -61,6 +61,7 @@ export function useTake(): Take {
     }
   }
   const { mutate, data, error, isPending } = useMutation({ mutationFn: run });
+  useKeepAwake(isPending);
 
   useEffect(() => {
     onScreen.current = true;

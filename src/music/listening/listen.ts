@@ -22,11 +22,16 @@ const NOISE = { withinDb: 15, pitchedShare: 0.2 };
 /** The tracker needs a few periods to find a pitch, so a note is a little longer than its frames. */
 const FRINGE = framesIn(0.03);
 
-function refuseUnlessTune({ levelsDb }: PitchTrack, notes: Plateau[]): void {
-  const loudest = Math.max(...levelsDb);
-  if (loudest < SILENT_DB) {
+export function isSilent({ levelsDb }: PitchTrack): boolean {
+  return levelsDb.every(level => level < SILENT_DB);
+}
+
+function refuseUnlessTune(track: PitchTrack, notes: Plateau[]): void {
+  if (isSilent(track)) {
     throw new Problem('hum.silent');
   }
+  const { levelsDb } = track;
+  const loudest = Math.max(...levelsDb);
   const loud = levelsDb.filter(level => level > loudest - NOISE.withinDb);
   const pitched = sum(notes.map(({ from, to }) => to - from));
   if (pitched < NOISE.pitchedShare * loud.length) {
@@ -59,6 +64,11 @@ export function onTheClock({ tempo, notes }: Tune): TimedNote[] {
     ...spanOf({ tempo, swing: 0.5 }, note),
     pitchMidi: note.pitchMidi,
   }));
+}
+
+/** Every level stretch of pitch, in a track of any length. */
+export function* hearNotes(track: PitchTrack): Work<TimedNote[]> {
+  return asHeard(yield* findPlateaus(track), track.pitches.length);
 }
 
 export function* listen(track: PitchTrack): Work<TuneReading> {

@@ -1,4 +1,5 @@
 /** What the engine hears in a recording of one voice. */
+import type { Span } from '../score/time';
 
 export const LISTENING_RATE_HZ = 16_000;
 export const FRAMES_PER_SEC = 100;
@@ -17,6 +18,13 @@ export type Frames = { from: number; to: number };
 
 export function framesIn(seconds: number): number {
   return Math.round(seconds * FRAMES_PER_SEC);
+}
+
+export function spanOfFrames({ from, to }: Frames): Span {
+  return {
+    startSec: from / FRAMES_PER_SEC,
+    durSec: (to - from) / FRAMES_PER_SEC,
+  };
 }
 
 export function median(values: readonly number[]): number {

@@ -1,14 +1,15 @@
-/** The tune's place in the Source step: the way to hum one, or the one that the draft has. */
+/** The tune's place in the Source step: the ways to bring one, or the one that the draft has. */
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { CoverSource } from '../../covers/screens/CoverSource';
+import { kindOf, type DraftTune, type TuneKind } from '../../create/draft';
 import { editDraft } from '../../create/draftStore';
 import { describeError } from '../../i18n';
 import { BlankCover, Row } from '../../library/Row';
-import type { Tune } from '../../music/score/tune';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../navigation/servicesContext';
 import { Button } from '../../ui/Button';
@@ -17,24 +18,33 @@ import { IconButton } from '../../ui/IconButton';
 import { Labelled } from '../../ui/Labelled';
 import { Notice } from '../../ui/Notice';
 import { NoMicrophone } from './NoMicrophone';
-import { detailsOf } from './summary';
+import { detailsOf, nameOf } from './summary';
 
-export function HumSource({ tune }: { tune?: Tune }): ReactElement {
-  const { t } = useTranslation('translation', { keyPrefix: 'hum.source' });
+const WAYS = {
+  hum: { route: 'Hum', icon: 'microphone' },
+  import: { route: 'Import', icon: 'file' },
+  capture: { route: 'Capture', icon: 'wave' },
+} as const;
+
+export function TuneSource({ kept }: { kept?: DraftTune }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Create'>['navigation']>();
-  function open(): void {
+  function open(kind: TuneKind): void {
     if (navigation.isFocused()) {
-      navigation.navigate('Hum');
+      navigation.navigate(WAYS[kind].route);
     }
   }
-  return (
-    <Labelled label={t('label')} hint={tune ? undefined : t('hint')}>
-      {tune ? (
-        <KeptTune tune={tune} onOpen={open} />
-      ) : (
-        <GetTune onAllowed={open} />
-      )}
+  return kept ? (
+    <Labelled label={t(kept.original ? 'covers.label' : 'hum.source.label')}>
+      <KeptTune kept={kept} onOpen={() => open(kindOf(kept))} />
     </Labelled>
+  ) : (
+    <>
+      <Labelled label={t('hum.source.label')} hint={t('hum.source.hint')}>
+        <GetTune onAllowed={() => open('hum')} />
+      </Labelled>
+      <CoverSource onOpen={open} />
+    </>
   );
 }
 
@@ -61,10 +71,10 @@ function GetTune({ onAllowed }: { onAllowed(): void }): ReactElement {
 }
 
 function KeptTune({
-  tune,
+  kept,
   onOpen,
 }: {
-  tune: Tune;
+  kept: DraftTune;
   onOpen(): void;
 }): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'hum.source' });
@@ -72,9 +82,9 @@ function KeptTune({
   return (
     <>
       <Row
-        picture={<BlankCover icon="microphone" />}
-        title={t('name')}
-        details={detailsOf(tune)}
+        picture={<BlankCover icon={WAYS[kindOf(kept)].icon} />}
+        title={nameOf(kept)}
+        details={detailsOf(kept.tune)}
         onPress={onOpen}
         action={
           <IconButton
@@ -87,7 +97,9 @@ function KeptTune({
       <Confirm
         visible={asking}
         title={t('removeQuestion')}
-        message={t('removeWarning')}
+        message={t(
+          kindOf(kept) === 'import' ? 'removeImport' : 'removeWarning',
+        )}
         confirmLabel={t('confirmRemove')}
         keepLabel={t('keep')}
         onConfirm={() => editDraft({ hum: undefined })}
