@@ -62,7 +62,7 @@ async function edit(from: string, options: Options): Promise<void> {
     throw new Problem('notebook.cli.noChange');
   }
   const folder = openSongFolder(options.out);
-  const parent = await openParent(from, folder.home);
+  const parent = await openParent(from, folder.home, []);
   const { score, about } = parent;
   const line = options.line - 1;
   const text = idea

@@ -18,15 +18,17 @@ function reading<T>(file: string, read: (file: string) => T): T {
   }
 }
 
+/** Besides song.json, the folder must hold the `needed` files. A version can do without them all. */
 export async function openParent(
   folder: string,
   home: string,
+  needed: string[] = ['song.flac', 'cover.jpg'],
 ): Promise<Parent & Makings> {
   const json = path.join(folder, 'song.json');
   const text = reading(json, file => fs.readFileSync(file, 'utf8'));
   const { readSongJson } = await import('../../src/exports/readSongJson');
   const makings = readSongJson(text, json);
-  for (const name of ['song.flac', 'cover.jpg']) {
+  for (const name of needed) {
     reading(path.join(folder, name), file =>
       fs.accessSync(file, fs.constants.R_OK),
     );
@@ -36,6 +38,7 @@ export async function openParent(
   return {
     ...makings,
     audioPath: `${LINK}/song.flac`,
+    audioCodec: 'flac',
     coverPath: `${LINK}/cover.jpg`,
     stems: hasStems ? stemsIn(LINK) : undefined,
   };

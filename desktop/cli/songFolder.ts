@@ -14,6 +14,7 @@ import {
   rewriteScore,
   type Parent,
 } from '../../src/generation/makeVersion';
+import { requireSpaceForSong } from '../../src/generation/space';
 import { i18n } from '../../src/i18n';
 import type { Change } from '../../src/music/versions/change';
 import type { Mix } from '../../src/platform/engine';
@@ -104,8 +105,8 @@ export function openSongFolder(out: string): SongFolder {
   };
 
   async function finish(
-    { score, master: { gains } }: Recording,
-    { quality, about }: Pick<Makings, 'quality' | 'about'>,
+    { score, quality, master: { gains } }: Recording,
+    about: string,
   ): Promise<void> {
     await studio.files.writeText(
       `${FOLDER}/song.json`,
@@ -123,18 +124,24 @@ export function openSongFolder(out: string): SongFolder {
       watcher('composing', 0);
       const score = await writeScore(order);
       const to = destination(withStems);
-      await finish(await recordSong(studio, order, score, to, watcher), {
-        quality: order.quality,
-        about: whatAbout(order.source),
-      });
+      await finish(
+        await recordSong(studio, order, score, to, watcher),
+        whatAbout(order.source),
+      );
     },
     async makeVersion(parent, change, withStems) {
       const score = await rewriteScore(parent.score, change);
+      await requireSpaceForSong(studio.files, score.durationSec);
       const to = destination(withStems);
-      // No stages are printed: damage to the parent shows only at the mix, and a refusal is one line.
       await finish(
-        await recordVersion(studio, { parent, change }, score, to, () => {}),
-        parent,
+        await recordVersion(
+          studio,
+          { parent, change },
+          score,
+          to,
+          printStages(),
+        ),
+        parent.about,
       );
     },
   };

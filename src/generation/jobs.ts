@@ -143,7 +143,8 @@ export async function openJobs(
     async start(asked) {
       const songId = uuid();
       const { order, copy } = withOwnMedia(asked, songId);
-      await (await productionOf(studio, library, { songId, order })).check();
+      const production = await productionOf(studio, library, { songId, order });
+      const score = await production.check();
       const job: Job = {
         id: uuid(),
         songId,
@@ -163,7 +164,7 @@ export async function openJobs(
         await records.cancel(job);
         throw error;
       }
-      show(job.id, job);
+      show(job.id, { ...job, score });
       await enqueue(job.id);
       return job;
     },

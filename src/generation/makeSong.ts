@@ -9,7 +9,7 @@ import type { Platform } from '../platform/platform';
 import type { SongOrder, WholeSong } from '../storage/records';
 import { drawMelodyCover } from './melodyCover';
 import type { Watcher } from './progress';
-import { render } from './render';
+import { render, requireSounds } from './render';
 import { requireSpaceForSong } from './space';
 
 const COVER_SIDE = 1024;
@@ -17,7 +17,7 @@ const COVER_SIDE = 1024;
 export type Studio = Pick<Platform, 'engine' | 'files' | 'images'>;
 export type Recording = Pick<
   WholeSong,
-  'score' | 'master' | 'audioPath' | 'coverPath'
+  'score' | 'quality' | 'master' | 'audioPath' | 'coverPath'
 >;
 
 export type Destination = {
@@ -36,8 +36,8 @@ export async function openDestination(
 
 /** Throws the first thing that stands in the order's way. */
 export async function checkOrder(
-  { files }: Studio,
-  { proposal }: SongOrder,
+  { engine, files }: Studio,
+  { proposal, quality }: SongOrder,
 ): Promise<void> {
   const [fault] = checkProposal(
     proposal,
@@ -46,6 +46,7 @@ export async function checkOrder(
   if (fault) {
     throw fault.problem;
   }
+  await requireSounds(engine, quality);
   await requireSpaceForSong(files, proposal.durationSec);
 }
 
@@ -56,6 +57,14 @@ export async function writeScore({
   return runInSlices(
     compose(proposal, await loadPronouncer(proposal.language), seed),
   );
+}
+
+export function drawCover(
+  { images }: Studio,
+  score: Score,
+  path: string,
+): Promise<void> {
+  return images.draw(drawMelodyCover(score, COVER_SIDE), path);
 }
 
 export async function recordSong(
@@ -74,12 +83,12 @@ export async function recordSong(
       coverPath,
     );
   } else {
-    await studio.images.draw(drawMelodyCover(score, COVER_SIDE), coverPath);
+    await drawCover(studio, score, coverPath);
   }
   const master = await render(
     studio,
     { ...to, score, quality, audioPath },
     watcher,
   );
-  return { score, master, audioPath, coverPath };
+  return { score, quality, master, audioPath, coverPath };
 }

@@ -1,6 +1,8 @@
 /** The steps that make an order's song. A job runs them alike for an original and for a version. */
+import { isInstrumental } from '../music/score/instrumental';
 import { keyName } from '../music/score/key';
 import type { Score } from '../music/score/score';
+import { qualityAfter } from '../music/versions/change';
 import type { Library } from '../storage/library';
 import { isVersion } from '../storage/orders';
 import type {
@@ -20,11 +22,12 @@ import {
 } from './makeSong';
 import { recordVersion, rewriteScore } from './makeVersion';
 import type { Watcher } from './progress';
+import { requireSounds } from './render';
 import { requireSpaceForSong } from './space';
 
 export type Production = {
-  /** Throws the first thing that stands in the order's way. */
-  check(): Promise<void>;
+  /** Throws the first thing that stands in the order's way. Gives the Score, if it took writing that to tell. */
+  check(): Promise<Score | undefined>;
   writeScore(): Promise<Score>;
   record(score: Score, to: Destination, watcher: Watcher): Promise<WholeSong>;
 };
@@ -38,7 +41,7 @@ type Lineage = Pick<
   | 'parentId'
   | 'versionKind'
   | 'editedLine'
-  | 'quality'
+  | 'redoFromSec'
   | 'hearted'
 >;
 
@@ -57,6 +60,7 @@ function songRecord(recording: Recording, lineage: Lineage): WholeSong {
     durationSec,
     format,
     formatAnswer: score.answer,
+    instrumental: isInstrumental(score),
     audioCodec: 'flac',
     playCount: 0,
     createdAt: Date.now(),
@@ -65,7 +69,7 @@ function songRecord(recording: Recording, lineage: Lineage): WholeSong {
 
 function original(studio: Studio, id: string, order: SongOrder): Production {
   return {
-    check: () => checkOrder(studio, order),
+    check: () => checkOrder(studio, order).then(() => undefined),
     writeScore: () => writeScore(order),
     record: async (...take) =>
       songRecord(await recordSong(studio, order, ...take), {
@@ -75,7 +79,7 @@ function original(studio: Studio, id: string, order: SongOrder): Production {
         parentId: null,
         versionKind: 'original',
         editedLine: null,
-        quality: order.quality,
+        redoFromSec: null,
         hearted: false,
       }),
   };
@@ -90,21 +94,32 @@ function version(
   const parent = { ...song, gains: song.master.gains };
   return {
     async check() {
-      await rewriteScore(parent.score, change);
-      await requireSpaceForSong(studio.files, parent.durationSec);
+      await requireSounds(studio.engine, qualityAfter(parent.quality, change));
+      const score = await rewriteScore(parent.score, change);
+      await requireSpaceForSong(studio.files, score.durationSec);
+      return score;
     },
     writeScore: () => rewriteScore(parent.score, change),
-    record: async (...take) =>
-      songRecord(await recordVersion(studio, { parent, change }, ...take), {
-        id,
-        groupId: parent.groupId,
-        sourceId: parent.sourceId,
-        parentId: parent.id,
-        versionKind: change.kind,
-        editedLine: change.line,
-        quality: parent.quality,
-        hearted: parent.hearted,
-      }),
+    // The song may have been renamed since the Score was written.
+    record: async (score, ...rest) =>
+      songRecord(
+        await recordVersion(
+          studio,
+          { parent, change },
+          { ...score, title: song.title },
+          ...rest,
+        ),
+        {
+          id,
+          groupId: parent.groupId,
+          sourceId: parent.sourceId,
+          parentId: parent.id,
+          versionKind: change.kind,
+          editedLine: change.kind === 'lineEdit' ? change.line : null,
+          redoFromSec: change.kind === 'redoFrom' ? change.fromSec : null,
+          hearted: parent.hearted,
+        },
+      ),
   };
 }
 

@@ -12,6 +12,7 @@ import type { Quality } from '../music/score/proposal';
 import type { Score } from '../music/score/score';
 import { perform } from '../music/singer/perform';
 import { runInSlices } from '../music/work';
+import { requirePack, usingPack } from '../packs/using';
 import type { Engine, Master, Mix } from '../platform/engine';
 import type { Files } from '../platform/files';
 import type { Stage } from '../storage/records';
@@ -25,8 +26,31 @@ export type Rendering = Pick<Mix, 'stems' | 'gains' | 'patch'> & {
   audioPath: string;
 };
 
-export async function render(
-  { engine, files }: { engine: Engine; files: Files },
+type Tools = { engine: Engine; files: Files };
+
+/** Throws a Problem if the quality needs a pack that is not installed. */
+export async function requireSounds(
+  engine: Engine,
+  quality: Quality,
+): Promise<void> {
+  if (quality === 'quality') {
+    await requirePack(engine, 'quality');
+  }
+}
+
+export function render(
+  tools: Tools,
+  rendering: Rendering,
+  watcher: Watcher,
+): Promise<Master> {
+  const work = (): Promise<Master> => recordAndMix(tools, rendering, watcher);
+  return rendering.quality === 'quality'
+    ? usingPack(tools.engine, 'quality', work)
+    : work();
+}
+
+async function recordAndMix(
+  { engine, files }: Tools,
   { score, quality, checkpoint, audioPath, stems, gains, patch }: Rendering,
   watcher: Watcher,
 ): Promise<Master> {

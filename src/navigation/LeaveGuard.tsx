@@ -8,7 +8,7 @@ import { Confirm } from '../ui/Confirm';
 
 type Props = {
   unsaved: boolean;
-  wording: 'notebook.editor' | 'playlists.editor';
+  wording: 'notebook.editor' | 'playlists.editor' | 'versions.workshop';
 };
 
 export function LeaveGuard({ unsaved, wording }: Props): ReactElement {

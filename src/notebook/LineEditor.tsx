@@ -6,6 +6,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Pronouncer } from '../music/lyrics/pronouncer';
 import { sungLine, type LineEdit } from '../music/versions/lineEdit';
 import { respellingsIn } from '../music/versions/soundsLike';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import type { WholeSong } from '../storage/records';
 import { SPACE } from '../theme/measures';
 import { Button } from '../ui/Button';
@@ -17,7 +18,6 @@ import { Text } from '../ui/Text';
 import { Bar } from './Bar';
 import { Fit } from './Fit';
 import { Ideas } from './Ideas';
-import { LeaveGuard } from './LeaveGuard';
 import { LinePreview } from './LinePreview';
 import { SoundsLike } from './SoundsLike';
 import { tryEdit } from './trial';
@@ -150,7 +150,7 @@ export function LineEditor({
           </Text>
         </View>
       </ScrollView>
-      <LeaveGuard unsaved={trial.changed && !busy} />
+      <LeaveGuard wording="notebook.editor" unsaved={trial.changed && !busy} />
     </Screen>
   );
 }

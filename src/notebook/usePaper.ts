@@ -2,11 +2,12 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFold } from '../surfaces/useFold';
 import { SPACE } from '../theme/measures';
 import { TYPE, type TypeName } from '../theme/type';
 import { usePageStyle } from '../ui/page';
 import type { Setting } from './engrave';
-import { middleFold, pagesOf, type Fold } from './spread';
+import { middleFold, pagesOf } from './spread';
 
 const PITCH_HEIGHT = SPACE.xxl;
 const WAVE_HEIGHT = SPACE.xl;
@@ -36,8 +37,9 @@ export function scaledType(
   };
 }
 
-/** A wide window is taken to fold down its middle, unless `fold` says where. */
-export function usePaper(fold?: Fold): Paper {
+/** A wide window is taken to fold down its middle, unless the system says where. */
+export function usePaper(): Paper {
+  const fold = useFold();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = windowWidth - left - right;

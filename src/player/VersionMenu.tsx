@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useVersions } from '../library/queries';
 import type { Song } from '../storage/records';
 import { Menu } from '../ui/Select';
+import { versionName } from '../workshop/versionName';
 
 type Props = { song: Song; onChange(songId: string): void };
 
 export function VersionMenu({ song, onChange }: Props): ReactElement | null {
-  const { t } = useTranslation('translation', { keyPrefix: 'player.versions' });
+  const { t } = useTranslation();
   const { data: versions = [] } = useVersions(song.groupId);
   if (versions.length < 2 || !versions.some(({ id }) => id === song.id)) {
     return null;
@@ -16,14 +17,11 @@ export function VersionMenu({ song, onChange }: Props): ReactElement | null {
   return (
     <Menu
       look="heading"
-      label={t('label')}
+      label={t('versions.label')}
       value={song.id}
-      options={versions.map(({ id, versionKind, editedLine }, index) => ({
-        value: id,
-        label: t(versionKind, {
-          number: index + 1,
-          line: (editedLine ?? 0) + 1,
-        }),
+      options={versions.map((version, index) => ({
+        value: version.id,
+        label: versionName(version, index),
       }))}
       onChange={onChange}
     />

@@ -3,8 +3,6 @@ export const generation = {
     'This song needs {{needed}} MB of free space, and {{free}} MB is left. Free some space and try again.',
   newerLibrary:
     'This library was saved by a newer Linnet. Update the app to open it.',
-  parentDamaged:
-    'The audio of the song that this version starts from is missing or damaged.',
   notSongJson: '{{file}} is damaged, or was not made by Linnet ({{cause}}).',
   songGone: 'This song is no longer in your library.',
 } as const;

@@ -76,15 +76,25 @@ function endOfName(words: Word[], name: string): number {
   return -1;
 }
 
+/** Returns a function that gives a line's `featured`. */
+export function nameFinder(
+  song: Pick<Proposal, 'format' | 'answer'>,
+  lines: readonly string[],
+): (words: Word[]) => number {
+  const name = namesIn(song).find(candidate =>
+    lines.some(line => bare(line).includes(candidate)),
+  );
+  return words => (name ? endOfName(words, name) : -1);
+}
+
 export function* readStanzas(
   proposal: Pick<Proposal, 'format' | 'answer' | 'passages'>,
   pronouncer: Pronouncer,
 ): Work<Stanza[]> {
   const { passages } = proposal;
-  const name = namesIn(proposal).find(candidate =>
-    passages.some(({ lines }) =>
-      lines.some(line => bare(line).includes(candidate)),
-    ),
+  const findName = nameFinder(
+    proposal,
+    passages.flatMap(({ lines }) => lines),
   );
   const stanzas: Stanza[] = [];
   // A passage with nothing to sing, such as a row of stars, joins its neighbour.
@@ -92,11 +102,7 @@ export function* readStanzas(
   for (const { kind, lines } of passages) {
     for (const text of lines.filter(line => line.trim())) {
       const words = pronouncer.words(text);
-      lyrics.push({
-        text,
-        words,
-        featured: name ? endOfName(words, name) : -1,
-      });
+      lyrics.push({ text, words, featured: findName(words) });
       yield;
     }
     if (lyrics.some(hasWords)) {

@@ -23,7 +23,7 @@ export type Form = {
 
 export type Draft = { brief: Brief; parts: Part[]; makePart: PartMaker };
 
-const SHORTEST_RING_SEC = 2;
+export const SHORTEST_RING_SEC = 2;
 /** A one-bar intro that would take more of the song than this is left out. */
 const MOST_INTRO_SHARE = 0.3;
 const LONGEST_JINGLE_INTRO_SEC = 4;
@@ -55,7 +55,7 @@ function draftForm(
 }
 
 /** A last phrase of two bars or more comes to rest in its last bar, which can then be the closing chord's. */
-function fits(metre: Metre, parts: Part[], seconds: number): boolean {
+export function fits(metre: Metre, parts: Part[], seconds: number): boolean {
   const last = parts.at(-1)!;
   const bars = countBars(parts);
   const closesItself =
@@ -187,7 +187,7 @@ function fillSpareBars(
 }
 
 /** A song with no time for a chorus sings every second verse to the chorus's tune. */
-function contrastVerses(parts: Part[]): Part[] {
+export function contrastVerses(parts: Part[]): Part[] {
   if (parts.some(part => isSung(part) && part.role === 'chorus')) {
     return parts;
   }

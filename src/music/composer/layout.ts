@@ -8,6 +8,7 @@ import {
   toBeats,
   toSeconds,
   type Grid,
+  type Metre,
 } from './metre';
 import { cuesOf, splitForBreath, type Cue } from './phrases';
 
@@ -76,6 +77,17 @@ function capacity(
   );
 }
 
+export function phraseLengths(metre: Metre): number[] {
+  return PHRASE_BARS.map(bars => bars * metre.beatsPerBar).filter(beats => {
+    const seconds = toSeconds(metre, beats);
+    return (
+      Number.isInteger(beats) &&
+      seconds >= PHRASE_SEC.min &&
+      seconds <= PHRASE_SEC.max
+    );
+  });
+}
+
 /** The length of phrase, in beats, that suits these lines best. */
 export function choosePhraseBeats(
   brief: Brief,
@@ -102,17 +114,7 @@ export function choosePhraseBeats(
       }),
     );
   };
-  const lengths = PHRASE_BARS.map(bars => bars * metre.beatsPerBar).filter(
-    beats => {
-      const seconds = toSeconds(metre, beats);
-      return (
-        Number.isInteger(beats) &&
-        seconds >= PHRASE_SEC.min &&
-        seconds <= PHRASE_SEC.max
-      );
-    },
-  );
-  return cheapest(lengths, cost);
+  return cheapest(phraseLengths(metre), cost);
 }
 
 type Setting = {

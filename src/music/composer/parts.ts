@@ -64,18 +64,24 @@ function sungPacing({ format }: Brief, role: Role, pacing: Pacing): Pacing {
 }
 
 /** Sections of one role get phrases of one length, so that they can share a tune. */
-export function createPartMaker(brief: Brief, usual: Pacing): PartMaker {
+export function createPartMaker(
+  brief: Brief,
+  usual: Pacing,
+  givenPhraseBeats?: number,
+): PartMaker {
   const phraseBeats: Partial<Record<Role, number>> = {};
   return ({ kind, lyrics }, opensSong = false) => {
     const role = roleOf(kind);
     const spoken = role === 'verse' && brief.manner.rap;
     const pacing = spoken ? rapPacing(usual) : sungPacing(brief, role, usual);
     const alike = brief.stanzas.filter(stanza => stanza.kind === role);
-    phraseBeats[role] ??= choosePhraseBeats(
-      brief,
-      pacing,
-      (alike.length ? alike : brief.stanzas).flatMap(stanza => stanza.lyrics),
-    );
+    phraseBeats[role] ??=
+      givenPhraseBeats ??
+      choosePhraseBeats(
+        brief,
+        pacing,
+        (alike.length ? alike : brief.stanzas).flatMap(stanza => stanza.lyrics),
+      );
     const layout = layOut(brief, pacing, lyrics, {
       phraseBeats: phraseBeats[role],
       opensSong,

@@ -1,12 +1,13 @@
 /** Sections where an instrument has the tune: the hook in intros, turnarounds and endings, and new melodies in solos. */
 import { createRandom } from '../random';
-import type { Chord, Note } from '../score/score';
+import type { Chord, Line, Note } from '../score/score';
 import type { Work } from '../work';
 import { cutAt, leadTo, loopChords } from './harmony';
 import { followMotif } from './melody';
-import { barsNear, gridFor } from './metre';
+import { barsNear, gridFor, strengthAt } from './metre';
 import type { PlayedPart, Role } from './parts';
 import { optionsOver } from './pitches';
+import { nearestDegree } from './scale';
 import { inventTheme, type Hook, type Song, type ThemeNote } from './theme';
 
 /** Beats count from the section's start. */
@@ -69,6 +70,21 @@ export function* playSolo(
     })),
     chords: solo.chords,
   };
+}
+
+/** Lines that have been set, as the band quotes them. */
+export function hookOf(
+  { metre, tessitura }: Song,
+  { lines, chords, beats }: { lines: Line[]; chords: Chord[]; beats: number },
+): Hook {
+  const phrases = lines.map(({ notes }) =>
+    notes.map(note => ({
+      ...note,
+      stressed: strengthAt(metre, note.beat) >= 0,
+      degree: nearestDegree(tessitura, note.pitchMidi),
+    })),
+  );
+  return { phrases, chords, beats };
 }
 
 /** The theme's items from its start, round again if need be, for `beats`. */

@@ -39,7 +39,7 @@ export const MOODS = [
 ] as const;
 export type Mood = (typeof MOODS)[number];
 
-export const QUALITIES = ['light', 'standard'] as const;
+export const QUALITIES = ['light', 'standard', 'quality'] as const;
 export type Quality = (typeof QUALITIES)[number];
 
 export const SECTION_KINDS = [

@@ -66,4 +66,6 @@ export type Score = Omit<Proposal, 'key' | 'passages'> & {
   sections: Section[];
   /** They cover the sections. The last is the closing tonic: struck once, it rings out by `durationSec`. */
   chords: Chord[];
+  /** Only on an instrumental: its sections as they were sung. See instrumental.ts. */
+  asSung?: Section[];
 };

@@ -5,6 +5,16 @@ export type Pulse = Pick<Score, 'tempo' | 'swing'>;
 export type Span = { startSec: number; durSec: number };
 export type TimedWord = { text: string; startSec: number; endSec: number };
 
+export function endOf({
+  beat,
+  beats,
+}: {
+  beat: number;
+  beats: number;
+}): number {
+  return beat + beats;
+}
+
 export function secondsAt({ tempo, swing }: Pulse, beat: number): number {
   const whole = Math.floor(beat);
   const part = beat - whole;

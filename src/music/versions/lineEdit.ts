@@ -1,8 +1,10 @@
 /** New words on one line's melody. The line keeps its span, and nothing else in the Score changes. */
 import { Problem } from '../../problem';
 import { excessWarning } from '../composer/excess';
+import type { Metre } from '../composer/metre';
 import type { Pronouncer } from '../lyrics/pronouncer';
 import { countSyllables } from '../lyrics/rhyme';
+import { isInstrumental } from '../score/instrumental';
 import { MAX_LYRICS_LENGTH } from '../score/limits';
 import type { Line, Score, SungNote, Word } from '../score/score';
 import { mostSyllables } from './room';
@@ -24,6 +26,9 @@ export function linesOf({ sections }: Score): Line[] {
 
 /** Throws a Problem unless the line exists and has a melody. */
 export function sungLine(score: Score, index: number): Line {
+  if (isInstrumental(score)) {
+    throw new Problem('versions.noLines');
+  }
   const lines = linesOf(score);
   const number = index + 1;
   if (!lines[index]) {
@@ -69,6 +74,20 @@ function syllableForSyllable(old: Line, words: readonly Word[]): SungNote[] {
   });
 }
 
+/** The words must fit. */
+export function withWords(
+  metre: Metre,
+  old: Line,
+  lyric: Parameters<typeof underlay>[2],
+): Line {
+  const { text, words } = lyric;
+  const notes =
+    countSyllables(words) === countSyllables(old.words)
+      ? syllableForSyllable(old, words)
+      : underlay(metre, old.notes, lyric);
+  return { ...old, text, words, notes };
+}
+
 export function editLine(
   score: Score,
   edit: LineEdit,
@@ -83,19 +102,14 @@ export function editLine(
   if (excess) {
     throw excess;
   }
-  const notes =
-    countSyllables(words) === countSyllables(old.words)
-      ? syllableForSyllable(old, words)
-      : underlay(score, old.notes, { text, words });
+  const edited = withWords(score, old, { text, words });
 
   let index = 0;
   return {
     ...score,
     sections: score.sections.map(section => ({
       ...section,
-      lines: section.lines.map(line =>
-        index++ === edit.line ? { ...line, text, words, notes } : line,
-      ),
+      lines: section.lines.map(line => (index++ === edit.line ? edited : line)),
     })),
   };
 }

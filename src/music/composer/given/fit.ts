@@ -1,14 +1,11 @@
 /** How lyrics lie on a given tune, for the writer and for the check before generating. */
-import { Problem } from '../../../problem';
 import type { Tune } from '../../score/tune';
 import type { Brief } from '../brief';
-import { countExcessWords } from '../excess';
+import { excessInLine } from '../excess';
 import { allot, type Share } from './allot';
 import { planCourses, type Outline } from './course';
 import { cutTune } from './cut';
 import { FITTINGS, outlinesOf } from './parts';
-
-const QUOTED_WORDS = 4;
 
 /** For each stanza: its lines' shares, and the notes that one more line would have. */
 export function fitStanzas(
@@ -35,15 +32,10 @@ export function checkLinesFit(
   const shares = fitStanzas(tune, outlinesOf(brief)).flatMap(fit => fit.shares);
   brief.stanzas
     .flatMap(({ lyrics }) => lyrics)
-    .forEach(({ text, words }, index) => {
-      const count = countExcessWords(words, shares[index].room);
-      if (count > 0) {
-        const quoted = words.slice(0, QUOTED_WORDS);
-        throw new Problem('music.excessInLine', {
-          count,
-          line: index + 1,
-          start: text.slice(quoted[0].from, quoted.at(-1)!.to),
-        });
+    .forEach((lyric, index) => {
+      const excess = excessInLine(lyric, shares[index].room, index);
+      if (excess) {
+        throw excess;
       }
     });
 }

@@ -4,9 +4,9 @@ import type { Note } from '../../score/score';
 import type { Tune } from '../../score/tune';
 import { underlay } from '../../versions/underlay';
 import type { Work } from '../../work';
-import { strengthAt } from '../metre';
 import type { Role, SungPart } from '../parts';
-import { nearestDegree, type Tessitura } from '../scale';
+import { hookOf } from '../playedSections';
+import type { Tessitura } from '../scale';
 import type { Sung, SungParts } from '../sungSections';
 import { varied, type Song } from '../theme';
 import { bentHome, chooseSteps, ledHome, shifted } from './answer';
@@ -103,16 +103,6 @@ export function* setPartsToTune(
     const known = isLast ? undefined : sung[parts.indexOf(part)];
     sung.push(known ?? (yield* set(part, isLast)));
   }
-  const hook = {
-    phrases: sung[0].lines.map(({ notes }) =>
-      notes.map(note => ({
-        ...note,
-        stressed: strengthAt(metre, note.beat) >= 0,
-        degree: nearestDegree(tessitura, note.pitchMidi),
-      })),
-    ),
-    chords: sung[0].chords,
-    beats: parts[0].bars * metre.beatsPerBar,
-  };
-  return { sung, hook };
+  const hookBeats = parts[0].bars * metre.beatsPerBar;
+  return { sung, hook: hookOf(song, { ...sung[0], beats: hookBeats }) };
 }
