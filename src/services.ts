@@ -1,5 +1,8 @@
 /** What screens work with, built once from an entry point's adapters. */
 import { openRecordings, type Recordings } from './audition/recordings';
+import { openCompressor, type Compressor } from './compression/compressor';
+import { clearLeftovers } from './compression/leftovers';
+import { openExporter, type Exporter } from './exports/exporter';
 import { openJobs, type Jobs } from './generation/jobs';
 import { reopenPacks, type Packs } from './packs/packs';
 import type { Platform } from './platform/platform';
@@ -22,10 +25,13 @@ export type Services = {
   auditions: Recordings;
   packs: Packs;
   search: Search;
+  compressor: Compressor;
+  exporter: Exporter;
 };
 
 export async function startServices(platform: Platform): Promise<Services> {
   await migrate(platform.database);
+  await clearLeftovers(platform);
   const library = openLibrary(platform.database);
   return {
     platform,
@@ -36,6 +42,8 @@ export async function startServices(platform: Platform): Promise<Services> {
     auditions: openRecordings(platform),
     packs: await reopenPacks(platform),
     search: openSearch(openSearchEntries(platform.database), platform.engine),
+    compressor: openCompressor(platform, library),
+    exporter: openExporter(platform, library),
     jobs: await openJobs(platform, openJobRecords(platform), library),
   };
 }

@@ -3,6 +3,7 @@ import { Command, CommanderError } from 'commander';
 import { describeError } from '../../src/i18n';
 import { Problem } from '../../src/problem';
 import { addEdit } from './edit';
+import { addExport } from './export';
 import { addMake } from './make';
 import { addPack } from './pack';
 import { addReadPhoto } from './readPhoto';
@@ -19,6 +20,7 @@ for (const add of [
   addMake,
   addEdit,
   addVersion,
+  addExport,
   addReadPhoto,
   addReadTune,
   addStyles,

@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { StorageScreen } from '../compression/screens/StorageScreen';
 import { CaptureScreen } from '../covers/screens/CaptureScreen';
 import { ImportScreen } from '../covers/screens/ImportScreen';
 import { CreateScreen } from '../create/CreateScreen';
@@ -71,6 +72,7 @@ export function Navigator(): ReactElement | null {
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="NewVersion" component={NewVersionScreen} />
         <Stack.Screen name="Workshop" component={WorkshopScreen} />
+        <Stack.Screen name="Storage" component={StorageScreen} />
       </Stack.Navigator>
       <Outside />
     </NavigationContainer>
