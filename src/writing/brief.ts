@@ -3,6 +3,7 @@ import { MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Language, Mood } from '../music/score/proposal';
 import type { Tune } from '../music/score/tune';
 import { MOOD_MANNERS } from '../music/styles/moods';
+import { askedLength } from './askedLength';
 import { askedStyles } from './askedStyles';
 import type { Cues } from './cues/cues';
 import { ENGLISH } from './cues/en';
@@ -175,5 +176,6 @@ export function guessBrief(
       suitedStyles({ sentence: text, format, mood, language })[0],
     mood,
     language,
+    durationSec: chosen.durationSec ?? askedLength(text, format, cues),
   };
 }

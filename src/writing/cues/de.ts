@@ -86,7 +86,7 @@ export const GERMAN: Cues = {
     sonntag, regentage, weihnachten, ostern, silvester, halloween, tiktok, instagram,
     youtube`),
   everydayWords: [],
-  musicWords: [],
+  musicWords: list('lied, song, schlaflied'),
   leaningWords:
     list(`der, die, das, den, dem, des, ein, eine, einen, einem, einer, mein, meine, meinen,
     meiner, dein, deine, unser, unsere, und, oder, aber, von, vom, in, im, an, am, auf, zu,

@@ -77,7 +77,7 @@ export const SPANISH: Cues = {
     `canción, feliz, nana, navidad, año nuevo, halloween, tiktok, instagram, youtube`,
   ),
   everydayWords: [],
-  musicWords: [],
+  musicWords: list('canción, cancion'),
   leaningWords:
     list(`el, la, los, las, un, una, mi, mis, tu, tus, su, sus, nuestro, nuestra, y, o, pero, de,
     del, a, al, en, con, por, para, sin, sobre, entre, hasta, desde, que, como, cuando,

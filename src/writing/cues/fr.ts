@@ -71,7 +71,7 @@ export const FRENCH: Cues = {
     `chanson, berceuse, joyeux, noël, pâques, halloween, tiktok, instagram, youtube`,
   ),
   everydayWords: [],
-  musicWords: [],
+  musicWords: list('chanson, berceuse'),
   leaningWords:
     list(`le, la, les, un, une, des, du, mon, ma, mes, ton, ta, tes, son, sa, ses, notre, nos, ce,
     cette, et, ou, mais, de, à, au, aux, en, dans, sur, sous, avec, pour, par, sans, chez,

@@ -65,7 +65,7 @@ export const ITALIAN: Cues = {
     list(`canzone, ninna, nanna, buon, tanti, natale, pasqua, capodanno, halloween, tiktok,
     instagram, youtube`),
   everydayWords: [],
-  musicWords: [],
+  musicWords: list('canzone'),
   leaningWords:
     list(`il, lo, la, i, gli, le, un, uno, una, mio, mia, miei, tuo, tua, nostro, nostra, e, o, ma,
     di, del, della, dei, a, al, alla, da, dal, in, nel, nella, con, su, sul, sulla, per, tra,

@@ -74,7 +74,7 @@ export const PORTUGUESE: Cues = {
     list(`canção, música, feliz, você, natal, páscoa, carnaval, halloween, tiktok, instagram,
     youtube`),
   everydayWords: [],
-  musicWords: [],
+  musicWords: list('canção, música'),
   leaningWords:
     list(`o, a, os, as, um, uma, meu, minha, meus, teu, tua, seu, sua, nosso, nossa, e, ou, mas,
     de, do, da, dos, das, em, no, na, ao, à, com, por, pelo, pela, para, pra, sem, sobre,
