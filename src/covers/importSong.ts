@@ -1,10 +1,10 @@
 /** Brings a song into the form that the recorder writes, which is all of it that is read, played and kept. */
 import { unlessDamaged } from '../hum/readTune';
 import { framesIn } from '../music/listening/pitchTrack';
-import { sizeInWords } from '../packs/sizes';
 import type { PickedFile } from '../platform/documents';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../problem';
+import { requireSpace } from '../storage/space';
 import { MAX_IMPORT_MINUTES } from './original';
 
 type Parts = Pick<Platform, 'engine' | 'files' | 'transcoder'>;
@@ -60,14 +60,11 @@ export async function importSong(
   if (picked.sizeBytes > MAX_BYTES) {
     throw tooLong();
   }
-  const needed = picked.sizeBytes + WORKING_BYTES;
-  const free = await parts.files.freeBytes();
-  if (free < needed) {
-    throw new Problem('covers.noSpace', {
-      needed: sizeInWords(needed, Math.ceil),
-      free: sizeInWords(free, Math.floor),
-    });
-  }
+  await requireSpace(
+    parts.files,
+    picked.sizeBytes + WORKING_BYTES,
+    'covers.noSpace',
+  );
   const brought = `${path}.picked${splitName(picked.name)[1]}`;
   try {
     await picked.keep(brought);

@@ -132,9 +132,13 @@ export function briefOf(draft: Draft): Brief {
       })
     : briefWithPhoto(text.trim(), photo, chosen);
   const { min, max } = LENGTHS[guess.format];
+  const asked =
+    typed.durationSec === undefined
+      ? guess.durationSec
+      : readSeconds(typed.durationSec);
   return {
     ...guess,
     answer: answers[guess.format] ?? guess.answer,
-    durationSec: min === max ? min : readSeconds(typed.durationSec),
+    durationSec: min === max ? min : asked,
   };
 }

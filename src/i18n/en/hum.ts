@@ -10,8 +10,6 @@ export const hum = {
   tooLong: 'The recording is too long. A tune can last up to {{max}} seconds.',
   unreadable:
     'That file is damaged or isn’t audio. Choose a WAV, FLAC, MP3 or M4A.',
-  noFfmpeg:
-    'Reading M4A needs FFmpeg, which isn’t installed. Install ffmpeg, or give a WAV, FLAC or MP3.',
   denied:
     'Linnet isn’t allowed to use the microphone. Allow it in the system’s settings, or type a sentence.',
   absent: 'No microphone is available. Type a sentence or choose a photo.',
