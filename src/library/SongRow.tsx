@@ -86,6 +86,11 @@ export const SongRow = memo(function RowOfSong({
 });
 
 const styles = StyleSheet.create({
-  mark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  mark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingTop: SPACE.xs,
+  },
   words: { flexShrink: 1 },
 });

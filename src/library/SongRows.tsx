@@ -14,7 +14,7 @@ import { SPACE } from '../theme/measures';
 import { usePageStyle } from '../ui/page';
 import { ErrorState, LoadingState } from '../ui/states';
 import { Text } from '../ui/Text';
-import { WINDOWING } from './browsing/useSongList';
+import { SONG_LIST } from './browsing/useSongList';
 import type { SongList } from './browsing/useSongList';
 import { SongMenu } from './menu/SongMenu';
 import type { MenuPage } from './menu/SongMenu';
@@ -78,7 +78,7 @@ export function SongRows({ list, children }: Props): ReactElement {
   return (
     <>
       <FlatList
-        {...WINDOWING}
+        {...SONG_LIST}
         testID="songs"
         data={songs}
         renderItem={renderItem}

@@ -99,7 +99,7 @@ export const library = {
     which: 'Version',
     song: 'Delete song',
     version: 'Delete this version',
-    group: 'Delete all {{count}} versions',
+    group: 'Delete all versions',
     inUse:
       'A new version is being made from this song. Let it finish, or cancel it at the top of your library, and then delete.',
   },

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useServices } from '../../navigation/servicesContext';
 import type { SongPage } from '../../storage/library';
 import type { Listing } from '../../storage/listing';
+import type { Song } from '../../storage/records';
 import { LISTS } from '../queries';
 import { isSearching, listingOf } from './browsing';
 import type { Browsing } from './browsing';
@@ -12,7 +13,9 @@ import type { Browsing } from './browsing';
 const PAGE_SONGS = 40;
 
 /** A `FlatList` of songs draws only the rows near the screen, and few in any one frame. */
-export const WINDOWING = {
+export const SONG_LIST = {
+  // By default it would take a song's musical `key`.
+  keyExtractor: ({ id }: Song): string => id,
   initialNumToRender: 7,
   maxToRenderPerBatch: 3,
   updateCellsBatchingPeriod: 16,

@@ -60,7 +60,7 @@ export function Deleting({ song, onDeleted }: Props): ReactElement {
       {button(t(several ? 'version' : 'song'), [chosen])}
       {several &&
         button(
-          t('group', { count: versions.length }),
+          t('group'),
           versions.map(({ id }) => id),
         )}
     </>

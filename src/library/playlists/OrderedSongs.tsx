@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { usePageStyle } from '../../ui/page';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { WINDOWING } from '../browsing/useSongList';
+import { SONG_LIST } from '../browsing/useSongList';
 import { particulars } from '../particulars';
 
 type Props = {
@@ -54,7 +54,7 @@ export function OrderedSongs({
 
   return (
     <FlatList
-      {...WINDOWING}
+      {...SONG_LIST}
       ref={list}
       data={songs}
       keyboardShouldPersistTaps="handled"

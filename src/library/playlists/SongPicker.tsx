@@ -15,7 +15,7 @@ import { Toggle } from '../../ui/Toggle';
 import { TopBar } from '../../ui/TopBar';
 import { EVERYTHING } from '../browsing/browsing';
 import { SearchBar } from '../browsing/SearchBar';
-import { useSongList, WINDOWING } from '../browsing/useSongList';
+import { useSongList, SONG_LIST } from '../browsing/useSongList';
 import { Cover } from '../Cover';
 import { particulars } from '../particulars';
 
@@ -40,7 +40,7 @@ export function SongPicker({ chosen, onChange, onDone }: Props): ReactElement {
       }
     >
       <FlatList
-        {...WINDOWING}
+        {...SONG_LIST}
         data={list.songs}
         onEndReached={list.readMore}
         keyboardShouldPersistTaps="handled"
