@@ -24,6 +24,8 @@ export type Progress = {
 
 export type Action =
   | { kind: 'play' | 'pause' | 'next' | 'previous' }
+  /** A call or Siri took the sound, and has given it back. */
+  | { kind: 'interrupted' | 'mayResume' }
   | { kind: 'seek'; seconds: number }
   /** It names its song, because another may be playing by the time it is handled. */
   | { kind: 'like'; songId: string; hearted: boolean }
@@ -36,9 +38,9 @@ export interface Surfaces {
    * called. A like outlasts the app until `handle` has settled, so it may be handed over twice.
    */
   listen(handle: (action: Action) => Promise<void>): () => void;
-  showPlaying(song: NowPlaying | null): Promise<void>;
-  showProgress(progress: Progress | null): Promise<void>;
-  keepAwake(awake: boolean): Promise<void>;
+  showPlaying(song: NowPlaying | null): void;
+  showProgress(progress: Progress | null): void;
+  keepAwake(awake: boolean): void;
   /** Asks the system not to suspend the app before `work` has settled. */
   finishFirst(work: Promise<unknown>): Promise<void>;
   /** The crease or hinge that crosses the window, if one does. */

@@ -1,1 +1,3 @@
-export const surfaces = {} as const;
+export const surfaces = {
+  paused: 'Paused. Open Linnet to carry on.',
+} as const;

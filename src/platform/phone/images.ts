@@ -57,10 +57,13 @@ export const images: Images = {
     return { ...size, path };
   },
   pixels: async (path, maxSide) => thumbnail(await read(path), maxSide),
-  crop: async (from, square, side, to) =>
-    write(
+  async crop(from, square, side, to) {
+    await write(
       resample(await read(from), square, { width: side, height: side }),
       to,
-    ),
+    );
+    // Songs are backed up, but a cover that was cut from a photo is still that photo.
+    await runSystem('keepOutOfBackups', { path: absolute(to) });
+  },
   draw: (drawing, path) => write(paintDrawing(drawing), path),
 };

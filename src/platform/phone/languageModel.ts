@@ -2,9 +2,22 @@
 import type { LanguageModel } from '../languageModel';
 import { runSystem } from './system';
 
+async function fetchModel(): Promise<void> {
+  const { online, metered } = await runSystem('isOnline', {});
+  if (online && !metered) {
+    await runSystem('fetchModel', {});
+  }
+}
+
 export const languageModel: LanguageModel = {
-  availability: async language =>
-    (await runSystem('findModel', { language })).availability,
+  async availability(language) {
+    const { availability } = await runSystem('findModel', { language });
+    if (availability === 'notReady') {
+      // The next question tries again.
+      fetchModel().catch(() => {});
+    }
+    return availability;
+  },
   async ask({ answerSoFar = '', prompt, ...question }, signal) {
     const answer = await runSystem(
       'askModel',

@@ -4,9 +4,12 @@ import AudioRecord from 'react-native-audio-record';
 import { VisionCamera } from 'react-native-vision-camera';
 import { LISTENING_RATE_HZ } from '../../music/listening/pitchTrack';
 import type { Recorder } from '../recorder';
+import { files } from './files';
+import { runSystem } from './system';
 
 /** Android's source without gain control or noise suppression, which takes a held note for noise. */
 const VOICE_RECOGNITION = 6;
+const MOST_STOPPING_MS = 5000;
 
 /** Hermes has it, though React Native's types leave it out. */
 declare function atob(base64: string): string;
@@ -15,6 +18,9 @@ function samplesOf(base64: string): Int16Array {
   const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
   return new Int16Array(bytes.buffer);
 }
+
+// On Android the library records here first, and a killed app leaves the sound behind.
+files.remove('temp.pcm').catch(() => {});
 
 export const recorder: Recorder = {
   openSettings: () => Linking.openSettings(),
@@ -39,7 +45,12 @@ export const recorder: Recorder = {
     AudioRecord.start();
     return {
       async stop() {
-        await AudioRecord.stop();
+        // On Android, a recording that could not be written never answers. Reading it says what is wrong.
+        await Promise.race([
+          AudioRecord.stop(),
+          new Promise<void>(resolve => setTimeout(resolve, MOST_STOPPING_MS)),
+        ]);
+        await runSystem('readyToPlay', {});
       },
     };
   },

@@ -1,25 +1,49 @@
 /** What Swift and Kotlin do for the app. Each command takes JSON and gives JSON; paths are absolute. */
 import type { Language } from '../../music/score/proposal';
-import type { Picture, Size } from '../images';
+import type { Picture, Rect, Size } from '../images';
 import type { Answer, Availability, Question } from '../languageModel';
 import type { Scene, TextBox } from '../recognition';
+import type { Action, NowPlaying, Progress } from '../surfaces';
 import NativeSystem from './specs/NativeSystem';
 
 type SystemCommands = {
-  /** The folder of the shipped voices and instruments. */
+  /** The folder of the shipped assets. */
   findAssets: [object, { path: string }];
   findModel: [
     { language: Language },
     { availability: Availability; seesPictures: boolean },
   ];
+  /** Android fetches its model only when asked to. iOS does so by itself. */
+  fetchModel: [object, object];
   askModel: [Omit<Question, 'answerSoFar'> & { picturePath?: string }, Answer];
   /** A photo's upright size, from its header; nothing for a file that is no picture. */
   measurePhoto: [{ uri: string }, { photo?: Size & { bytes: number } }];
   /** Writes the photo at that size, upright, on white and with no metadata. */
   reducePhoto: [Picture & { uri: string }, { whole: boolean }];
+  keepOutOfBackups: [{ path: string }, object];
   /** One reading for each recogniser that could read the language, or any language. */
   findText: [Picture & { language?: Language }, { readings: TextBox[][] }];
   findLabels: [Picture, Omit<Scene, 'descriptions'>];
+  /** From FLAC or WAV to an M4A file with no tags. */
+  encodeAac: [{ from: string; to: string; bitRate: number }, object];
+  /** Writes the start of the first audio track as 16-bit WAV, at its own rate and with its own channels. */
+  decodeAudio: [
+    { from: string; to: string; maxSec: number },
+    { readable: boolean },
+  ];
+  /** Recording leaves iOS in a mode in which nothing plays. */
+  readyToPlay: [object, object];
+  /** As the system sees it, with no request made. */
+  isOnline: [object, { online: boolean; metered: boolean }];
+  findFold: [object, { fold?: Rect }];
+  /** Waits for the oldest action, and leaves it in the queue. Likes in the queue outlast the app. */
+  awaitAction: [object, Action];
+  dropAction: [object, object];
+  showPlaying: [{ song?: NowPlaying }, object];
+  showProgress: [{ progress?: Progress }, object];
+  keepAwake: [{ awake: boolean }, object];
+  /** Lasts until it is cancelled, or the system will wait no longer. */
+  delaySuspension: [object, object];
 };
 
 let lastTicket = 0;
@@ -30,8 +54,15 @@ export async function runSystem<Command extends keyof SystemCommands>(
   signal?: AbortSignal,
 ): Promise<SystemCommands[Command][1]> {
   const ticket = ++lastTicket;
-  signal?.addEventListener('abort', () => NativeSystem.cancel(ticket));
-  return JSON.parse(
-    await NativeSystem.run(ticket, command, JSON.stringify(request)),
-  );
+  const answer = NativeSystem.run(ticket, command, JSON.stringify(request));
+  const cancel = (): void => NativeSystem.cancel(ticket);
+  if (signal?.aborted) {
+    cancel();
+  }
+  signal?.addEventListener('abort', cancel);
+  try {
+    return JSON.parse(await answer);
+  } finally {
+    signal?.removeEventListener('abort', cancel);
+  }
 }
