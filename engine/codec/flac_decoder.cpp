@@ -2,7 +2,8 @@
 
 #include <memory>
 
-#include "core/audio.h"
+#include "codec/flac_run.h"
+#include "core/files.h"
 
 // miniaudio is compiled here, since only its implementation declares its FLAC reader.
 #define MINIAUDIO_IMPLEMENTATION
@@ -37,6 +38,19 @@ bool readFlacStretch(const std::filesystem::path& file, int songFrames, int firs
   return flac && flac->sampleRate == kSampleRate &&
          flac->totalPCMFrameCount == static_cast<ma_uint64>(songFrames) &&
          ma_dr_flac_seek_to_pcm_frame(flac.get(), first) && readWhole(*flac, 2, first, samples);
+}
+
+void readFlacSong(const std::filesystem::path& file,
+                  const std::function<void(std::span<const int16_t>)>& take) {
+  const InputFile in(file);
+  const Decoder flac(ma_dr_flac_open_file(file.c_str(), nullptr), ma_dr_flac_close);
+  if (!flac || flac->sampleRate != kSampleRate || flac->totalPCMFrameCount == 0) in.damaged();
+  std::vector<int16_t> run;
+  for (uint64_t first = 0; first < flac->totalPCMFrameCount; first += kFlacRunFrames) {
+    run.resize(2 * std::min<uint64_t>(kFlacRunFrames, flac->totalPCMFrameCount - first));
+    if (!readWhole(*flac, 2, first, run)) in.damaged();
+    take(run);
+  }
 }
 
 }  // namespace linnet::codec

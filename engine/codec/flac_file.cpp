@@ -1,42 +1,19 @@
 #include "codec/flac_file.h"
 
 #include <algorithm>
-#include <stdexcept>
+
+#include "codec/flac_blocks.h"
 
 namespace linnet::codec {
 namespace {
 
-enum BlockType : uint32_t { kStreamInfo = 0, kSeekTable = 3, kComments = 4, kLastBlock = 0x80 };
 constexpr uint32_t kStreamInfoBytes = 34, kSeekPointBytes = 18;
-constexpr size_t kLargestBlockBytes = (1 << 24) - 1;
-
-std::string littleEndian(size_t value) {
-  return {char(value), char(value >> 8), char(value >> 16), char(value >> 24)};
-}
-
-std::string counted(const std::string& text) { return littleEndian(text.size()) + text; }
-
-std::string toComments(const Tags& tags) {
-  std::string block = counted("Linnet") + littleEndian(tags.size());
-  for (const auto& [name, value] : tags) {
-    const auto allowed = [](char letter) {
-      return letter >= ' ' && letter <= '}' && letter != '=';
-    };
-    if (name.empty() || !std::all_of(name.begin(), name.end(), allowed)) {
-      throw std::invalid_argument("Bad request: a tag cannot be called \"" + name + "\"");
-    }
-    block += counted(name + "=" + value);
-  }
-  if (block.size() > kLargestBlockBytes)
-    throw std::invalid_argument("Bad request: the tags are too long");
-  return block;
-}
 
 }  // namespace
 
 FlacFile::FlacFile(const std::filesystem::path& path, int frames, const Tags& tags)
     : frames_(frames),
-      comments_(toComments(tags)),
+      comments_(commentBlock(tags)),
       runOffsets_((frames + kFlacRunFrames - 1) / kFlacRunFrames),
       file_(path) {
   file_.append(std::vector<std::byte>(header().size()));
@@ -80,8 +57,6 @@ Bytes FlacFile::header() const {
     frame += kFlacRunFrames;
   }
 
-  out.put(kLastBlock | kComments, 8);
-  out.put(static_cast<uint32_t>(comments_.size()), 24);
   for (const uint8_t byte : comments_) out.put(byte, 8);
   return out.bytes();
 }

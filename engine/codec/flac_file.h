@@ -2,12 +2,11 @@
 #pragma once
 
 #include "codec/flac_run.h"
+#include "codec/label.h"
 #include "codec/md5.h"
 #include "core/files.h"
 
 namespace linnet::codec {
-
-using Tags = std::vector<std::pair<std::string, std::string>>;
 
 class FlacFile {
  public:

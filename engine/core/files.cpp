@@ -16,6 +16,10 @@ namespace {
 
 namespace fs = std::filesystem;
 
+constexpr uint64_t kCopyBytes = 1 << 18;
+
+thread_local const fs::path* partialFolder = nullptr;
+
 // A full disk is named as Node names it, so that the app recognises both in one way.
 [[noreturn]] void fail(const std::string& verb, const fs::path& path, int code) {
   const bool full = code == ENOSPC || code == EDQUOT;
@@ -58,21 +62,29 @@ void InputFile::read(uint64_t offset, std::span<std::byte> into) const {
   }
 }
 
-std::string InputFile::readAll() const {
-  std::string text(size(), '\0');
-  read(0, std::as_writable_bytes(std::span(text)));
-  return text;
+std::string InputFile::read(uint64_t offset, size_t count) const {
+  std::string bytes(count, '\0');
+  read(offset, std::as_writable_bytes(std::span(bytes)));
+  return bytes;
 }
 
 void InputFile::damaged() const { throw std::runtime_error("Damaged file: " + path_.string()); }
 
+PartialFolder::PartialFolder(fs::path folder) : folder_(std::move(folder)) {
+  partialFolder = &folder_;
+}
+
+PartialFolder::~PartialFolder() { partialFolder = nullptr; }
+
 OutputFile::OutputFile(fs::path path) : path_(std::move(path)) {
   static std::atomic<unsigned> serial;
-  partial_ = path_.string() + "." + std::to_string(::getpid()) + "-" + std::to_string(serial++) +
-             ".partial";
-  std::error_code error;
-  fs::create_directories(path_.parent_path(), error);
-  if (error) fail("write", path_, error.value());
+  const fs::path waiting = partialFolder ? *partialFolder : path_.parent_path();
+  partial_ = waiting / (std::to_string(::getpid()) + "-" + std::to_string(serial++) + ".partial");
+  for (const fs::path& folder : {path_.parent_path(), waiting}) {
+    std::error_code error;
+    fs::create_directories(folder, error);
+    if (error) fail("write", path_, error.value());
+  }
   descriptor_ = ::open(partial_.c_str(), O_WRONLY | O_CREAT | O_TRUNC | O_CLOEXEC, 0666);
   if (descriptor_ < 0) fail("write", path_, errno);
 }
@@ -80,6 +92,12 @@ OutputFile::OutputFile(fs::path path) : path_(std::move(path)) {
 OutputFile::~OutputFile() {
   if (descriptor_ >= 0) ::close(descriptor_);
   ::unlink(partial_.c_str());
+}
+
+void OutputFile::append(const InputFile& from, uint64_t first, uint64_t end) {
+  for (uint64_t at = first; at < end; at += kCopyBytes) {
+    append(from.read(at, std::min(kCopyBytes, end - at)));
+  }
 }
 
 void OutputFile::write(uint64_t offset, std::span<const std::byte> bytes) {

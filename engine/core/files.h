@@ -21,12 +21,28 @@ class InputFile {
 
   uint64_t size() const;
   void read(uint64_t offset, std::span<std::byte> into) const;
-  std::string readAll() const;
+  std::string read(uint64_t offset, size_t count) const;
+  std::string readAll() const { return read(0, size()); }
   [[noreturn]] void damaged() const;
 
  private:
   std::filesystem::path path_;
   int descriptor_;
+};
+
+/**
+ * While this lasts, the files that its thread starts wait in `folder` until they are whole, and not
+ * beside their targets. Clearing that one folder then clears all that a killed process left.
+ */
+class PartialFolder {
+ public:
+  explicit PartialFolder(std::filesystem::path folder);
+  PartialFolder(const PartialFolder&) = delete;
+  PartialFolder& operator=(const PartialFolder&) = delete;
+  ~PartialFolder();
+
+ private:
+  std::filesystem::path folder_;
 };
 
 /** Appears under its name, whole, on `commit`; otherwise it leaves no file behind. */
@@ -39,6 +55,9 @@ class OutputFile {
 
   uint64_t size() const { return size_; }
   void append(std::span<const std::byte> bytes) { write(size_, bytes); }
+  void append(const std::string& bytes) { append(std::as_bytes(std::span(bytes))); }
+  /** Copies another file's bytes from `first` up to `end`. */
+  void append(const InputFile& from, uint64_t first, uint64_t end);
   void write(uint64_t offset, std::span<const std::byte> bytes);
   /** Waits until the bytes would survive a loss of power. */
   void sync();

@@ -14,6 +14,18 @@ TEST(Paths, StayInsideTheHome) {
   }
 }
 
+TEST(OutputFile, WaitsInThePartialFolderUntilItIsWhole) {
+  const Scratch songs, waiting;
+  const PartialFolder partials(waiting.path());
+  OutputFile file(songs / "a");
+  file.append(std::string("sound"));
+  EXPECT_EQ(songs.fileCount(), 0);
+  EXPECT_EQ(waiting.fileCount(), 1);
+  file.commit();
+  EXPECT_EQ(InputFile(songs / "a").readAll(), "sound");
+  EXPECT_EQ(waiting.fileCount(), 0);
+}
+
 TEST(ClipFile, KeepsLoudAndQuietSoundAlike) {
   const Scratch folder;
   const Clip clip{noise(1, 0.3, 40), noise(2, 0.3, 0.001f), sine(220, 0.3)};
