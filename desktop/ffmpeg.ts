@@ -6,7 +6,7 @@ import { AAC_BITS_PER_SEC } from '../src/platform/transcoder';
 import { Problem } from '../src/problem';
 
 /** No playlist format is among them, since those make FFmpeg open further files and addresses. */
-const CONTAINERS = 'aac,aiff,amr,asf,caf,flac,matroska,mov,mp3,ogg,wav';
+const CONTAINERS = 'aac,aiff,amr,asf,caf,flac,matroska,mov,mp3,ogg,w64,wav';
 
 /** Gives FFmpeg's complaint if it failed. However it ends, FFmpeg has stopped writing by then. */
 async function convert(
@@ -25,7 +25,7 @@ async function convert(
   );
   const kill = (): boolean => child.kill('SIGKILL');
   signal?.addEventListener('abort', kill);
-  process.on('exit', kill);
+  process.prependListener('exit', kill);
   const [[status], complaint] = await Promise.all([
     once(child, 'close'),
     text(child.stderr),

@@ -41,7 +41,10 @@ export function openFiles(home: string): Files {
     copy: async (from, to) => fs.copyFile(at(from), at(to)),
     move: async (from, to) => fs.rename(at(from), at(to)),
     remove: async path => fs.rm(at(path), { recursive: true, force: true }),
-    sizes: async folder => Object.fromEntries(sizesAt(folder)),
+    sizes: async folder =>
+      Object.fromEntries(
+        (folder ? [folder] : readdirSync(home)).flatMap(sizesAt),
+      ),
     freeBytes: async () => {
       const { bavail, bsize } = await fs.statfs(home);
       return bavail * bsize;

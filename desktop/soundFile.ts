@@ -1,34 +1,23 @@
-/** Brings a user's sound file into a form that the engine reads. M4A needs the system's FFmpeg. */
-import { execFile } from 'node:child_process';
+/** Brings a user's sound file into a form that the engine reads. All but WAV, FLAC and MP3 need the system's FFmpeg. */
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { Problem } from '../src/problem';
+import { decodeToWav } from './ffmpeg';
 import { makeScratchFolder } from './scratch';
 
-async function isM4a(file: string): Promise<boolean> {
+/** How those three start. An MP3 file opens with a tag or with its first frame. */
+const SIGNATURES = /^(RIFF|fLaC|ID3|\xff[\xe2\xe3\xf2\xf3\xfa\xfb])/;
+
+async function engineReads(file: string): Promise<boolean> {
   if (!(await fs.stat(file)).isFile()) {
     throw new Problem('hum.unreadable');
   }
   const handle = await fs.open(file);
   const { buffer } = await handle
-    .read(Buffer.alloc(8), 0, 8)
+    .read(Buffer.alloc(4), 0, 4)
     .finally(() => handle.close());
-  return buffer.toString('latin1', 4) === 'ftyp';
-}
-
-async function decodeM4a(file: string, maxSec: number): Promise<string> {
-  const wav = path.join(makeScratchFolder(os.tmpdir()), 'sound.wav');
-  const input = ['-f', 'mov', '-i', `file:${file}`];
-  const output = ['-vn', '-t', String(maxSec), wav];
-  try {
-    await promisify(execFile)('ffmpeg', ['-v', 'quiet', ...input, ...output]);
-  } catch (error) {
-    const missing = (error as NodeJS.ErrnoException).code === 'ENOENT';
-    throw new Problem(missing ? 'hum.noFfmpeg' : 'hum.unreadable');
-  }
-  return wav;
+  return SIGNATURES.test(buffer.toString('latin1'));
 }
 
 /** The absolute path of the file itself, or of a decoded copy of at most its first `maxSec`. */
@@ -36,10 +25,19 @@ export async function readableSound(
   file: string,
   maxSec: number,
 ): Promise<string> {
-  const m4a = await isM4a(file).catch((error: NodeJS.ErrnoException) => {
-    throw error.code
-      ? new Problem('cli.unreadable', { file, cause: error.code })
-      : error;
-  });
-  return m4a ? decodeM4a(file, maxSec) : path.resolve(file);
+  const asItIs = await engineReads(file).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code
+        ? new Problem('cli.unreadable', { file, cause: error.code })
+        : error;
+    },
+  );
+  if (asItIs) {
+    return path.resolve(file);
+  }
+  const wav = path.join(makeScratchFolder(os.tmpdir()), 'sound.wav');
+  if (!(await decodeToWav(path.resolve(file), wav, maxSec))) {
+    throw new Problem('hum.unreadable');
+  }
+  return wav;
 }

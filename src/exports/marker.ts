@@ -23,7 +23,7 @@ export function audioTags(score: Score): Record<string, string> {
   return {
     TITLE: score.title,
     BPM: String(score.tempo),
-    COMMENT: AI_NOTE,
+    COMMENT: AI_COMMENT,
     DIGITALSOURCETYPE: AI_SOURCE_TYPE,
   };
 }

@@ -2,6 +2,7 @@
 import { Chord } from 'tonal';
 import { z } from 'zod';
 import { MAX_SEED } from '../music/random';
+import { withVoice } from '../music/score/instrumental';
 import { LENGTHS, TEMPO } from '../music/score/limits';
 import {
   FORMATS,
@@ -10,7 +11,7 @@ import {
   QUALITIES,
   SECTION_KINDS,
 } from '../music/score/proposal';
-import type { Line } from '../music/score/score';
+import type { Line, Score } from '../music/score/score';
 import { findVoice } from '../music/singer/voices';
 import { findStyle } from '../music/styles/catalogue';
 import { Problem } from '../problem';
@@ -73,30 +74,46 @@ const section = z.looseObject({
   tune: z.array(note),
 });
 
+const key = z.object({
+  tonic: z.string().regex(/^[A-G][#b]?$/),
+  mode: z.enum(['major', 'minor']),
+});
+
+function hasMelody(song: Score): boolean {
+  const { sections } = withVoice(song);
+  return (
+    sections.length === song.sections.length &&
+    sections.some(({ lines }) => lines.some(({ notes }) => notes.length > 0))
+  );
+}
+
+const score = z.looseObject({
+  title: z.string(),
+  format: z.enum(FORMATS),
+  answer: z.string(),
+  styleId: z.string().refine(findStyle, 'no such style'),
+  voiceId: z.string().refine(findVoice, 'no such voice'),
+  mood: z.enum(MOODS),
+  language: z.enum(LANGUAGES),
+  tempo: z.int().min(TEMPO.min).max(TEMPO.max),
+  durationSec: z.int().min(LENGTHS.full.min).max(LENGTHS.full.max),
+  seed: index.max(MAX_SEED),
+  key,
+  beatsPerBar: z.literal([3, 4]),
+  swing: z.number().min(0.5).lt(1),
+  sections: z.array(section).min(1),
+  chords: z.array(chord).min(1),
+  asSung: z.array(section).optional(),
+  tune: z
+    .looseObject({ tempo: z.number(), key, notes: z.array(note) })
+    .optional(),
+});
+
 const makings: z.ZodType<Makings> = z.object({
   quality: z.enum(QUALITIES),
   gains: z.object({ vocalsDb: gain, bandDb: gain }),
   about: z.string(),
-  score: z.looseObject({
-    title: z.string(),
-    format: z.enum(FORMATS),
-    answer: z.string(),
-    styleId: z.string().refine(findStyle, 'no such style'),
-    voiceId: z.string().refine(findVoice, 'no such voice'),
-    mood: z.enum(MOODS),
-    language: z.enum(LANGUAGES),
-    tempo: z.int().min(TEMPO.min).max(TEMPO.max),
-    durationSec: z.int().min(LENGTHS.full.min).max(LENGTHS.full.max),
-    seed: index.max(MAX_SEED),
-    key: z.object({
-      tonic: z.string().regex(/^[A-G][#b]?$/),
-      mode: z.enum(['major', 'minor']),
-    }),
-    beatsPerBar: z.int().positive(),
-    swing: z.number().min(0.5).lt(1),
-    sections: z.array(section).min(1),
-    chords: z.array(chord).min(1),
-  }),
+  score: score.refine(hasMelody, 'nothing is sung'),
 });
 
 /** Throws a Problem that names `file` and the first thing wrong with it. */

@@ -17,8 +17,8 @@ export interface Files {
   move(from: string, to: string): Promise<void>;
   /** Removes a file or a whole folder, if it exists. */
   remove(path: string): Promise<void>;
-  /** The bytes in each file below a folder, by the file's path; none if the folder is missing. */
-  sizes(folder: string): Promise<Record<string, number>>;
+  /** The bytes in every file, or in those below one folder, by their paths. */
+  sizes(folder?: string): Promise<Record<string, number>>;
   freeBytes(): Promise<number>;
   /** The address from which an image view or the player loads a file. */
   uri(path: string): string;

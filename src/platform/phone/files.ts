@@ -27,17 +27,18 @@ async function writePieces(file: string, bytes: Uint8Array): Promise<void> {
   }
 }
 
-async function sizesIn(folder: string): Promise<[string, number][]> {
-  const sizes: [string, number][] = [];
-  for (const entry of await fs.readDir(absolute(folder))) {
-    const path = `${folder}/${entry.name}`;
+async function addSizes(
+  prefix: string,
+  sizes: Record<string, number>,
+): Promise<void> {
+  // A job may clear its folder during the count.
+  for (const entry of await fs.readDir(absolute(prefix)).catch(() => [])) {
     if (entry.isDirectory()) {
-      sizes.push(...(await sizesIn(path)));
+      await addSizes(`${prefix}${entry.name}/`, sizes);
     } else {
-      sizes.push([path, entry.size]);
+      sizes[prefix + entry.name] = entry.size;
     }
   }
-  return sizes;
 }
 
 export const files: Files = {
@@ -61,10 +62,11 @@ export const files: Files = {
       await fs.unlink(absolute(path));
     }
   },
-  sizes: async folder =>
-    (await fs.exists(absolute(folder)))
-      ? Object.fromEntries(await sizesIn(folder))
-      : {},
+  async sizes(folder) {
+    const sizes = {};
+    await addSizes(folder ? `${folder}/` : '', sizes);
+    return sizes;
+  },
   freeBytes: async () => (await fs.getFSInfo()).freeSpace,
   uri: path => `file://${absolute(path)}`,
 };

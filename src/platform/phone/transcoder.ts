@@ -7,12 +7,12 @@ export const transcoder: Transcoder = {
   async encode(wav, m4a, signal) {
     await runSystem(
       'encodeAac',
-      { from: absolute(wav), to: absolute(m4a), bitsPerSec: AAC_BITS_PER_SEC },
+      { from: absolute(wav), to: absolute(m4a), bitRate: AAC_BITS_PER_SEC },
       signal,
     );
   },
   async decode(from, wav, maxSec, signal) {
     const request = { from: absolute(from), to: absolute(wav), maxSec };
-    return (await runSystem('decodeSound', request, signal)).readable;
+    return (await runSystem('decodeAudio', request, signal)).readable;
   },
 };
