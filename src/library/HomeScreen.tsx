@@ -11,6 +11,7 @@ import { Text } from '../ui/Text';
 import { useKeyboardOpen } from '../ui/useKeyboardOpen';
 import {
   browse,
+  EVERYTHING,
   isNarrowed,
   isSearching,
   useBrowsing,

@@ -64,6 +64,7 @@ export function useOpenJobs(): OpenJob[] {
 /** Brings each song into the list as its job ends, whichever screen is open. */
 export function useFinishedSongs(): void {
   const client = useQueryClient();
+  const { search } = useServices();
   const finished = useStore(
     useServices().jobs.store,
     ({ jobs }) =>
@@ -72,6 +73,8 @@ export function useFinishedSongs(): void {
   useEffect(() => {
     if (finished > 0) {
       client.invalidateQueries({ queryKey: LISTS });
+      // The next search tries again, and shows what went wrong.
+      search.catchUp().catch(() => {});
     }
-  }, [client, finished]);
+  }, [client, search, finished]);
 }
