@@ -3,7 +3,9 @@ import { useCallback, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ExportButton } from '../exports/screens/ExportButton';
 import { isInstrumental } from '../music/score/instrumental';
+import { ScoreView } from '../notation/ScoreView';
 import { useFlags } from '../settings/flags';
 import type { WholeSong } from '../storage/records';
 import { Notice } from '../ui/Notice';
@@ -59,6 +61,7 @@ export function SongPage({
         />
       )}
       <VersionButtons song={song} />
+      <ExportButton song={song} />
     </View>
   );
   const header = <SongHeader song={song} onVersion={onVersion} />;
@@ -83,7 +86,9 @@ export function SongPage({
           />
         )}
       </View>
-      {tab === 'score' ? null : (
+      {tab === 'score' ? (
+        <ScoreView song={song} />
+      ) : (
         <Lyrics
           sheet={sheet}
           header={cramped && header}

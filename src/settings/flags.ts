@@ -10,6 +10,8 @@ export type Flags = {
   staff: 'notation' | 'tablature';
   librarySort: Sort;
   smartPlaylistsOffered: boolean;
+  /** Storage offers to compress the songs older than this. */
+  compressAfterDays: number;
   /** The screens that were open over Home, from the lowest up. */
   openScreens: { name: string; params?: Partial<Routes['Song']> }[];
 };
@@ -21,6 +23,7 @@ export const useFlags = create<Flags>()(
       staff: 'notation',
       librarySort: 'date',
       smartPlaylistsOffered: false,
+      compressAfterDays: 90,
       openScreens: [],
     }),
     {

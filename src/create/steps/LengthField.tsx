@@ -34,7 +34,7 @@ export function LengthField({
       hint={t('hint', { min, max })}
       error={errors.durationSec}
       inputMode="numeric"
-      value={draft.typed.durationSec ?? ''}
+      value={draft.typed.durationSec ?? String(brief.durationSec ?? '')}
       onChangeText={text => typeInto('durationSec', text)}
     />
   );
