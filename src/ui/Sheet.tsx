@@ -60,6 +60,7 @@ export function Sheet({
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[page, styles.body]}
           >
