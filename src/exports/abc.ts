@@ -1,4 +1,5 @@
 /** A song's melody, chords and lyrics in ABC notation, version 2.1. */
+import { Chord as Chords, Interval as Intervals } from 'tonal';
 import { runAtOnce } from '../music/composer/runAtOnce';
 import type { Score } from '../music/score/score';
 import { oneLine } from '../notation/oneLine';
@@ -11,13 +12,13 @@ import { AI_COMMENT } from './marker';
 
 /** The unit length is an eighth note. */
 const UNITS_PER_BEAT = 2;
-const LINE = { bars: 4, crowded: 18 };
+const SYSTEM = { bars: 4, crowded: 18 };
 const ACCIDENTALS = ['__', '_', '=', '^', '^^'];
 /** Capitals are the octave from middle C, and small letters the one above. */
 const CAPITALS_OCTAVE = 4;
 
-const SPECIAL_IN_TEXT = /[\\%&]/g;
-const SPECIAL_IN_LYRICS = /[\\%&_*~|+[\]]/g;
+const SPECIAL_IN_TEXT = /[\\%]|&(?=\S)|^[|:]/g;
+const SPECIAL_IN_LYRICS = /[\\%&_*~|]|^[+:]/g;
 
 function escaped(character: string): string {
   return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -77,49 +78,90 @@ function musicOf(bar: Bar, sheet: Sheet): string {
 
 /** One sign for each written note: its syllable, a hyphen or a low line while that is held, or a star for none. */
 function lyricsOf(notes: Entry[]): string {
-  return notes
-    .map((entry, at) => {
-      const lyric = entry.note?.lyric;
-      if (!lyric || (!lyricOn(entry) && lyric.beat < notes[0].beat)) {
-        return '* ';
-      }
-      if (!lyricOn(entry)) {
-        return lyric.hyphen ? '-' : '_ ';
-      }
-      const text = lyric.text
-        .replace(SPECIAL_IN_LYRICS, escaped)
-        .replace(/-/g, '\\-')
-        .replace(/ /g, '~');
-      return text + (lyric.hyphen ? '-' : ' ');
-    })
+  const signs = notes.map(entry => {
+    const lyric = entry.note?.lyric;
+    if (!lyric || (lyric.hyphen && lyric.beat < notes[0].beat)) {
+      return '* ';
+    }
+    if (!lyricOn(entry)) {
+      return lyric.hyphen ? '-' : '_ ';
+    }
+    const text = lyric.text
+      .replace(SPECIAL_IN_LYRICS, escaped)
+      .replace(/-/g, '\\-')
+      .replace(/ /g, '~');
+    return text + (lyric.hyphen ? '-' : ' ');
+  });
+  // abc2midi takes UTF-8 for Big5 and may swallow the byte after it, so that byte is one to spare.
+  return signs
     .join('')
-    .trim();
+    .trim()
+    .replace(/[^ -~] /g, '$& ')
+    .replace(/[^ -~]$/, '$& |');
 }
 
-/** A section starts a new line. */
-function linesOf(bars: Bar[]): Bar[][] {
-  const lines: Bar[][] = [];
+/** A section starts a new system. */
+function systemsOf(bars: Bar[]): Bar[][] {
+  const systems: Bar[][] = [];
   for (const bar of bars) {
-    const line = lines.at(-1) ?? [];
+    const system = systems.at(-1) ?? [];
     const crowded =
-      line.length % 2 === 0 &&
-      line.flatMap(({ entries }) => entries).length >= LINE.crowded;
-    if (bar.opens || crowded || line.length === LINE.bars) {
-      lines.push([bar]);
+      system.length % 2 === 0 &&
+      system.flatMap(({ entries }) => entries).length >= SYSTEM.crowded;
+    if (bar.opens || crowded || system.length === SYSTEM.bars) {
+      systems.push([bar]);
     } else {
-      line.push(bar);
+      system.push(bar);
     }
   }
-  return lines;
+  return systems;
+}
+
+/** abc2midi wants lyrics under every line of text, so a wordless system joins the line before it, after a $. */
+function bodyOf(sheet: Sheet): string[] {
+  const sung = sheet.bars.some(({ entries }) => entries.some(lyricOn));
+  const lines: { music: string; notes: Entry[] }[] = [];
+  for (const bars of systemsOf(sheet.bars)) {
+    const [{ opens }] = bars;
+    const mark = opens ? `"^${sectionName(opens)}"` : '';
+    const music = `${mark}${bars.map(bar => musicOf(bar, sheet)).join(' ')}`;
+    const notes = bars.flatMap(({ entries }) =>
+      entries.filter(({ note }) => note),
+    );
+    const last = lines.at(-1);
+    if (!last || notes.some(lyricOn) || (!sung && notes.length > 0)) {
+      lines.push({ music, notes });
+    } else {
+      last.music += `$ ${music}`;
+      last.notes.push(...notes);
+    }
+  }
+  return lines.flatMap(({ music, notes }) =>
+    notes.some(lyricOn) ? [music, `w:${lyricsOf(notes)}`] : music,
+  );
+}
+
+/** Players are told each kind of chord, and not to strum them: their stock accompaniment is not the song's band. */
+function playingOf({ bars }: Sheet): string[] {
+  const qualities = bars.flatMap(({ chords }) =>
+    chords.map(({ quality }) => quality),
+  );
+  const definitions = [...new Set(qualities)].filter(Boolean).map(quality => {
+    const semitones = Chords.get(`C${quality}`).intervals.map(
+      Intervals.semitones,
+    );
+    return `%%MIDI chordname ${quality} ${semitones.join(' ')}`;
+  });
+  return [...definitions, '%%MIDI gchordoff'];
 }
 
 export function writeAbc(score: Score): string {
   const sheet = runAtOnce(
     writeSheet(score, { cues: false, cutAtChords: true }),
   );
-  const { key, octaveClef, beatsPerBar, tempo, bars } = sheet;
+  const { key, octaveClef, beatsPerBar, tempo } = sheet;
   const swing = swingName(sheet);
-  const header = [
+  return [
     '%abc-2.1',
     'X:1',
     `T:${oneLine(score.title).replace(SPECIAL_IN_TEXT, escaped)}`,
@@ -127,20 +169,10 @@ export function writeAbc(score: Score): string {
     `M:${beatsPerBar}/4`,
     'L:1/8',
     `Q:${swing ? `"${swing}" ` : ''}1/4=${tempo}`,
-    // A player's stock accompaniment is not the song's band.
+
     `K:${key.tonic}${key.mode === 'minor' ? 'm' : ''}${octaveClef ? ' clef=treble-8' : ''}`,
-    '%%MIDI gchordoff',
-  ];
-  const body = linesOf(bars).flatMap(line => {
-    const [{ opens }] = line;
-    const notes = line.flatMap(({ entries }) =>
-      entries.filter(({ note }) => note),
-    );
-    return [
-      (opens ? `"^${sectionName(opens)}"` : '') +
-        line.map(bar => musicOf(bar, sheet)).join(' '),
-      ...(notes.some(lyricOn) ? [`w:${lyricsOf(notes)}`] : []),
-    ];
-  });
-  return [...header, ...body, ''].join('\n');
+    ...playingOf(sheet),
+    ...bodyOf(sheet),
+    '',
+  ].join('\n');
 }

@@ -31,7 +31,9 @@ const VALUES = [
 ] as const;
 
 export function sectionName({ kind, number }: SectionMark): string {
-  const name = i18n.t(`common.sections.${kind}`);
+  const name = i18n.t(
+    kind === 'interlude' ? 'notation.interlude' : `common.sections.${kind}`,
+  );
   return number ? i18n.t('notation.numbered', { name, number }) : name;
 }
 

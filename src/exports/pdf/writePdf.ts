@@ -73,7 +73,7 @@ function* print(
     staff === 'tablature' && i18n.t('notation.standardTuning'),
   ];
   writeLine(first, subtitle.filter(Boolean).join(' · '), {
-    y: y - SIZES.subtitle,
+    y: y - SIZES.title / 3,
     size: SIZES.subtitle,
   });
   yield;

@@ -1,9 +1,10 @@
 export const notation = {
   score: 'Score',
-  shownAs: 'Show the score as',
+  shownAs: 'Shown as',
   staves: { notation: 'Notation', tablature: 'Tablature' },
   engraving: 'Writing out the score',
   playFromHere: 'Plays from here',
+  interlude: 'Interlude',
   numbered: '{{name}} {{number}}',
   swing: { light: 'Light swing', full: 'Swing' },
   standardTuning: 'Guitar in standard tuning',

@@ -10,7 +10,7 @@ const ARCH = { perLength: 0.12, least: 0.4, usual: 1, most: 2.5 };
 const RISE = 0.75;
 /** The length of a curve that comes in from the system before. */
 export const LEAD_IN = 1.6;
-const SHORT_OF_EDGE = 0.3;
+const SHORT_OF_EDGE = 0.6;
 
 /** How a scribe hangs curves on its notes. */
 export type Hooks = {

@@ -7,7 +7,7 @@ import { runsOf, type Room, type Stretch } from './scribe';
 /** In ems. */
 const WORD_GAP = 0.4;
 const HYPHEN = { room: 0.6, length: 0.3, height: 0.25, apart: 5 };
-const HELD = { gap: 0.12, least: 0.4 };
+const HELD = { gap: 0.12, least: 0.5 };
 const PEN_EMS = 0.055;
 /** In staff spaces. */
 const HALF_HEAD = 0.6;

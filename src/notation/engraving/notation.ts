@@ -1,4 +1,4 @@
-/** Notes on five lines, under a treble clef. */
+/** Notes on five lines, under a treble clef. Rap is crosses on the middle line. */
 import {
   WHOLE,
   type Sheet,
@@ -45,7 +45,7 @@ function halfHead(value: Value, note: WrittenNote): number {
 
 function accidentalWidth(note: WrittenNote): number {
   const { width } = GLYPHS[accidentalFor(note.alter)];
-  return note.accidental
+  return note.accidental && note.manner !== 'spoken'
     ? (width + GAP.accidental + GAP.ledger / 2) * scaleOf(note)
     : 0;
 }
@@ -69,7 +69,7 @@ function drawHead(placed: PlacedNote, y: number, flagged: boolean): Mark[] {
       ),
     );
   }
-  if (note.accidental) {
+  if (accidentalWidth(note) > 0) {
     marks.push(
       glyph(
         accidentalFor(note.alter),
@@ -166,13 +166,14 @@ function openingOf({ key: { fifths }, octaveClef }: Sheet): Scribe['opening'] {
     );
   return {
     marks: [glyph(octaveClef ? 'gClef8vb' : 'gClef', CLEF.x, CLEF.y), ...signs],
-    width: left + signs.length * SIGN_PITCH,
+    width: left + signs.length * SIGN_PITCH + (fifths ? GAP.accidental : 0),
   };
 }
 
 export function notationScribe(sheet: Sheet): Scribe {
   const top = TOP_STEP - (sheet.octaveClef ? LETTERS.length : 0);
-  const heightOf: Height = ({ step }) => (top - step) / 2;
+  const heightOf: Height = ({ step, manner }) =>
+    manner === 'spoken' ? MIDDLE : (top - step) / 2;
   return {
     height: LINES.length - 1,
     restSpace: { top: MIDDLE - 1, bottom: MIDDLE },

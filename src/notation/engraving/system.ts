@@ -10,7 +10,7 @@ import { drawBarLine, drawLongRest, drawMetre, drawRest } from './signs';
 const BAR_NUMBER = { x: 0, y: -2, size: 1.5 };
 /** Words keep at least this far from the staff, and this far from its notes. */
 const FROM_STAFF = 0.9;
-const FROM_NOTES = 0.3;
+const FROM_NOTES = 0.4;
 /** From a row's baseline down to the row below it, in ems of the lyrics. */
 const ROW_GAP = { chords: 0.35, sections: 0.5, tempo: 0.6 };
 

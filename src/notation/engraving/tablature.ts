@@ -10,7 +10,7 @@ import { drawStems, type Stemming } from './stems';
 
 const STRING_PITCH = 1.5;
 const HEIGHT = STRING_PITCH * (TUNING.length - 1);
-const CLEF = { x: 0.7, scale: 1.4, after: 0.5 };
+const CLEF = { x: 0.7, scale: 1.15, after: 0.6 };
 /** `drop` puts the middle of a figure on its string. */
 const FIGURE = { size: 1.9, drop: 0.62, margin: 0.15 };
 const RING = { margin: 0.45, height: 1.05 };

@@ -23,7 +23,8 @@ export function markAccidentals(key: WrittenKey, bar: Bar, before?: Bar): void {
         (altered || unsettled.has(letter)) &&
         shown.get(letter) !== note.pitchMidi;
       if (note.accidental) {
-        shown.set(letter, note.pitchMidi);
+        // Rap is engraved with no pitch, so a sign on it settles nothing.
+        shown.set(letter, note.manner === 'spoken' ? NaN : note.pitchMidi);
         unsettled.add(letter);
       }
     }

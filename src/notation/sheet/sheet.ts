@@ -48,7 +48,8 @@ export type ChordSymbol = {
   bass?: string;
 };
 
-export type SectionMark = { kind: SectionKind; number?: number };
+/** An interlude is a bridge with no words. */
+export type SectionMark = { kind: SectionKind | 'interlude'; number?: number };
 
 export type Bar = {
   number: number;

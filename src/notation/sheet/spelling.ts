@@ -11,6 +11,7 @@ const TWELVE = 12;
 const FIFTH_SEMITONES = 7;
 const MOST_SIGNS = 7;
 const RELATIVE_MINOR = 3;
+const LEADING_NOTE = 5;
 /** F flat and B sharp: beyond them lie the double signs. */
 const SINGLE_SIGNS = { flattest: -8, sharpest: 12 };
 /** G flat and A sharp. A chord from outside the key is called B, not C flat. */
@@ -84,7 +85,9 @@ export function spellNote(
     Chords.get(chordName(chord))
       .notes.map(placeOf)
       .find(tone => modulo(tone - usual, TWELVE) === 0) ??
-    within(usual, SINGLE_SIGNS);
+    (usual === placeOf(key.tonic) + LEADING_NOTE
+      ? usual
+      : within(usual, SINGLE_SIGNS));
   const { step, alt } = Notes.get(nameAt(place));
   const octave = Math.floor((pitchMidi - alt) / TWELVE) - 1;
   return { pitchMidi, step: step + LETTERS.length * octave, alter: alt };

@@ -21,7 +21,7 @@ const suitsNote: Rule = ({ beat, beats }, end, beatsPerBar) => {
   if (stop < end && beats >= 1 && stop % 1 !== 0) {
     return false;
   }
-  if (beatsPerBar % 2 === 1 && beat % 0.5 === 0 && stop % 0.5 === 0) {
+  if (beatsPerBar % 2 === 1 && beat % 1 === 0) {
     return true;
   }
   // A note stays within a group of four of the units that it starts on, and hides their middle only whole.

@@ -1,5 +1,7 @@
 /** Writes a Score into bars. */
 import { chordAt } from '../../music/composer/harmony';
+import { feltBeat } from '../../music/composer/metre';
+import { withVoice } from '../../music/score/instrumental';
 import type { Score } from '../../music/score/score';
 import { findVoice } from '../../music/singer/voices';
 import type { Work } from '../../music/work';
@@ -22,7 +24,7 @@ export type Choices = {
 
 /** With their section marks and chords. A chord is named when it changes, and at each section's start. */
 function emptyBars(score: Score, key: WrittenKey, endBeat: number): Bar[] {
-  const { beatsPerBar, sections, chords } = score;
+  const { beatsPerBar, sections, chords } = withVoice(score);
   const bars = Array.from(
     { length: Math.ceil(endBeat / beatsPerBar) },
     (_, at): Bar => ({
@@ -37,7 +39,10 @@ function emptyBars(score: Score, key: WrittenKey, endBeat: number): Bar[] {
   for (const section of sections.filter(({ beats }) => beats > 0)) {
     const numbered = section.kind === 'verse' && verses.length > 1;
     bars[section.beat / beatsPerBar].opens = {
-      kind: section.kind,
+      kind:
+        section.kind === 'bridge' && section.lines.length === 0
+          ? 'interlude'
+          : section.kind,
       number: numbered ? verses.indexOf(section) + 1 : undefined,
     };
   }
@@ -82,7 +87,10 @@ export function* writeSheet(score: Score, choices: Choices): Work<Sheet> {
     lyric,
     slur,
   }: MelodyNote): void {
-    const chord = spellChord(key, chordAt(score.chords, beat));
+    const chord = spellChord(
+      key,
+      chordAt(score.chords, feltBeat({ beat, beats })),
+    );
     const pitch = spellNote(key, chord, pitchMidi);
     cut('note', beat, beat + beats).forEach((value, at, { length }) => {
       const ties = { tiedFrom: at > 0, tiedTo: at < length - 1 };
