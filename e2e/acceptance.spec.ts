@@ -1,6 +1,6 @@
 /** The specification's acceptance checks, under their own numbers. */
 import { TEST_LYRICS_MODEL } from '../desktop/languageModel/models';
-import { PATIENT } from './support/app';
+import { LONG_TIMEOUT } from './support/app';
 import { holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { openSong } from './support/library';
@@ -23,7 +23,9 @@ test.describe(() => {
     // The test model is so small that the app sometimes turns down all that it wrote.
     const again = app.button('Propose lyrics');
     for (let tries = 1; ; tries++) {
-      await expect(again.or(app.button('Another angle'))).toBeVisible(PATIENT);
+      await expect(again.or(app.button('Another angle'))).toBeVisible(
+        LONG_TIMEOUT,
+      );
       if (tries === 4 || !(await again.isVisible())) {
         break;
       }
@@ -95,7 +97,7 @@ test('check 6: a job pauses in the background, runs again on return, and complet
   const releaseMix = await holdCalls(page, /engine\.mix/);
   await app.create(COUPLET, 'Proposal');
   await app.press('Generate');
-  await expect.poll(app.percent, PATIENT).toBeGreaterThanOrEqual(30);
+  await expect.poll(app.percent, LONG_TIMEOUT).toBeGreaterThanOrEqual(30);
 
   await app.setVisibility('hidden');
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
@@ -105,7 +107,7 @@ test('check 6: a job pauses in the background, runs again on return, and complet
   expect(await app.percent()).toBe(pausedAt);
 
   await app.setVisibility('visible');
-  await expect(page.getByText('Mixing')).toBeVisible(PATIENT);
+  await expect(page.getByText('Mixing')).toBeVisible(LONG_TIMEOUT);
   await releaseMix();
   await app.expectPlaying();
 });

@@ -1,5 +1,5 @@
 /** Every screen in both themes and at large text: axe finds nothing, and nothing runs off the side. Each is saved as a picture. */
-import { PATIENT } from './support/app';
+import { LONG_TIMEOUT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
@@ -56,11 +56,11 @@ for (const { name, fontScale, options } of LOOKS) {
       const mend = await failCalls(page, /engine\.sing/, 'The disk is full');
       const releaseMix = await holdCalls(page, /engine\.mix/);
       await app.press('Generate');
-      await expect(app.button('Try again')).toBeVisible(PATIENT);
+      await expect(app.button('Try again')).toBeVisible(LONG_TIMEOUT);
       await inspect('failed');
       mend();
       await app.press('Try again');
-      await expect(page.getByText('Mixing')).toBeVisible(PATIENT);
+      await expect(page.getByText('Mixing')).toBeVisible(LONG_TIMEOUT);
       await inspect('generating');
       await app.setVisibility('hidden');
       await inspect('paused');

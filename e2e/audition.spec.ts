@@ -1,13 +1,13 @@
 /** The Music step: finding a style, and hearing styles and singers on audio that really plays. */
 import type { Page } from '@playwright/test';
-import { PATIENT } from './support/app';
+import { LONG_TIMEOUT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
 import { sounding } from './support/sound';
 
 async function heard(page: Page) {
-  await expect.poll(() => sounding(page), PATIENT).toHaveLength(1);
+  await expect.poll(() => sounding(page), LONG_TIMEOUT).toHaveLength(1);
   return (await sounding(page))[0];
 }
 
@@ -40,7 +40,7 @@ test('an excerpt that fails says so, and plays on another try', async ({
   await app.create('a song about a kite', 'Music');
   const mend = await failCalls(page, /engine\.play/, 'The disk is full');
   await app.press('Hear Pop');
-  await expect(app.alert()).toBeVisible(PATIENT);
+  await expect(app.alert()).toBeVisible(LONG_TIMEOUT);
   mend();
   await app.press('Hear Pop');
   await expect(app.button('Stop Pop')).toBeVisible();

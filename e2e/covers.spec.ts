@@ -12,7 +12,7 @@ import {
   MIX_SEC,
   notesIn,
 } from '../test/mixes';
-import { PATIENT, type App } from './support/app';
+import { LONG_TIMEOUT, type App } from './support/app';
 import { holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
@@ -85,7 +85,10 @@ test('the pack is downloaded, and an imported song is covered from where its sin
   await app.press('Import audio');
   await app.press('Download');
   await pick(app, WHOLE_SONG);
-  await expect(part(app)).toHaveText(/^0:(19|2\d) to .* of 1:20$/, PATIENT);
+  await expect(part(app)).toHaveText(
+    /^0:(19|2\d) to .* of 1:20$/,
+    LONG_TIMEOUT,
+  );
   const chosen = await part(app).innerText();
   await app.press('Play song');
   await untilPlayedBack(app);
@@ -104,7 +107,7 @@ test('the pack is downloaded, and an imported song is covered from where its sin
   await app.advance('Source', 'Music');
   await app.option('Light').click();
   await app.advance('Music', 'Proposal');
-  await app.button('Generate').click(PATIENT);
+  await app.button('Generate').click(LONG_TIMEOUT);
   await app.expectPlaying();
 
   const [{ score, kind }] = await openDatabase(home).select<
@@ -125,7 +128,7 @@ test('a bad file, a cancelled one and a restart all keep the earlier melody', as
   await openWithPack(app, home);
   await app.press('Import audio');
   await pick(app, mix.song);
-  const chosen = await part(app).innerText(PATIENT);
+  const chosen = await part(app).innerText(LONG_TIMEOUT);
   const kept = recordingsIn(home);
 
   await pick(app, path.join(FOLDER, 'lyrics.txt'));
@@ -141,7 +144,7 @@ test('a bad file, a cancelled one and a restart all keep the earlier melody', as
 
   await page.reload();
   await app.press(/^song, \d+ notes/);
-  await expect(part(app)).toHaveText(chosen, PATIENT);
+  await expect(part(app)).toHaveText(chosen, LONG_TIMEOUT);
 });
 
 test('music nearby is captured and played back as notes', async ({
@@ -180,7 +183,7 @@ for (const { name, fontScale, options } of LOOKS) {
       await pick(app, WHOLE_SONG);
       await inspect('reading');
       await release();
-      await part(app).scrollIntoViewIfNeeded(PATIENT);
+      await part(app).scrollIntoViewIfNeeded(LONG_TIMEOUT);
       await inspect('melody');
     });
   });

@@ -1,5 +1,5 @@
 /** Jobs that are cancelled, fail, or are cut off. */
-import { PATIENT } from './support/app';
+import { LONG_TIMEOUT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { COUPLET } from './support/poems';
@@ -30,7 +30,7 @@ test('a failed job says why, waits on Home, and can be tried again', async ({
 }) => {
   const mend = await failCalls(page, /engine\.sing/, 'The disk is full');
   await app.press('Generate');
-  await expect(app.alert()).toContainText('The disk is full', PATIENT);
+  await expect(app.alert()).toContainText('The disk is full', LONG_TIMEOUT);
   await app.press('Back');
   await app.press('Sailors, Couldn’t be finished');
   mend();
@@ -44,7 +44,7 @@ test('a job that a crash cut off reopens paused, and finishes when it is resumed
 }) => {
   await holdCalls(page, /engine\.mix/);
   await app.press('Generate');
-  await expect(page.getByText('Mixing')).toBeVisible(PATIENT);
+  await expect(page.getByText('Mixing')).toBeVisible(LONG_TIMEOUT);
   // A crash gives the app no notice.
   await page.evaluate(() =>
     window.addEventListener(
@@ -60,7 +60,7 @@ test('a job that a crash cut off reopens paused, and finishes when it is resumed
   await app.press('Resume');
   await app.expectPlaying();
   await app.press('Back');
-  await expect(app.button(/^Sailors, .*, 0:15/)).toBeVisible(PATIENT);
+  await expect(app.button(/^Sailors, .*, 0:15/)).toBeVisible(LONG_TIMEOUT);
 });
 
 test('two quick taps on Generate start one job', async ({ app, page }) => {
@@ -73,7 +73,7 @@ test('two quick taps on Generate start one job', async ({ app, page }) => {
     }
     button.click();
   });
-  await expect(page.getByText('Singing')).toBeVisible(PATIENT);
+  await expect(page.getByText('Singing')).toBeVisible(LONG_TIMEOUT);
   await app.press('Back');
   await expect(app.button(/^Sailors/)).toHaveCount(1);
 });

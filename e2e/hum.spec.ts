@@ -5,7 +5,7 @@ import path from 'node:path';
 import { openDatabase } from '../desktop/database';
 import type { Score } from '../src/music/score/score';
 import { intervalsOf, ODE_TO_JOY, pitchesOf, writeHum } from '../test/hums';
-import { PATIENT, type App } from './support/app';
+import { LONG_TIMEOUT, type App } from './support/app';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
 import {
@@ -45,7 +45,7 @@ test('a hum is played back as notes, and becomes the melody of a song', async ({
   await app.press('Use tune');
   await app.field('A sentence or a poem').fill('a short video about the sea');
   await app.advance('Source', 'Proposal');
-  await app.button('Generate').click(PATIENT);
+  await app.button('Generate').click(LONG_TIMEOUT);
   await app.expectPlaying();
 
   const [row] = await openDatabase(home).select<{ score: string }>(

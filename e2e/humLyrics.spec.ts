@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { emptyDraft } from '../src/create/draft';
 import { ODE_TO_JOY, pitchesOf, writeHum } from '../test/hums';
-import { PATIENT, type App } from './support/app';
+import { LONG_TIMEOUT, type App } from './support/app';
 import { holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
@@ -79,7 +79,7 @@ for (const { name, fontScale, options } of LOOKS) {
       await page
         .getByRole('listitem')
         .nth(fontScale > 1 ? 0 : 3)
-        .scrollIntoViewIfNeeded(PATIENT);
+        .scrollIntoViewIfNeeded(LONG_TIMEOUT);
       await inspect('proposed');
 
       await app.option('Step-by-step').click();

@@ -1,6 +1,6 @@
 /** The Notebook: reading, playing and rewriting lines, and the versions that this makes. */
 import AxeBuilder from '@axe-core/playwright';
-import { PATIENT, type App } from './support/app';
+import { LONG_TIMEOUT, type App } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { POEM } from './support/poems';
@@ -26,7 +26,7 @@ const lineOf = (app: App, number: number) =>
 
 async function save(app: App) {
   await app.press('Save');
-  await expect(app.heading('Notebook')).toBeVisible(PATIENT);
+  await expect(app.heading('Notebook')).toBeVisible(LONG_TIMEOUT);
 }
 
 test('acceptance 8: “An idea” on line 2 changes only line 2', async ({
@@ -105,7 +105,7 @@ test('a line is played, rewritten, respelled and saved, and nothing typed is los
     await app.press('Keep editing');
     const mend = await failCalls(page, /engine\.mix/, 'The disk is full');
     await app.press('Save');
-    await expect(app.alert()).toContainText('The disk is full', PATIENT);
+    await expect(app.alert()).toContainText('The disk is full', LONG_TIMEOUT);
     mend();
     await save(app);
     await expect(lineOf(app, 6).getByTestId('sung-syllable')).toBeInViewport();
@@ -125,7 +125,9 @@ test('a line is played, rewritten, respelled and saved, and nothing typed is los
     await app.press('Back');
     await app.press(/Being made/);
     await release();
-    await expect(app.button('Version: V3 · New line 6')).toBeVisible(PATIENT);
+    await expect(app.button('Version: V3 · New line 6')).toBeVisible(
+      LONG_TIMEOUT,
+    );
   });
 });
 

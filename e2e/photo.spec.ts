@@ -8,7 +8,7 @@ import {
   poemUnderALamp,
   PRINTED_POEM,
 } from '../test/scenes';
-import { PATIENT } from './support/app';
+import { LONG_TIMEOUT } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   chosenMood,
@@ -40,7 +40,7 @@ test('a dog on a beach becomes a bright song about it, with the dog on the cover
   const subject = await app.field('Subject').inputValue();
   const asked = page.waitForRequest(
     request => !!request.postData()?.includes(subject),
-    PATIENT,
+    LONG_TIMEOUT,
   );
   await goOnToLyrics(app, 20);
   await asked;
@@ -63,7 +63,7 @@ test('a poem askew under a lamp is sung word for word, under its heading', async
 }) => {
   const { title, verse } = PRINTED_POEM;
   await startFromPhoto(app, await poemUnderALamp());
-  await expect(app.option('Words, 6 lines')).toBeChecked(PATIENT);
+  await expect(app.option('Words, 6 lines')).toBeChecked(LONG_TIMEOUT);
   await expect(app.field('Title')).toHaveValue(title);
   await expect(app.button('Language: English')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: title })).not.toBeChecked();
@@ -71,7 +71,7 @@ test('a poem askew under a lamp is sung word for word, under its heading', async
   await goOnToLyrics(app, 40);
   await expect(app.button(/^Section \d: /)).toHaveText(
     ['Chorus', 'Verse', 'Chorus'],
-    PATIENT,
+    LONG_TIMEOUT,
   );
   await app.press('Sing it');
   await app.expectPlaying();
@@ -131,12 +131,12 @@ test.describe('with no language model', () => {
 
   test('the words on a photo are still sung', async ({ app }) => {
     await startFromPhoto(app, await poemUnderALamp());
-    await expect(ticked(app)).toHaveCount(6, PATIENT);
+    await expect(ticked(app)).toHaveCount(6, LONG_TIMEOUT);
     for (let line = 0; line < 4; line++) {
       await ticked(app).last().click();
     }
     await goOnToLyrics(app, 15);
-    await app.button('Sing it').click(PATIENT);
+    await app.button('Sing it').click(LONG_TIMEOUT);
     await app.expectPlaying();
     const sung = await app
       .lyrics()

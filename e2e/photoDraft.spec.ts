@@ -1,6 +1,6 @@
 /** Getting a photo, editing what was read, and the safety of both. */
 import { dogOnABeach, poemUnderALamp } from '../test/scenes';
-import { PATIENT } from './support/app';
+import { LONG_TIMEOUT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import {
@@ -115,7 +115,7 @@ test('the photo and its fixed lines outlive a restart and a cancelled job', asyn
   await release();
   await expect(app.field('Words of section 1')).toHaveValue(
     /^Sand on your paws/,
-    PATIENT,
+    LONG_TIMEOUT,
   );
   expect(picturesIn(home, 'sources')).toEqual([]);
   expect(picturesIn(home, 'draft-photo')).toHaveLength(1);

@@ -1,7 +1,7 @@
 /** The lock screen and quick capture, as far as the native boundary: dev/preview/page/surfaces.ts stands beyond it. */
 import type { Page } from '@playwright/test';
 import { seedLibrary } from '../test/seedLibrary';
-import { App, PATIENT } from './support/app';
+import { App, LONG_TIMEOUT } from './support/app';
 import { failCalls, holdCalls } from './support/calls';
 import { expect, test } from './support/fixtures';
 import { inspector, LOOKS } from './support/looks';
@@ -124,7 +124,7 @@ test('progress shows outside the app, and the screen stays on only while the job
   await app.create(COUPLET, 'Proposal');
   await app.field('Title').fill('Kettle');
   await app.press('Generate');
-  await expect(page).toHaveTitle(/^\d+% · Kettle · /, PATIENT);
+  await expect(page).toHaveTitle(/^\d+% · Kettle · /, LONG_TIMEOUT);
   await expect.poll(wakeLocks).toBe(1);
 
   await app.setVisibility('hidden');

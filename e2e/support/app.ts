@@ -1,8 +1,8 @@
 /** The app as a screen reader meets it: every control is found by its role and label. */
 import { expect, type Page } from '@playwright/test';
 
-/** Time enough for a song or a real model's lyrics, on a slow and busy machine. */
-export const PATIENT = { timeout: 200_000 };
+/** Timeout options for steps that wait on rendering or recognition under CPU load. */
+export const LONG_TIMEOUT = { timeout: 200_000 };
 
 const STEPS = ['Source', 'Format', 'Music', 'Lyrics', 'Proposal'] as const;
 type Step = (typeof STEPS)[number];
@@ -44,16 +44,18 @@ export class App {
       step <= STEPS.indexOf(to);
       step++
     ) {
-      await this.button('Next').click(PATIENT);
+      await this.button('Next').click(LONG_TIMEOUT);
       await expect(this.heading(`Step ${step + 1} of 5`)).toBeVisible();
     }
   }
 
   async expectPlaying() {
     // A job that fails should show its message in the report, and not run out the clock.
-    await expect(this.button('Pause').or(this.alert())).toBeVisible(PATIENT);
+    await expect(this.button('Pause').or(this.alert())).toBeVisible(
+      LONG_TIMEOUT,
+    );
     await expect(this.alert()).toHaveText([]);
-    await expect(this.button('Pause')).toBeVisible(PATIENT);
+    await expect(this.button('Pause')).toBeVisible(LONG_TIMEOUT);
     await expect.poll(this.seconds).toBeGreaterThan(await this.seconds());
   }
 

@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { PATIENT, type App } from './app';
+import { LONG_TIMEOUT, type App } from './app';
 
 export async function pickPhoto(app: App, buffer: Buffer) {
   const choosing = app.page.waitForEvent('filechooser');
@@ -20,7 +20,7 @@ export async function startFromPhoto(app: App, buffer: Buffer) {
 }
 
 export async function untilRead(app: App) {
-  await expect(app.page.getByRole('progressbar')).toHaveCount(0, PATIENT);
+  await expect(app.page.getByRole('progressbar')).toHaveCount(0, LONG_TIMEOUT);
 }
 
 /** From the Photo screen to the Lyrics step, asking for a song that is quick to make. */
