@@ -1,22 +1,15 @@
-/** The free-space check that comes before generation. */
+/** The free-space check that precedes generation. */
 import type { Files } from '../platform/files';
-import { Problem } from '../problem';
+import { requireSpace } from '../storage/space';
 
-const MEGABYTE = 1_000_000;
-/** Clips and the finished audio together. */
-const BYTES_PER_SONG_SECOND = MEGABYTE;
-const SPARE_BYTES = 20 * MEGABYTE;
+/** The checkpoint's clips and the output audio together. */
+const BYTES_PER_SONG_SECOND = 1e6;
+const RESERVED_BYTES = 20e6;
 
-export async function requireSpaceForSong(
+export function requireSpaceForSong(
   files: Files,
   durationSec: number,
 ): Promise<void> {
-  const needed = durationSec * BYTES_PER_SONG_SECOND + SPARE_BYTES;
-  const free = await files.freeBytes();
-  if (free < needed) {
-    throw new Problem('generation.noSpace', {
-      needed: Math.ceil(needed / MEGABYTE),
-      free: Math.floor(free / MEGABYTE),
-    });
-  }
+  const requiredBytes = durationSec * BYTES_PER_SONG_SECOND + RESERVED_BYTES;
+  return requireSpace(files, requiredBytes, 'generation.noSpace');
 }

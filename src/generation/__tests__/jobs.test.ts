@@ -175,7 +175,7 @@ test('too little space is refused with the amount needed, before anything is sto
 
   await expect(jobs.start(anOrder())).rejects.toMatchObject({
     key: 'generation.noSpace',
-    values: { needed: 44, free: 5 },
+    values: { needed: '44 MB', free: '5 MB' },
   });
   expect(jobs.store.getState().jobs).toEqual({});
 });

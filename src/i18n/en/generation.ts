@@ -1,6 +1,6 @@
 export const generation = {
   noSpace:
-    'This song needs {{needed}} MB of free space, and {{free}} MB is left. Free some space and try again.',
+    'This song needs {{needed}} of free space, and {{free}} is left. Free some space and try again.',
   newerLibrary:
     'This library was saved by a newer Linnet. Update the app to open it.',
   notSongJson: '{{file}} is damaged, or was not made by Linnet ({{cause}}).',
