@@ -27,6 +27,8 @@ await build({
   outfile: 'dist/linnet.js',
   bundle: true,
   packages: 'external',
+  // The dictionaries are 12 MB of JSON, so each command loads only those that it uses.
+  external: ['./assets/*'],
   platform: 'node',
   target: 'node20',
 });
