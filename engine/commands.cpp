@@ -107,11 +107,13 @@ std::string runEmbed(const Json& request) {
 }
 
 std::string runUnpack(const Json& request) {
-  return packs::unpack(request["pack"], folder(request, "home"), outputOf(request));
+  // A cached bank would go on reading the files of the pack that this one replaces.
+  band::Bank::release();
+  return packs::extractPack(request["pack"], folder(request, "home"), outputOf(request));
 }
 
 std::string runInstalledPacks(const Json& request) {
-  return packs::installed(folder(request, "packs"));
+  return packs::listInstalledPacks(folder(request, "packs"));
 }
 
 }  // namespace

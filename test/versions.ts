@@ -1,5 +1,6 @@
 /** Versions of real Scores, and what must be true of a Score however many it has been through. */
 import { Chord } from 'tonal';
+import { describeError } from '../src/i18n';
 import { runAtOnce } from '../src/music/composer/runAtOnce';
 import { english } from '../src/music/lyrics/english/english';
 import { withVoice } from '../src/music/score/instrumental';
@@ -10,6 +11,16 @@ import { linesOf } from '../src/music/versions/lineEdit';
 
 export const changed = (score, change) =>
   runAtOnce(applyChange(score, change, english));
+
+/** The message with which `change` is rejected, or undefined if it succeeds. */
+export function getChangeError(score, change) {
+  try {
+    changed(score, change);
+    return undefined;
+  } catch (error) {
+    return describeError(error);
+  }
+}
 
 export const notesOf = score =>
   linesOf(withVoice(score)).flatMap(line => line.notes);

@@ -18,7 +18,7 @@ import { suggestIdea, type IdeaRequest } from '../../src/writing/idea';
 import { openLanguageModel } from '../languageModel/languageModel';
 import { wholeNumber } from './options';
 import { openParent } from './parentFolder';
-import { openSongFolder } from './songFolder';
+import { openSongDirectory } from './songDirectory';
 
 type Options = {
   line: number;
@@ -61,8 +61,8 @@ async function edit(from: string, options: Options): Promise<void> {
   if (options.text === undefined && !idea && soundsLike.length === 0) {
     throw new Problem('notebook.cli.noChange');
   }
-  const folder = openSongFolder(options.out);
-  const parent = await openParent(from, folder.home, []);
+  const output = openSongDirectory(options.out);
+  const parent = await openParent(from, output.workingDirectory, []);
   const { score, about } = parent;
   const line = options.line - 1;
   const text = idea
@@ -71,7 +71,7 @@ async function edit(from: string, options: Options): Promise<void> {
   const change: LineEdit = { kind: 'lineEdit', line, text, soundsLike };
 
   await checkRespellings(score, change);
-  await folder.makeVersion(parent, change, options.stems);
+  await output.makeVersion(parent, change, options.stems);
   if (idea) {
     console.error(i18n.t('notebook.cli.idea', { number: options.line, text }));
   }

@@ -16,7 +16,7 @@ import { choice, readLyrics, wholeNumber } from './options';
 import { writeOrder, type Choices } from './order';
 import { readPhotoFile } from './readPhoto';
 import { readCoverTune, readTuneFile } from './readTune';
-import { openSongFolder } from './songFolder';
+import { openSongDirectory } from './songDirectory';
 
 type Options = Choices & {
   text?: string;
@@ -58,13 +58,13 @@ async function make(options: Options): Promise<void> {
   const lyrics =
     options.lyrics === undefined ? undefined : await readLyrics(options.lyrics);
   const tune = await tuneOf(options);
-  const folder = openSongFolder(options.out);
+  const output = openSongDirectory(options.out);
   const reading =
     options.photo === undefined
       ? undefined
       : await readPhotoFile(
           options.photo,
-          folder.home,
+          output.workingDirectory,
           'photo.jpg',
           options.language,
         );
@@ -72,9 +72,9 @@ async function make(options: Options): Promise<void> {
     { text, lyrics, reading, tune },
     options,
   );
-  await checkOrder(folder.studio, order);
+  await checkOrder(output.studio, order);
   warnings.forEach(warning => console.error(warning));
-  await folder.make(order, options.stems);
+  await output.makeSong(order, options.stems);
 }
 
 export function addMake(program: Command): void {

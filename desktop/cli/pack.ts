@@ -1,20 +1,21 @@
 /** `linnet pack` */
 import fs from 'node:fs';
+import path from 'node:path';
 import { Argument, type Command } from 'commander';
 import { i18n } from '../../src/i18n';
 import { en } from '../../src/i18n/en';
 import { PACK_IDS, type PackId } from '../../src/packs/manifest';
 import { openPacks, type PackFile, type Packs } from '../../src/packs/packs';
-import { sizeInWords } from '../../src/packs/sizes';
 import { packName } from '../../src/packs/using';
 import { Problem } from '../../src/problem';
+import { sizeInWords } from '../../src/storage/space';
 import { openDownloads } from '../downloads';
 import { openEngine } from '../engine';
 import { openFiles } from '../files';
 import { LIBRARY_HOME } from '../folders';
 import { printJson } from './print';
 
-const PRINTED_STEP_PERCENT = 10;
+const PROGRESS_STEP_PERCENT = 10;
 
 function openLibraryPacks(): Promise<Packs> {
   return openPacks({
@@ -24,7 +25,7 @@ function openLibraryPacks(): Promise<Packs> {
   });
 }
 
-function packFileAt(file: string): PackFile {
+function openPackFile(file: string): PackFile {
   try {
     fs.accessSync(file, fs.constants.R_OK);
   } catch (error) {
@@ -40,88 +41,93 @@ function packFileAt(file: string): PackFile {
   return {
     name: file,
     sizeBytes: stats.size,
-    keep: to => fs.promises.copyFile(file, `${LIBRARY_HOME}/${to}`),
+    keep: destination =>
+      fs.promises.copyFile(file, path.join(LIBRARY_HOME, destination)),
   };
 }
 
+function roundDownToStep(progress: number): number {
+  const stepCount = Math.floor((100 * progress) / PROGRESS_STEP_PERCENT);
+  return stepCount * PROGRESS_STEP_PERCENT;
+}
+
 function printProgress({ store }: Packs, id: PackId): void {
-  const stepOf = (progress: number): number =>
-    Math.floor((100 * progress) / PRINTED_STEP_PERCENT) * PRINTED_STEP_PERCENT;
-  store.subscribe(({ [id]: now }, { [id]: before }) => {
-    const percent = stepOf(now.progress);
-    if (percent > stepOf(before.progress)) {
-      const size = sizeInWords(now.sizeBytes);
+  store.subscribe((current, previous) => {
+    const percent = roundDownToStep(current[id].progress);
+    if (percent > roundDownToStep(previous[id].progress)) {
+      const size = sizeInWords(current[id].sizeBytes);
       console.error(i18n.t('packs.status.downloading', { percent, size }));
     }
   });
 }
 
-function report(
+/** Throws the pack's error if its last operation failed. */
+function reportResult(
   { store }: Packs,
   id: PackId,
-  done: 'installed' | 'removed',
+  outcome: 'installed' | 'removed',
 ): void {
   const { error, sizeBytes } = store.getState()[id];
   if (error) {
     throw error;
   }
   const size = sizeInWords(sizeBytes);
-  console.error(i18n.t(`packs.cli.${done}`, { name: packName(id), size }));
+  console.error(i18n.t(`packs.cli.${outcome}`, { name: packName(id), size }));
 }
 
 export async function installPack(id: PackId, file?: string): Promise<void> {
   const packs = await openLibraryPacks();
   if (file !== undefined) {
-    await packs.install(id, packFileAt(file));
+    await packs.installFromFile(id, openPackFile(file));
   } else if (packs.canDownload) {
     printProgress(packs, id);
-    await packs.download(id);
+    await packs.downloadPack(id);
   } else if (packs.store.getState()[id].state !== 'installed') {
     throw new Problem('packs.cli.noLocation', { id });
   }
-  report(packs, id, 'installed');
+  reportResult(packs, id, 'installed');
 }
 
-async function remove(id: PackId): Promise<void> {
+async function removePack(id: PackId): Promise<void> {
   const packs = await openLibraryPacks();
-  await packs.remove(id);
-  report(packs, id, 'removed');
+  await packs.removePack(id);
+  reportResult(packs, id, 'removed');
 }
 
-async function list(): Promise<void> {
-  const packs = Object.values((await openLibraryPacks()).store.getState());
+async function listPacks(): Promise<void> {
+  const { store } = await openLibraryPacks();
+  const packs = Object.values(store.getState());
   printJson(
     packs.map(({ id, state, sizeBytes }) => ({ id, state, sizeBytes })),
   );
 }
 
-export function addPack(program: Command): void {
-  // Where the app sends people to Settings for a pack, every command sends them here.
-  i18n.addResourceBundle(
-    'en',
-    'translation',
-    { packs: en.packs.cli.advice },
-    true,
-    true,
-  );
+/** For every command, replaces the messages that refer to Settings with ones that refer to `linnet pack`. */
+function overridePackMessages(): void {
+  for (const [key, message] of Object.entries(en.packs.cli.advice)) {
+    i18n.addResource('en', 'translation', `packs.${key}`, message);
+  }
+}
 
-  const id = new Argument('<id>', 'the pack').choices(PACK_IDS);
-  const pack = program
+export function addPack(program: Command): void {
+  overridePackMessages();
+  const idArgument = new Argument('<id>', 'the pack').choices(PACK_IDS);
+  const packCommand = program
     .command('pack')
     .description('install, remove or list the Quality and covers packs');
-  pack
+  packCommand
     .command('install')
     .description('install a pack from a file, or else from the pack location')
-    .addArgument(id)
+    .addArgument(idArgument)
     .argument('[file]', 'a .linnetpack file')
     .action(installPack);
-  pack
+  packCommand
     .command('remove')
     .description('remove a pack')
-    .addArgument(id)
-    .action(remove);
-  pack
+    .addArgument(idArgument)
+    .action(removePack);
+  packCommand
     .command('list')
     .description("print each pack's state and size")
-    .action(list);
+    .action(listPacks);
 }

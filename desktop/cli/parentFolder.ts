@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { Makings } from '../../src/exports/songJson';
 import type { Parent } from '../../src/generation/makeVersion';
 import { Problem } from '../../src/problem';
-import { stemsIn } from './songFolder';
+import { getStemPaths } from './songDirectory';
 
 /** The engine reads only inside its home, so the folder is linked there under this name. */
 const LINK = 'parent';
@@ -34,12 +34,12 @@ export async function openParent(
     );
   }
   fs.symlinkSync(path.resolve(folder), path.join(home, LINK));
-  const hasStems = Object.values(stemsIn(folder)).every(fs.existsSync);
+  const hasStems = Object.values(getStemPaths(folder)).every(fs.existsSync);
   return {
     ...makings,
     audioPath: `${LINK}/song.flac`,
     audioCodec: 'flac',
     coverPath: `${LINK}/cover.jpg`,
-    stems: hasStems ? stemsIn(LINK) : undefined,
+    stems: hasStems ? getStemPaths(LINK) : undefined,
   };
 }

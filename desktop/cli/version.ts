@@ -7,7 +7,7 @@ import type { Change } from '../../src/music/versions/change';
 import { Problem } from '../../src/problem';
 import { choice, readLyrics, wholeNumber } from './options';
 import { openParent } from './parentFolder';
-import { openSongFolder } from './songFolder';
+import { openSongDirectory } from './songDirectory';
 
 const KINDS = [
   'take',
@@ -93,11 +93,14 @@ async function changeFor(options: Options): Promise<Change> {
   }
 }
 
-async function version(from: string, options: Options): Promise<void> {
+async function makeVersion(
+  parentDirectory: string,
+  options: Options,
+): Promise<void> {
   const change = await changeFor(options);
-  const folder = openSongFolder(options.out);
-  const parent = await openParent(from, folder.home, []);
-  await folder.makeVersion(parent, change, options.stems);
+  const output = openSongDirectory(options.out);
+  const parent = await openParent(parentDirectory, output.workingDirectory, []);
+  await output.makeVersion(parent, change, options.stems);
 }
 
 export function addVersion(program: Command): void {
@@ -136,5 +139,5 @@ export function addVersion(program: Command): void {
     .option('--seed <n>', 'the same seed gives the same version', wholeNumber)
     .option('--stems', 'also write vocals.flac, band.flac and lead.flac', false)
     .requiredOption('--out <folder>', 'where the new version goes')
-    .action(version);
+    .action(makeVersion);
 }

@@ -14,7 +14,10 @@ import type { Database } from '../../src/platform/database';
 import type { Images, Picture } from '../../src/platform/images';
 import { localBilling } from '../standIns/billing';
 import { BEHAVIOURS, scriptedLanguageModel } from '../standIns/languageModel';
-import { CONDITIONS, standInDownloads } from '../standIns/packLocation';
+import {
+  PACK_LOCATION_MODES,
+  createStandInDownloads,
+} from '../standIns/packLocation';
 import { FINDINGS, fixedRecognition } from '../standIns/recognition';
 import { openPickedFiles } from './pickedFiles';
 import { openRecordings } from './recordings';
@@ -60,7 +63,7 @@ export function openAdapters(
 ): Record<string, object> {
   const behaviour = standInNamedBy('LINNET_LANGUAGE_MODEL', BEHAVIOURS);
   const findings = standInNamedBy('LINNET_RECOGNITION', FINDINGS);
-  const location = standInNamedBy('LINNET_PACK_LOCATION', CONDITIONS);
+  const location = standInNamedBy('LINNET_PACK_LOCATION', PACK_LOCATION_MODES);
   return {
     ...(standInNamedBy('LINNET_BILLING', ['local']) && {
       billing: localBilling(openFiles(home)),
@@ -68,7 +71,7 @@ export function openAdapters(
     database: withoutAttach(openDatabase(home)),
     documents: openPickedFiles(home),
     downloads: location
-      ? standInDownloads(home, location)
+      ? createStandInDownloads(home, location)
       : openDownloads(home),
     engine: openEngine(home),
     files: openFiles(home),

@@ -1,10 +1,10 @@
-/** The real downloader on a location of our own. Its packs work, but its Quality pack has the built-in instruments. */
+/** The real download adapter on a loopback server. Both packs work, but the Quality pack holds the built-in instruments. */
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { openDownloads } from '../../desktop/downloads';
-import { ROOT } from '../../desktop/folders';
 import { makeScratchFolder } from '../../desktop/scratch';
+import { fillCoversPack } from '../../models/covers/fill';
 import { writePack } from '../../models/packs/writePack';
 import {
   packFileName,
@@ -15,37 +15,39 @@ import type { Downloads } from '../../src/platform/downloads';
 import { fillSmallQualityPack } from '../../test/qualityPack';
 import { servePacks, SERVINGS, type Serving } from './packServer';
 
-export const CONDITIONS = [...SERVINGS, 'offline'] as const;
+export const PACK_LOCATION_MODES = [...SERVINGS, 'offline'] as const;
 
-async function startLocation(
-  home: string,
-  serving: Serving,
-): Promise<Downloads> {
-  const served = makeScratchFolder(os.tmpdir());
-  const pack = (id: PackId, folder: string): Promise<Listing> =>
-    writePack(id, folder, path.join(served, packFileName(id)));
-  const quality = path.join(served, 'quality');
-  fillSmallQualityPack(quality);
+async function buildPack(
+  id: PackId,
+  fillDirectory: (directory: string) => void | Promise<void>,
+  outputDirectory: string,
+): Promise<Listing> {
+  const contentDirectory = path.join(outputDirectory, id);
+  await fillDirectory(contentDirectory);
+  const packPath = path.join(outputDirectory, packFileName(id));
+  const listing = await writePack(id, contentDirectory, packPath);
+  fs.rmSync(contentDirectory, { recursive: true });
+  return listing;
+}
+
+async function startLocation(home: string, mode: Serving): Promise<Downloads> {
+  const serverRoot = makeScratchFolder(os.tmpdir());
   const manifest = {
-    quality: await pack('quality', quality),
-    covers: await pack('covers', path.join(ROOT, 'models', 'covers', 'pack')),
+    quality: await buildPack('quality', fillSmallQualityPack, serverRoot),
+    covers: await buildPack('covers', fillCoversPack, serverRoot),
   };
-  fs.rmSync(quality, { recursive: true });
-  const { location } = await servePacks(served, serving);
+  const { location } = await servePacks(serverRoot, mode);
   return openDownloads(home, location, manifest);
 }
 
-export function standInDownloads(
+export function createStandInDownloads(
   home: string,
-  condition: (typeof CONDITIONS)[number],
+  mode: (typeof PACK_LOCATION_MODES)[number],
 ): Downloads {
-  const started = startLocation(
-    home,
-    condition === 'offline' ? 'refusing' : condition,
-  );
+  const downloads = startLocation(home, mode === 'offline' ? 'refusing' : mode);
   return {
-    manifest: async () => (await started).manifest(),
-    isOnline: async () => condition !== 'offline',
-    fetch: async (...request) => (await started).fetch(...request),
+    manifest: async () => (await downloads).manifest(),
+    isOnline: async () => mode !== 'offline',
+    fetch: async (...request) => (await downloads).fetch(...request),
   };
 }

@@ -15,155 +15,189 @@ namespace {
 namespace fs = std::filesystem;
 
 constexpr std::string_view kSignature = "Linnet pack 1\n";
-constexpr size_t kBlockBytes = 1 << 20;
-constexpr size_t kLongestLine = 250;
-constexpr size_t kMostFiles = 4096;
+constexpr size_t kBufferBytes = 1 << 20;
+constexpr size_t kMaxLineLength = 200;
+constexpr size_t kMaxEntryCount = 4096;
 
-/** Thrown with the verdict on a pack that is not whole. */
-struct Refusal {
-  std::string verdict = "damaged";
+/** Thrown when validation fails. `status` is the PackStatus to report. */
+struct InvalidPack {
+  std::string status = "damaged";
 };
 
-/** Several files read as one, and hashed on the way. */
-class Reader {
+/** Reads several files as one stream, and hashes every byte that it returns. */
+class PackReader {
  public:
-  Reader(const Json& parts, const fs::path& home) {
+  PackReader(const Json& parts, const fs::path& home) {
     for (const Json& part : parts.items()) {
-      paths_.push_back(pathInside(home, part.string()));
-      left_ += InputFile(paths_.back()).size();
+      partPaths_.push_back(pathInside(home, part.string()));
+      remainingBytes_ += InputFile(partPaths_.back()).size();
     }
   }
 
-  uint64_t left() const { return left_; }
-  std::string digest() const { return hash_.digest(); }
+  uint64_t getRemainingBytes() const { return remainingBytes_; }
+  std::string getDigest() const { return hash_.digest(); }
 
-  void read(std::span<std::byte> into) {
-    if (into.size() > left_) throw Refusal();
-    left_ -= into.size();
-    while (!into.empty()) {
-      if (offset_ == size_) {
-        size_ = part_.emplace(paths_.at(opened_++)).size();
-        offset_ = 0;
+  void readBytes(std::span<std::byte> buffer) {
+    if (buffer.size() > remainingBytes_) throw InvalidPack();
+    remainingBytes_ -= buffer.size();
+    while (!buffer.empty()) {
+      if (partOffset_ == partSize_) {
+        partSize_ = part_.emplace(partPaths_.at(nextPartIndex_++)).size();
+        partOffset_ = 0;
       }
-      const auto stretch = into.first(std::min<uint64_t>(into.size(), size_ - offset_));
-      part_->read(offset_, stretch);
-      hash_.add(stretch);
-      offset_ += stretch.size();
-      into = into.subspan(stretch.size());
+      const auto chunk = buffer.first(std::min<uint64_t>(buffer.size(), partSize_ - partOffset_));
+      part_->read(partOffset_, chunk);
+      hash_.add(chunk);
+      partOffset_ += chunk.size();
+      buffer = buffer.subspan(chunk.size());
     }
   }
 
-  std::string text(size_t length) {
-    std::string letters(length, '\0');
-    read(std::as_writable_bytes(std::span(letters)));
-    return letters;
+  std::string readString(size_t length) {
+    std::string text(length, '\0');
+    readBytes(std::as_writable_bytes(std::span(text)));
+    return text;
   }
 
-  std::string line() {
-    std::string letters;
-    for (std::string letter; (letter = text(1)) != "\n"; letters += letter) {
-      if (letters.size() == kLongestLine) throw Refusal();
+  std::string readLine() {
+    std::string line;
+    for (std::string character = readString(1); character != "\n"; character = readString(1)) {
+      if (line.size() == kMaxLineLength) throw InvalidPack();
+      line += character;
     }
-    return letters;
+    return line;
   }
 
  private:
-  std::vector<fs::path> paths_;
+  std::vector<fs::path> partPaths_;
+  size_t nextPartIndex_ = 0;
   std::optional<InputFile> part_;
-  size_t opened_ = 0;
-  uint64_t left_ = 0, offset_ = 0, size_ = 0;
+  uint64_t partOffset_ = 0;
+  uint64_t partSize_ = 0;
+  uint64_t remainingBytes_ = 0;
   Sha256 hash_;
 };
 
 struct Entry {
   fs::path path;
-  uint64_t bytes = 0;
+  uint64_t sizeBytes = 0;
 };
 
-/** A name that is safe in a path and in JSON. */
-bool isPlain(const fs::path& name) {
-  const std::string letters = name.string();
-  return !letters.empty() && letters[0] != '.' &&
-         std::all_of(letters.begin(), letters.end(), [](unsigned char letter) {
-           return letter >= ' ' && letter <= '~' && letter != '/' && letter != '\\' &&
-                  letter != '"';
-         });
+bool isSafeCharacter(unsigned char character) {
+  const bool isPrintableAscii = character >= ' ' && character <= '~';
+  return isPrintableAscii && character != '/' && character != '\\' && character != '"';
 }
 
-/** A line such as "1024 voices/alto.safetensors". */
-Entry readEntry(const std::string& line) {
+/** True if `component` stays inside its parent directory and needs no escaping in JSON. */
+bool isSafeComponent(const fs::path& component) {
+  const std::string name = component.string();
+  return !name.empty() && name[0] != '.' && std::all_of(name.begin(), name.end(), isSafeCharacter);
+}
+
+/** Parses an index line such as "1024 instruments/kit-0.json". */
+Entry parseEntry(const std::string& line) {
   Entry entry;
-  const auto [space, error] = std::from_chars(line.data(), line.data() + line.size(), entry.bytes);
-  if (error != std::errc() || *space != ' ') throw Refusal();
-  entry.path = line.substr(space + 1 - line.data());
-  if (entry.path.empty() || !std::all_of(entry.path.begin(), entry.path.end(), isPlain)) {
-    throw Refusal();
+  const auto [separator, error] =
+      std::from_chars(line.data(), line.data() + line.size(), entry.sizeBytes);
+  if (error != std::errc() || *separator != ' ') throw InvalidPack();
+  entry.path = line.substr(separator + 1 - line.data());
+  if (entry.path.empty() || !std::all_of(entry.path.begin(), entry.path.end(), isSafeComponent)) {
+    throw InvalidPack();
   }
   return entry;
 }
 
-/** Refuses, before anything is written, a list that does not account for the rest of the file. */
-std::vector<Entry> readEntries(Reader& reader) {
-  std::vector<Entry> entries;
+/** True if two entries have the same path, or if one entry's path is a directory of another's. */
+bool hasPathConflict(const std::vector<Entry>& entries) {
   std::set<fs::path> paths;
-  uint64_t bytes = Sha256::kDigits;
-  for (std::string line; !(line = reader.line()).empty();) {
-    const Entry& entry = entries.emplace_back(readEntry(line));
-    const bool isNew = paths.insert(entry.path).second;
-    if (!isNew || entry.bytes > reader.left() || entries.size() > kMostFiles) throw Refusal();
-    bytes += entry.bytes;
-  }
   for (const Entry& entry : entries) {
-    for (fs::path above = entry.path.parent_path(); !above.empty(); above = above.parent_path()) {
-      if (paths.count(above)) throw Refusal();
+    if (!paths.insert(entry.path).second) return true;
+  }
+  for (const fs::path& path : paths) {
+    for (fs::path parent = path.parent_path(); !parent.empty(); parent = parent.parent_path()) {
+      if (paths.contains(parent)) return true;
     }
   }
-  if (entries.empty() || bytes != reader.left()) throw Refusal();
+  return false;
+}
+
+/** Throws unless the entries' sizes and the trailing digest add up to the rest of the stream. */
+std::vector<Entry> readIndex(PackReader& reader) {
+  std::vector<Entry> entries;
+  uint64_t expectedBytes = Sha256::kDigits;
+  for (std::string line = reader.readLine(); !line.empty(); line = reader.readLine()) {
+    const Entry entry = parseEntry(line);
+    if (entry.sizeBytes > reader.getRemainingBytes() || entries.size() == kMaxEntryCount) {
+      throw InvalidPack();
+    }
+    entries.push_back(entry);
+    expectedBytes += entry.sizeBytes;
+  }
+  if (entries.empty() || hasPathConflict(entries) || expectedBytes != reader.getRemainingBytes()) {
+    throw InvalidPack();
+  }
   return entries;
 }
 
-void extract(Reader& reader, const Entry& entry, const fs::path& folder) {
-  OutputFile file(folder / entry.path);
-  std::vector<std::byte> block;
-  while (file.size() < entry.bytes) {
-    block.resize(std::min<uint64_t>(kBlockBytes, entry.bytes - file.size()));
-    reader.read(block);
-    file.append(block);
+void extractEntry(PackReader& reader, const Entry& entry, const fs::path& outputDirectory) {
+  OutputFile file(outputDirectory / entry.path);
+  std::vector<std::byte> buffer;
+  while (file.size() < entry.sizeBytes) {
+    buffer.resize(std::min<uint64_t>(kBufferBytes, entry.sizeBytes - file.size()));
+    reader.readBytes(buffer);
+    file.append(buffer);
   }
   file.sync();
   file.commit();
 }
 
-}  // namespace
-
-std::string unpack(const Json& pack, const fs::path& home, const fs::path& folder) {
-  Reader reader(pack["parts"], home);
-  try {
-    if (reader.left() < kSignature.size() || reader.text(kSignature.size()) != kSignature) {
-      throw Refusal{"notPack"};
-    }
-    if (reader.line() != pack["id"].string()) throw Refusal{"otherPack"};
-    for (const Entry& entry : readEntries(reader)) extract(reader, entry, folder);
-    const std::string contents = reader.digest();
-    if (reader.text(Sha256::kDigits) != contents) throw Refusal();
-    if (pack.has("sha256") && reader.digest() != pack["sha256"].string()) throw Refusal();
-    return R"("whole")";
-  } catch (const Refusal& refusal) {
-    return '"' + refusal.verdict + '"';
+/** On a desktop, a second process can clear `outputDirectory` while this one is extracting. */
+void requireExtractedFiles(const std::vector<Entry>& entries, const fs::path& outputDirectory) {
+  for (const Entry& entry : entries) {
+    const InputFile file(outputDirectory / entry.path);
+    if (file.size() != entry.sizeBytes) file.damaged();
   }
 }
 
-std::string installed(const fs::path& packs) {
-  std::string members;
-  if (!fs::is_directory(packs)) return "{}";
-  for (const fs::directory_entry& pack : fs::directory_iterator(packs)) {
-    const fs::path id = pack.path().filename();
-    if (!pack.is_directory() || !isPlain(id)) continue;
-    uint64_t bytes = 0;
-    for (const fs::directory_entry& file : fs::recursive_directory_iterator(pack)) {
-      if (file.is_regular_file()) bytes += file.file_size();
+uint64_t sumFileSizes(const fs::path& directory) {
+  uint64_t totalBytes = 0;
+  for (const fs::directory_entry& entry : fs::recursive_directory_iterator(directory)) {
+    if (entry.is_regular_file()) totalBytes += entry.file_size();
+  }
+  return totalBytes;
+}
+
+}  // namespace
+
+std::string extractPack(const Json& pack, const fs::path& home, const fs::path& outputDirectory) {
+  PackReader reader(pack["parts"], home);
+  try {
+    if (reader.getRemainingBytes() < kSignature.size() ||
+        reader.readString(kSignature.size()) != kSignature) {
+      throw InvalidPack{"notPack"};
     }
-    members += (members.empty() ? "\"" : ",\"") + id.string() + "\":" + std::to_string(bytes);
+    if (reader.readLine() != pack["id"].string()) throw InvalidPack{"otherPack"};
+    const std::vector<Entry> entries = readIndex(reader);
+    for (const Entry& entry : entries) extractEntry(reader, entry, outputDirectory);
+
+    const std::string contentDigest = reader.getDigest();
+    if (reader.readString(Sha256::kDigits) != contentDigest) throw InvalidPack();
+    if (pack.has("sha256") && reader.getDigest() != pack["sha256"].string()) throw InvalidPack();
+    requireExtractedFiles(entries, outputDirectory);
+    return R"("valid")";
+  } catch (const InvalidPack& error) {
+    return '"' + error.status + '"';
+  }
+}
+
+std::string listInstalledPacks(const fs::path& packsDirectory) {
+  if (!fs::is_directory(packsDirectory)) return "{}";
+  std::string members;
+  for (const fs::directory_entry& pack : fs::directory_iterator(packsDirectory)) {
+    const fs::path id = pack.path().filename();
+    if (!pack.is_directory() || !isSafeComponent(id)) continue;
+    if (!members.empty()) members += ',';
+    members += '"' + id.string() + "\":" + std::to_string(sumFileSizes(pack.path()));
   }
   return "{" + members + "}";
 }

@@ -1,4 +1,4 @@
-// Checking and unpacking a pack, in flat memory whatever its size. docs/packs.md has the format.
+// Validates and extracts a pack in constant memory. docs/packs.md specifies the file format.
 #pragma once
 
 #include <filesystem>
@@ -9,13 +9,14 @@
 namespace linnet::packs {
 
 /**
- * Reads the `parts` of a PackParts of src/platform/engine.ts as one file, and writes its contents
- * into `folder`. Gives the Verdict, as JSON. Unless that is "whole", the folder must not be used.
+ * Reads the `parts` of `pack`, a PackParts of src/platform/engine.ts, as one stream and writes its
+ * entries to `outputDirectory`. Returns the PackStatus as JSON. Unless the status is "valid", the
+ * caller must discard `outputDirectory`.
  */
-std::string unpack(const Json& pack, const std::filesystem::path& home,
-                   const std::filesystem::path& folder);
+std::string extractPack(const Json& pack, const std::filesystem::path& home,
+                        const std::filesystem::path& outputDirectory);
 
-/** The size in bytes of each pack in the folder, as a JSON object. */
-std::string installed(const std::filesystem::path& packs);
+/** Returns a JSON object that maps each pack id in `packsDirectory` to its size in bytes. */
+std::string listInstalledPacks(const std::filesystem::path& packsDirectory);
 
 }  // namespace linnet::packs

@@ -4,8 +4,8 @@ import { withVoice } from '../music/score/instrumental';
 import type { Score } from '../music/score/score';
 import {
   applyChange,
-  qualityAfter,
-  windowOf,
+  getRenderWindow,
+  getVersionQuality,
   type Change,
 } from '../music/versions/change';
 import { runInSlices } from '../music/work';
@@ -19,7 +19,7 @@ import {
   type Recording,
   type Studio,
 } from './makeSong';
-import type { Watcher } from './progress';
+import { overallProgress, type Watcher } from './progress';
 import { render, type Rendering } from './render';
 
 /** The song that a version is made from. */
@@ -28,7 +28,7 @@ export type Parent = Pick<
   'score' | 'quality' | 'audioPath' | 'audioCodec' | 'coverPath'
 > & { gains: Gains; stems?: Mix['stems'] };
 
-type Descent = { parent: Parent; change: Change };
+type VersionRequest = { parent: Parent; change: Change };
 
 export async function rewriteScore(
   score: Score,
@@ -39,55 +39,86 @@ export async function rewriteScore(
   );
 }
 
-/** The engine's failures name the file at fault. */
-function isAboutParent(error: unknown, { audioPath, stems }: Parent): boolean {
-  return [audioPath, ...Object.values(stems ?? {})].some(path =>
-    String(error).includes(path),
-  );
+/** Engine errors contain the path of the file that caused them. */
+function isParentAudioError(
+  error: unknown,
+  { audioPath, stems }: Parent,
+): boolean {
+  const paths = [audioPath, ...Object.values(stems ?? {})];
+  return paths.some(path => String(error).includes(path));
 }
 
-/** What a version keeps is copied from its parent's audio. If that is compressed, missing or damaged, it is performed again. */
+/** Renders the parent's Score into `checkpoint`, unless a paused job already has, and returns the audio's path. */
+async function restoreParentAudio(
+  studio: Studio,
+  { score, quality, gains }: Parent,
+  checkpoint: string,
+  watcher: Watcher,
+): Promise<string> {
+  const audioPath = `${checkpoint}/parent.flac`;
+  const clipDirectory = `${checkpoint}/parent`;
+  if (!(await exists(studio.files, audioPath))) {
+    await render(
+      studio,
+      { score, quality, gains, audioPath, checkpoint: clipDirectory },
+      // The version's own render reports the later stages.
+      (stage, fraction) =>
+        watcher('composing', overallProgress(stage, fraction)),
+    );
+  }
+  await studio.files.remove(clipDirectory);
+  return audioPath;
+}
+
+/** Samples outside the change's window are copied from the parent's audio, which is restored first if it is lossy, missing or corrupt. */
 async function renderVersion(
   studio: Studio,
-  { parent, change }: Descent,
-  whole: Rendering,
+  { parent, change }: VersionRequest,
+  rendering: Rendering,
   watcher: Watcher,
 ): Promise<Master> {
-  const window = windowOf(whole.score, change);
+  const window = getRenderWindow(rendering.score, change);
   if (!window) {
-    return render(studio, whole, watcher);
+    return render(studio, rendering, watcher);
   }
-  const { gains, audioPath: song, stems } = parent;
+  const renderPatch = (song: string, stems?: Mix['stems']): Promise<Master> =>
+    render(
+      studio,
+      { ...rendering, gains: parent.gains, patch: { ...window, song, stems } },
+      watcher,
+    );
   if (parent.audioCodec === 'flac') {
-    const patch = { ...window, song, stems };
     try {
-      return await render(studio, { ...whole, gains, patch }, watcher);
+      return await renderPatch(parent.audioPath, parent.stems);
     } catch (error) {
-      if (!isAboutParent(error, parent)) {
+      if (!isParentAudioError(error, parent)) {
         throw error;
       }
     }
   }
-  return render(studio, { ...whole, gains }, watcher);
+  return renderPatch(
+    await restoreParentAudio(studio, parent, rendering.checkpoint, watcher),
+  );
 }
 
 export async function recordVersion(
   studio: Studio,
-  descent: Descent,
+  request: VersionRequest,
   score: Score,
-  to: Destination,
+  destination: Destination,
   watcher: Watcher,
 ): Promise<Recording> {
-  const { parent, change } = descent;
-  const quality = qualityAfter(parent.quality, change);
-  const { audioPath, coverPath } = await openDestination(studio, to);
+  const { parent, change } = request;
+  const quality = getVersionQuality(parent.quality, change);
+  const { audioPath, coverPath } = await openDestination(studio, destination);
+  // A resumed job has a cover already, and iOS does not copy onto an existing file.
   await studio.files.remove(coverPath);
   if (await exists(studio.files, parent.coverPath)) {
     await studio.files.copy(parent.coverPath, coverPath);
   } else {
     await drawCover(studio, withVoice(score), coverPath);
   }
-  const whole = { ...to, score, quality, audioPath };
-  const master = await renderVersion(studio, descent, whole, watcher);
+  const rendering = { ...destination, score, quality, audioPath };
+  const master = await renderVersion(studio, request, rendering, watcher);
   return { score, quality, master, audioPath, coverPath };
 }

@@ -2,7 +2,7 @@
 import { isInstrumental } from '../music/score/instrumental';
 import { keyName } from '../music/score/key';
 import type { Score } from '../music/score/score';
-import { qualityAfter } from '../music/versions/change';
+import { getVersionQuality } from '../music/versions/change';
 import type { Library } from '../storage/library';
 import { isVersion } from '../storage/orders';
 import type {
@@ -94,7 +94,10 @@ function version(
   const parent = { ...song, gains: song.master.gains };
   return {
     async check() {
-      await requireSounds(studio.engine, qualityAfter(parent.quality, change));
+      await requireSounds(
+        studio.engine,
+        getVersionQuality(parent.quality, change),
+      );
       const score = await rewriteScore(parent.score, change);
       await requireSpaceForSong(studio.files, score.durationSec);
       return score;

@@ -1,98 +1,108 @@
-/** Fetches a pack as ranged pieces. Each finished piece is a file, so a second call fetches only what is left. */
+/** Downloads a pack as byte ranges. Each complete piece is a file, so a retry requests only the missing ones. */
 import { clamp, sum } from '../arithmetic';
 import type { Fetched, Piece } from '../platform/downloads';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../problem';
 import { piecesFolder, scratchFolder } from './folders';
 import { packFileName, type Listing, type PackId } from './manifest';
-import { requireSpaceForPack } from './sizes';
+import { requireSpaceForPack } from './space';
 
-/** iOS reports no progress inside a ranged reply, so a piece is about one percent. */
-const PIECES = 100;
-const PIECE_BYTES = { min: 2 ** 18, max: 2 ** 23 };
-const STATUS = { whole: 200, partial: 206 };
+/** iOS reports no progress within a 206 response, so a piece is about 1% of the pack. */
+const TARGET_PIECE_COUNT = 100;
+const MIN_PIECE_BYTES = 2 ** 18;
+const MAX_PIECE_BYTES = 2 ** 23;
+const HTTP_OK = 200;
+const HTTP_PARTIAL_CONTENT = 206;
 
-type Link = Pick<Platform, 'downloads' | 'files'>;
+type Adapters = Pick<Platform, 'downloads' | 'files'>;
 
-const lengthOf = ({ from, end }: Piece): number => end - from;
+const getByteLength = ({ from, end }: Piece): number => end - from;
 
-function cut(whole: Piece): Piece[] {
-  const { min, max } = PIECE_BYTES;
-  const step = clamp(Math.ceil(whole.end / PIECES), min, max);
-  return Array.from({ length: Math.ceil(whole.end / step) }, (_, index) => ({
-    ...whole,
-    from: index * step,
-    end: Math.min((index + 1) * step, whole.end),
-  }));
+function splitIntoPieces(entireFile: Piece): Piece[] {
+  const { sizeBytes } = entireFile;
+  const pieceBytes = clamp(
+    Math.ceil(sizeBytes / TARGET_PIECE_COUNT),
+    MIN_PIECE_BYTES,
+    MAX_PIECE_BYTES,
+  );
+  const pieces: Piece[] = [];
+  for (let from = 0; from < sizeBytes; from += pieceBytes) {
+    const end = Math.min(from + pieceBytes, sizeBytes);
+    pieces.push({ ...entireFile, from, end });
+  }
+  return pieces;
 }
 
-/** Gives what came: the piece, or the whole file from a server that ignores Range. */
+/** Returns the range that `path` now holds: `piece`, or the entire file if the server ignores Range. */
 async function fetchPiece(
-  { downloads, files }: Link,
+  { downloads, files }: Adapters,
   piece: Piece,
   path: string,
   signal: AbortSignal,
 ): Promise<Piece> {
-  let reply: Fetched;
+  let response: Fetched;
   try {
-    reply = await downloads.fetch(piece, path, signal);
+    response = await downloads.fetch(piece, path, signal);
   } catch {
-    await requireSpaceForPack(files, 2 * piece.sizeBytes - piece.from);
+    // The adapter rejects in the same way for a full disk as for a network error.
+    await requireSpaceForPack(files, piece.sizeBytes, piece.from);
     throw new Problem(
       (await downloads.isOnline()) ? 'packs.dropped' : 'packs.offline',
     );
   }
-  const { status, bytes } = reply;
-  if (status !== STATUS.whole && status !== STATUS.partial) {
+  const { status, bytes } = response;
+  if (status !== HTTP_OK && status !== HTTP_PARTIAL_CONTENT) {
     throw new Problem('packs.refused', { status });
   }
-  const sent =
-    status === STATUS.whole
-      ? { ...piece, from: 0, end: piece.sizeBytes }
-      : piece;
-  if (bytes !== lengthOf(sent)) {
+  const received =
+    status === HTTP_OK ? { ...piece, from: 0, end: piece.sizeBytes } : piece;
+  if (bytes !== getByteLength(received)) {
     throw new Problem('packs.wrongReply');
   }
-  return sent;
+  return received;
 }
 
-/** Gives the files that make up the pack, in order. */
-export async function downloadPack(
-  link: Link,
+/** Returns the paths of the files that, concatenated, are the pack. */
+export async function downloadPieces(
+  adapters: Adapters,
   { id, sizeBytes, sha256 }: Listing & { id: PackId },
   signal: AbortSignal,
-  onProgress: (done: number) => void,
+  onProgress: (fraction: number) => void,
 ): Promise<string[]> {
-  const { downloads, files } = link;
-  const folder = `${piecesFolder(id)}/${sha256}`;
-  const pathOf = ({ from, end }: Piece): string => `${folder}/${from}-${end}`;
-  const kept = new Set(
-    (await files.list(folder)).map(name => `${folder}/${name}`),
-  );
-  if (kept.size === 0) {
-    // Pieces of another release of the pack are of no use.
+  const { downloads, files } = adapters;
+  const directory = `${piecesFolder(id)}/${sha256}`;
+  const getName = ({ from, end }: Piece): string => `${from}-${end}`;
+  const getPath = (piece: Piece): string => `${directory}/${getName(piece)}`;
+  const storedNames = new Set(await files.list(directory));
+  const isStored = (piece: Piece): boolean => storedNames.has(getName(piece));
+  if (storedNames.size === 0) {
+    // Any other pieces belong to a release of the pack with a different hash.
     await files.remove(piecesFolder(id));
   }
-  const whole = { name: packFileName(id), from: 0, end: sizeBytes, sizeBytes };
-  const pieces = kept.has(pathOf(whole)) ? [whole] : cut(whole);
-  const wanted = pieces.filter(piece => !kept.has(pathOf(piece)));
-  let bytesLeft = sum(wanted.map(lengthOf));
-  onProgress(1 - bytesLeft / sizeBytes);
 
-  await requireSpaceForPack(files, bytesLeft + sizeBytes);
-  if (bytesLeft > 0 && !(await downloads.isOnline())) {
+  const name = packFileName(id);
+  const entireFile = { name, from: 0, end: sizeBytes, sizeBytes };
+  const pieces = isStored(entireFile)
+    ? [entireFile]
+    : splitIntoPieces(entireFile);
+  const missingPieces = pieces.filter(piece => !isStored(piece));
+  let storedBytes = sum(pieces.filter(isStored).map(getByteLength));
+  onProgress(storedBytes / sizeBytes);
+
+  await requireSpaceForPack(files, sizeBytes, storedBytes);
+  if (missingPieces.length > 0 && !(await downloads.isOnline())) {
     throw new Problem('packs.offline');
   }
-  await files.makeFolder(folder);
-  const arriving = `${scratchFolder(id)}/piece`;
-  for (const piece of wanted) {
-    const sent = await fetchPiece(link, piece, arriving, signal);
-    await files.move(arriving, pathOf(sent));
-    if (lengthOf(sent) === sizeBytes) {
-      return [pathOf(sent)];
+  await files.makeFolder(directory);
+  const partialPath = `${scratchFolder(id)}/piece`;
+  for (const piece of missingPieces) {
+    const received = await fetchPiece(adapters, piece, partialPath, signal);
+    await files.move(partialPath, getPath(received));
+    if (getByteLength(received) === sizeBytes) {
+      return [getPath(received)];
     }
-    bytesLeft -= lengthOf(sent);
-    onProgress(1 - bytesLeft / sizeBytes);
+    storedBytes += getByteLength(received);
+    onProgress(storedBytes / sizeBytes);
   }
-  return pieces.map(pathOf);
+  return pieces.map(getPath);
 }

@@ -1,11 +1,12 @@
-/** Installs and removes packs, and keeps their state where screens can watch it. What is on disk is the only record. */
+/** Installs and removes packs, and publishes their state to screens. The file system is the only persistent state. */
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PickedFile } from '../platform/documents';
-import type { Verdict } from '../platform/engine';
+import type { PackParts, PackStatus } from '../platform/engine';
+import { exists } from '../platform/files';
 import type { Platform } from '../platform/platform';
 import { Problem } from '../problem';
-import { downloadPack } from './download';
+import { downloadPieces } from './download';
 import {
   packFolder,
   PACKS_FOLDER,
@@ -13,114 +14,123 @@ import {
   scratchFolder,
 } from './folders';
 import { MANIFEST, PACK_IDS, type PackId } from './manifest';
-import { requireSpaceForPack } from './sizes';
+import { requireSpaceForPack } from './space';
 import { packName } from './using';
 
 export type Pack = {
   id: PackId;
   state: 'absent' | 'downloading' | 'installing' | 'installed' | 'failed';
-  /** On disk once it is installed, and until then its download's. */
+  /** The size on disk if the pack is installed, otherwise the download size. */
   sizeBytes: number;
-  /** Of the download, from 0 to 1. */
+  /** The downloaded fraction, from 0 to 1. */
   progress: number;
-  /** Why the last thing asked of it failed. */
+  /** Set if the last operation on the pack failed. */
   error?: unknown;
 };
 
 export type PackFile = Pick<PickedFile, 'name' | 'sizeBytes' | 'keep'>;
 
-/** No call rejects: a failure is the pack's `error`. */
+/** No method rejects: a failure is stored as the pack's `error`. */
 export interface Packs {
   store: StoreApi<Record<PackId, Pack>>;
   /** False in a build with no pack location. */
   canDownload: boolean;
-  /** Goes on from where an earlier download stopped. */
-  download(id: PackId): Promise<void>;
-  /** Stops a download, and drops what it has fetched. */
-  cancel(id: PackId): Promise<void>;
-  /** An installed pack stays unless the file is a good one. */
-  install(id: PackId, file: PackFile): Promise<void>;
-  remove(id: PackId): Promise<void>;
+  /** Resumes an earlier download of the pack, if there is one. */
+  downloadPack(id: PackId): Promise<void>;
+  /** Aborts the download and deletes its pieces. */
+  cancelDownload(id: PackId): Promise<void>;
+  /** Replaces an installed pack only if `file` is valid. */
+  installFromFile(id: PackId, file: PackFile): Promise<void>;
+  removePack(id: PackId): Promise<void>;
 }
 
-const forEachPack = <T>(make: (id: PackId) => T): Record<PackId, T> => ({
-  quality: make('quality'),
-  covers: make('covers'),
-});
+type Adapters = Pick<Platform, 'downloads' | 'engine' | 'files'>;
 
-export async function openPacks(
-  platform: Pick<Platform, 'downloads' | 'engine' | 'files'>,
-): Promise<Packs> {
-  const { downloads, engine, files } = platform;
-  const located = await downloads.manifest();
-  const manifest = located ?? MANIFEST;
-  const found = (id: PackId, bytesOnDisk?: number): Pack => ({
-    id,
-    state: bytesOnDisk === undefined ? 'absent' : 'installed',
-    sizeBytes: bytesOnDisk ?? manifest[id].sizeBytes,
-    progress: 0,
-    error: undefined,
-  });
-  const installed = await engine.installedPacks();
-  const store = createStore(() => forEachPack(id => found(id, installed[id])));
-  const turns = forEachPack(() => pLimit(1));
-  const stoppers = forEachPack(() => new AbortController());
+function mapPackIds<T>(createValue: (id: PackId) => T): Record<PackId, T> {
+  return { quality: createValue('quality'), covers: createValue('covers') };
+}
 
-  function show(id: PackId, changes: Partial<Pack>): void {
+export async function openPacks(adapters: Adapters): Promise<Packs> {
+  const { downloads, engine, files } = adapters;
+  const remoteManifest = await downloads.manifest();
+  const manifest = remoteManifest ?? MANIFEST;
+  const initialSizes = await engine.installedPacks();
+  const store = createStore(() =>
+    mapPackIds(id => createIdleState(id, initialSizes[id])),
+  );
+  const queues = mapPackIds(() => pLimit(1));
+  const abortControllers = mapPackIds(() => new AbortController());
+
+  function createIdleState(id: PackId, installedBytes?: number): Pack {
+    return {
+      id,
+      state: installedBytes === undefined ? 'absent' : 'installed',
+      sizeBytes: installedBytes ?? manifest[id].sizeBytes,
+      progress: 0,
+      error: undefined,
+    };
+  }
+
+  function updatePack(id: PackId, changes: Partial<Pack>): void {
     store.setState(packs => ({ [id]: { ...packs[id], ...changes } }));
   }
 
-  /** Runs one task at a time on a pack, in an empty scratch folder, and then shows what is on disk. */
-  function run(id: PackId, task: () => Promise<void>): Promise<void> {
-    return turns[id](async () => {
-      const wasInstalled = store.getState()[id].state === 'installed';
+  /** Runs one task at a time per pack, with an empty scratch directory, and then publishes the result. */
+  function enqueueTask(id: PackId, task: () => Promise<void>): Promise<void> {
+    return queues[id](async () => {
       try {
         await files.remove(scratchFolder(id));
         await files.makeFolder(scratchFolder(id));
         await task().finally(() => files.remove(scratchFolder(id)));
-        show(id, found(id, (await engine.installedPacks())[id]));
+        const installedSizes = await engine.installedPacks();
+        updatePack(id, createIdleState(id, installedSizes[id]));
       } catch (error) {
-        show(id, { state: wasInstalled ? 'installed' : 'failed', error });
+        const isInstalled = await exists(files, packFolder(id)).catch(
+          () => false,
+        );
+        updatePack(id, { state: isInstalled ? 'installed' : 'failed', error });
       }
     });
   }
 
-  async function uninstall(id: PackId): Promise<void> {
-    if ((await files.list(PACKS_FOLDER)).includes(id)) {
+  /** The rename is atomic. `enqueueTask` deletes the files with the scratch directory. */
+  async function uninstallPack(id: PackId): Promise<void> {
+    if (await exists(files, packFolder(id))) {
       await files.move(packFolder(id), `${scratchFolder(id)}/removed`);
     }
   }
 
-  async function unpack(
-    id: PackId,
-    parts: string[],
-    sha256?: string,
-  ): Promise<Verdict> {
-    show(id, { state: 'installing', progress: 1 });
-    const unpacked = `${scratchFolder(id)}/unpacked`;
-    const verdict = await engine.unpack({ id, parts, sha256 }, unpacked);
-    if (verdict === 'whole') {
-      await uninstall(id);
+  async function installIfValid(pack: PackParts): Promise<PackStatus> {
+    const { id } = pack;
+    updatePack(id, { state: 'installing', progress: 1 });
+    const stagingDirectory = `${scratchFolder(id)}/extracted`;
+    const status = await engine.unpack(pack, stagingDirectory);
+    if (status === 'valid') {
+      await uninstallPack(id);
       await files.makeFolder(PACKS_FOLDER);
-      await files.move(unpacked, packFolder(id));
+      await files.move(stagingDirectory, packFolder(id));
+    } else {
+      updatePack(id, { progress: 0 });
     }
-    return verdict;
+    return status;
   }
 
-  async function download(id: PackId, signal: AbortSignal): Promise<void> {
+  async function downloadPack(id: PackId, signal: AbortSignal): Promise<void> {
     if (store.getState()[id].state === 'installed') {
       return;
     }
-    show(id, { state: 'downloading', error: undefined });
-    const listing = { id, ...manifest[id] };
+    updatePack(id, { state: 'downloading', error: undefined });
+    const { sizeBytes, sha256 } = manifest[id];
     try {
-      const parts = await downloadPack(platform, listing, signal, progress =>
-        show(id, { progress }),
+      const parts = await downloadPieces(
+        adapters,
+        { id, sizeBytes, sha256 },
+        signal,
+        progress => updatePack(id, { progress }),
       );
-      const verdict = await unpack(id, parts, listing.sha256);
+      const status = await installIfValid({ id, parts, sha256 });
       await files.remove(piecesFolder(id));
-      if (verdict !== 'whole') {
-        show(id, { progress: 0 });
+      if (status !== 'valid') {
         throw new Problem('packs.corruptDownload');
       }
     } catch (error) {
@@ -130,15 +140,14 @@ export async function openPacks(
     }
   }
 
-  async function install(id: PackId, file: PackFile): Promise<void> {
-    show(id, { state: 'installing', error: undefined });
-    await requireSpaceForPack(files, 2 * file.sizeBytes);
-    const copy = `${scratchFolder(id)}/file`;
-    await file.keep(copy);
-    const verdict = await unpack(id, [copy]);
-    if (verdict !== 'whole') {
-      show(id, { progress: 0 });
-      throw new Problem(`packs.file.${verdict}`, {
+  async function installFromFile(id: PackId, file: PackFile): Promise<void> {
+    updatePack(id, { state: 'installing', error: undefined });
+    await requireSpaceForPack(files, file.sizeBytes);
+    const copyPath = `${scratchFolder(id)}/file`;
+    await file.keep(copyPath);
+    const status = await installIfValid({ id, parts: [copyPath] });
+    if (status !== 'valid') {
+      throw new Problem(`packs.file.${status}`, {
         file: file.name,
         name: packName(id),
       });
@@ -148,27 +157,26 @@ export async function openPacks(
 
   return {
     store,
-    canDownload: located !== null,
-    download(id) {
-      const { signal } = stoppers[id];
-      return run(id, () => download(id, signal));
+    canDownload: remoteManifest !== null,
+    downloadPack(id) {
+      const { signal } = abortControllers[id];
+      return enqueueTask(id, () => downloadPack(id, signal));
     },
-    cancel(id) {
-      stoppers[id].abort();
-      stoppers[id] = new AbortController();
-      return run(id, () => files.remove(piecesFolder(id)));
+    cancelDownload(id) {
+      abortControllers[id].abort();
+      abortControllers[id] = new AbortController();
+      return enqueueTask(id, () => files.remove(piecesFolder(id)));
     },
-    install: (id, file) => run(id, () => install(id, file)),
-    remove: id => run(id, () => uninstall(id)),
+    installFromFile: (id, file) =>
+      enqueueTask(id, () => installFromFile(id, file)),
+    removePack: id => enqueueTask(id, () => uninstallPack(id)),
   };
 }
 
-/** For the app's start: clears what a kill left behind, and shows a download that was cut off as one to try again. */
-export async function reopenPacks(
-  platform: Pick<Platform, 'downloads' | 'engine' | 'files'>,
-): Promise<Packs> {
-  const { files } = platform;
-  const packs = await openPacks(platform);
+/** For app start-up: deletes the temporary files of a killed process, and marks an interrupted download as failed. */
+export async function reopenPacks(adapters: Adapters): Promise<Packs> {
+  const { files } = adapters;
+  const packs = await openPacks(adapters);
   const recoveries = PACK_IDS.map(async id => {
     const pack = packs.store.getState()[id];
     await files.remove(scratchFolder(id));
@@ -179,7 +187,7 @@ export async function reopenPacks(
       packs.store.setState({ [id]: { ...pack, state: 'failed', error } });
     }
   });
-  // A file that won't go must not keep the app from opening.
+  // A failed deletion must not prevent start-up.
   await Promise.allSettled(recoveries);
   return packs;
 }

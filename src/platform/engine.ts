@@ -44,7 +44,7 @@ export type Master = {
 
 /** The files that, joined, are a pack, and the hash that they must have. */
 export type PackParts = { id: PackId; parts: string[]; sha256?: string };
-export type Verdict = 'whole' | 'notPack' | 'otherPack' | 'damaged';
+export type PackStatus = 'valid' | 'notPack' | 'otherPack' | 'damaged';
 
 /** Paths are as in `Files`. A file appears whole or not at all. */
 export interface Engine extends AudioFiles {
@@ -63,8 +63,8 @@ export interface Engine extends AudioFiles {
   trackMelody(file: string, part: Span): Promise<MelodyTrack>;
   /** What folded text means, as a vector of unit length; all zeros if no word is known. */
   embed(text: string): Promise<number[]>;
-  /** Joins, checks and unpacks in one pass. Unless the pack is whole, the folder must not be used. */
-  unpack(pack: PackParts, folder: string): Promise<Verdict>;
+  /** Validates and extracts in one pass. Unless the status is `valid`, discard `outputDirectory`. */
+  unpack(pack: PackParts, outputDirectory: string): Promise<PackStatus>;
   /** The bytes that each takes on disk. */
   installedPacks(): Promise<Partial<Record<PackId, number>>>;
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { rewriteScore } from '../generation/makeVersion';
 import { describeError } from '../i18n';
 import { newSeed } from '../music/random';
-import { qualityAbove, type Change } from '../music/versions/change';
+import { getNextQuality, type Change } from '../music/versions/change';
 import { PackOffer } from '../packs/screens/PackOffer';
 import { usePack } from '../packs/screens/usePack';
 import type { WholeSong } from '../storage/records';
@@ -22,7 +22,7 @@ export function VersionKinds({ song, onChoose }: Props): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'versions' });
   const [asking, setAsking] = useState<'moment' | 'pack'>();
   const hasPack = usePack('quality').state === 'installed';
-  const higher = qualityAbove(song.quality);
+  const higher = getNextQuality(song.quality);
   const longer = useQuery({
     queryKey: ['longer', song.id],
     queryFn: async () =>

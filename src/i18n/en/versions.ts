@@ -41,7 +41,7 @@ export const versions = {
     from: {
       light: 'The same song in Standard, with the full band and harmonies.',
       standard:
-        'The same song in Quality, with full-size instruments and voices.',
+        'The same song in Quality, with full-size, lossless instruments.',
       quality: 'This version is already at the highest quality.',
     },
     needsPack: 'Higher quality needs a pack',

@@ -1,6 +1,7 @@
-/** Every kind of version: how it turns its parent's Score into its own, and which part must be recorded again. */
+/** Every kind of version: how it derives its Score from its parent's, and which time range must be rendered again. */
 import { Problem } from '../../problem';
 import type { Pronouncer } from '../lyrics/pronouncer';
+import { deriveSeed } from '../random';
 import { isInstrumental, withoutVoice, withVoice } from '../score/instrumental';
 import { QUALITIES, type Quality } from '../score/proposal';
 import type { Score } from '../score/score';
@@ -14,13 +15,14 @@ import { restyle, type Restyling } from './restyle';
 import { recompose, rework } from './take';
 import { varyMelody } from './variation';
 
-/** Room for a line's breath and opening consonants, and for its reverberation to die away. */
-const BEFORE_LINE_SEC = 0.49;
-const AFTER_LINE_SEC = 3.9;
-/** A window that reaches this far past the song's end never fades back to the parent. */
-const PAST_END_SEC = 1;
+/** Covers the breath and the consonants before a line's first vowel. */
+const LINE_PRE_ROLL_SEC = 0.49;
+/** Covers a line's reverb tail. */
+const LINE_POST_ROLL_SEC = 3.9;
+/** A window that extends this far past the song's end has no cross-fade back to the parent. */
+const END_MARGIN_SEC = 1;
 
-/** Whatever is left out stays as it is, but new lyrics are always sung. */
+/** An omitted field keeps the parent's value, except that `lyrics` implies a sung version. */
 export type Workshop = Restyling & {
   kind: 'workshop';
   lyrics?: string;
@@ -36,7 +38,8 @@ export type Change =
 
 export type Window = { startSec: number; endSec: number };
 
-function* changeSung(
+/** `change.seed` is combined with `score.seed`, so that reusing the parent's seed still gives new music. */
+function* changeSungScore(
   score: Score,
   change: Change,
   pronouncer: Pronouncer,
@@ -44,69 +47,87 @@ function* changeSung(
   switch (change.kind) {
     case 'lineEdit':
       return editLine(score, change, pronouncer);
-    case 'take':
-      return { ...(yield* recompose(score, change.seed)), seed: change.seed };
-    case 'variation': {
-      const vary = score.tune ? rework : varyMelody;
-      return { ...(yield* vary(score, change.seed)), seed: change.seed };
+    case 'take': {
+      const seed = deriveSeed(score.seed, change.seed);
+      return { ...(yield* recompose(score, seed)), seed };
     }
-    case 'redoFrom':
-      return yield* redoFrom(score, change.fromSec, change.seed);
+    case 'variation': {
+      const seed = deriveSeed(score.seed, change.seed);
+      const varyScore = score.tune ? rework : varyMelody;
+      return { ...(yield* varyScore(score, seed)), seed };
+    }
+    case 'redoFrom': {
+      const seed = deriveSeed(score.seed, change.seed);
+      return yield* redoFrom(score, change.fromSec, seed);
+    }
     case 'longer':
       return yield* lengthen(score);
     case 'hq':
       return score;
     case 'workshop': {
-      const styled = yield* restyle(score, change);
+      const restyled = yield* restyle(score, change);
       return change.lyrics === undefined
-        ? styled
-        : yield* setLyrics(styled, change.lyrics, pronouncer);
+        ? restyled
+        : yield* setLyrics(restyled, change.lyrics, pronouncer);
     }
   }
 }
 
-function staysInstrumental(score: Score, change: Change): boolean {
-  return change.kind === 'workshop'
-    ? change.lyrics === undefined &&
-        (change.instrumental ?? isInstrumental(score))
-    : isInstrumental(score);
+function isVersionInstrumental(parent: Score, change: Change): boolean {
+  if (change.kind !== 'workshop') {
+    return isInstrumental(parent);
+  }
+  if (change.lyrics !== undefined) {
+    return false;
+  }
+  return change.instrumental ?? isInstrumental(parent);
 }
 
 export function* applyChange(
-  score: Score,
+  parent: Score,
   change: Change,
   pronouncer: Pronouncer,
 ): Work<Score> {
-  const sung = yield* changeSung(withVoice(score), change, pronouncer);
-  return staysInstrumental(score, change) ? withoutVoice(sung) : sung;
+  const sung = yield* changeSungScore(withVoice(parent), change, pronouncer);
+  return isVersionInstrumental(parent, change) ? withoutVoice(sung) : sung;
 }
 
-export function qualityAbove(quality: Quality): Quality | undefined {
+export function getNextQuality(quality: Quality): Quality | undefined {
   return QUALITIES[QUALITIES.indexOf(quality) + 1];
 }
 
-export function qualityAfter(quality: Quality, { kind }: Change): Quality {
-  const next = kind === 'hq' ? qualityAbove(quality) : quality;
-  if (!next) {
+/** Throws a Problem for an `hq` change if `parentQuality` is the highest. */
+export function getVersionQuality(
+  parentQuality: Quality,
+  { kind }: Change,
+): Quality {
+  const quality = kind === 'hq' ? getNextQuality(parentQuality) : parentQuality;
+  if (!quality) {
     throw new Problem('versions.hq.from.quality');
   }
-  return next;
+  return quality;
 }
 
-/** Outside this, a version's samples are its parent's. It may reach past either end of the song. With none, all are new. */
-export function windowOf(score: Score, change: Change): Window | undefined {
+/**
+ * Samples outside the returned window are copied from the parent. It may extend past either end
+ * of the song. Undefined means that the entire song is rendered.
+ */
+export function getRenderWindow(
+  score: Score,
+  change: Change,
+): Window | undefined {
   switch (change.kind) {
     case 'lineEdit': {
       const words = timeWords(score, sungLine(score, change.line));
       return {
-        startSec: words[0].startSec - BEFORE_LINE_SEC,
-        endSec: words[words.length - 1].endSec + AFTER_LINE_SEC,
+        startSec: words[0].startSec - LINE_PRE_ROLL_SEC,
+        endSec: words[words.length - 1].endSec + LINE_POST_ROLL_SEC,
       };
     }
     case 'redoFrom':
       return {
         startSec: change.fromSec,
-        endSec: score.durationSec + PAST_END_SEC,
+        endSec: score.durationSec + END_MARGIN_SEC,
       };
     default:
       return undefined;

@@ -28,7 +28,7 @@ export function GetPack({ pack }: { pack: Pack }): ReactElement {
     async mutationFn() {
       const file = await platform.documents.pick('any');
       if (file) {
-        await packs.install(id, file);
+        await packs.installFromFile(id, file);
         await file.release();
       }
     },
@@ -59,7 +59,7 @@ export function GetPack({ pack }: { pack: Pack }): ReactElement {
           <Button
             icon={downloadFailed ? 'again' : 'download'}
             label={t(downloadFailed ? 'common.retry' : 'packs.download')}
-            onPress={() => packs.download(id)}
+            onPress={() => packs.downloadPack(id)}
           />
         )}
         <Button
@@ -72,7 +72,7 @@ export function GetPack({ pack }: { pack: Pack }): ReactElement {
           <Button
             look="bare"
             label={t('packs.cancel')}
-            onPress={() => packs.cancel(id)}
+            onPress={() => packs.cancelDownload(id)}
           />
         )}
       </View>

@@ -1,8 +1,9 @@
-/** A pack: what it is for, its size, and whatever can be done with it now. */
+/** A pack's description, size and state, with the actions that its state allows. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../navigation/servicesContext';
+import { sizeInWords } from '../../storage/space';
 import { useKeepAwake } from '../../surfaces/useKeepAwake';
 import { SPACE } from '../../theme/measures';
 import { Button } from '../../ui/Button';
@@ -11,7 +12,6 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Waiting } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import type { PackId } from '../manifest';
-import { sizeInWords } from '../sizes';
 import { packName } from '../using';
 import { GetPack } from './GetPack';
 import { RemovePack } from './RemovePack';
@@ -26,7 +26,7 @@ export function PackOffer({ id }: { id: PackId }): ReactElement {
   useKeepAwake(state === 'downloading' || state === 'installing');
   return (
     <View role="group" aria-label={name} style={styles.pack}>
-      <View style={styles.words}>
+      <View style={styles.summary}>
         <Text type="heading" role="heading">
           {name}
         </Text>
@@ -45,7 +45,10 @@ export function PackOffer({ id }: { id: PackId }): ReactElement {
             label={t('packs.progress', { name })}
             progress={progress}
           />
-          <Button label={t('packs.cancel')} onPress={() => packs.cancel(id)} />
+          <Button
+            label={t('packs.cancel')}
+            onPress={() => packs.cancelDownload(id)}
+          />
         </>
       )}
       {state === 'installing' && <Waiting label={t('packs.installing')} />}
@@ -56,5 +59,5 @@ export function PackOffer({ id }: { id: PackId }): ReactElement {
 
 const styles = StyleSheet.create({
   pack: { gap: SPACE.md },
-  words: { gap: SPACE.xs },
+  summary: { gap: SPACE.xs },
 });
