@@ -96,7 +96,7 @@ test('an interrupted recording is kept, and every discarded one is deleted', asy
     .toEqual([]);
 });
 
-test('a denied microphone is explained, with a way to settings, and the text path works', async ({
+test('check 12: a denied microphone is explained, with a way to settings, and the text path works', async ({
   app,
   page,
   context,
@@ -107,13 +107,15 @@ test('a denied microphone is explained, with a way to settings, and the text pat
   await expect(app.alert()).toContainText(
     'isn’t allowed to use the microphone',
   );
-  const settings: string[] = [];
-  page.on(
-    'dialog',
-    dialog => settings.push(dialog.message()) && dialog.dismiss(),
-  );
+  const dialogMessages: string[] = [];
+  page.on('dialog', dialog => {
+    dialogMessages.push(dialog.message());
+    return dialog.dismiss();
+  });
   await app.press('Open settings');
-  expect(settings).toEqual([expect.stringContaining('Allow the microphone')]);
+  expect(dialogMessages).toEqual([
+    expect.stringContaining('Allow the microphone'),
+  ]);
 
   await app.field('A sentence or a poem').fill('a lullaby for my niece');
   await app.advance('Source', 'Proposal');

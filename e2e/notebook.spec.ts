@@ -29,30 +29,43 @@ async function save(app: App) {
   await expect(app.heading('Notebook')).toBeVisible(LONG_TIMEOUT);
 }
 
-test('acceptance 8: “An idea” on line 2 changes only line 2', async ({
-  app,
-}) => {
-  await makeSong(app);
-  const before = await lyricsOf(app);
-
+/** Saves a suggested replacement for line 2, returns to the Song screen, and returns the new text. */
+async function replaceSecondLine(app: App) {
   await app.press('Notebook');
   await app.press('An idea for line 2');
   await expect(app.button('Another idea')).toBeVisible();
-  const idea = await app.field('Words').inputValue();
+  const replacement = await app.field('Words').inputValue();
   await save(app);
   await app.press('Back');
+  return replacement;
+}
 
-  expect(before).not.toContain(idea);
+test('check 8: “An idea” on line 2 changes only line 2', async ({ app }) => {
+  await makeSong(app);
+  const originalLines = await lyricsOf(app);
+
+  const replacement = await replaceSecondLine(app);
+
+  expect(originalLines).not.toContain(replacement);
   await expect
     .poll(() => lyricsOf(app))
-    .toEqual([before[0], idea, ...before.slice(2)]);
+    .toEqual([originalLines[0], replacement, ...originalLines.slice(2)]);
+});
+
+test('a line edit keeps the original as a version of the same song', async ({
+  app,
+  page,
+}) => {
+  await makeSong(app);
+  const originalLines = await lyricsOf(app);
+  await replaceSecondLine(app);
 
   await app.press('Version: V2 · New line 2');
   await app.option('V1 · Original').click();
-  await expect.poll(() => lyricsOf(app)).toEqual(before);
+  await expect.poll(() => lyricsOf(app)).toEqual(originalLines);
   await app.press('Back');
   await expect(app.button(/2 versions$/)).toHaveCount(1);
-  await expect(app.page.getByText('1 song')).toBeVisible();
+  await expect(page.getByText('1 song')).toBeVisible();
 });
 
 test('a line is played, rewritten, respelled and saved, and nothing typed is lost', async ({

@@ -1,9 +1,9 @@
-/** A page's title under its small heading. A screen reader says it when it changes. */
+/** A page's `title` under the overline `above`. Screen reader focus moves to `title` when it changes. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/measures';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useAccessibilityFocus } from './useAccessibilityFocus';
 
 export function Heading({
   above,
@@ -12,13 +12,13 @@ export function Heading({
   above: string;
   title: string;
 }): ReactElement {
-  useAnnouncement(title);
+  const titleRef = useAccessibilityFocus(title);
   return (
     <View style={styles.heading}>
       <Text type="caps" tone="secondary">
         {above}
       </Text>
-      <Text type="title" role="heading">
+      <Text ref={titleRef} type="title" role="heading">
         {title}
       </Text>
     </View>

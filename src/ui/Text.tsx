@@ -1,5 +1,5 @@
-/** Text in one of the theme's sizes and inks. */
-import type { ReactElement } from 'react';
+/** Text in one of the theme's sizes and colours. */
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps } from 'react-native';
 import { usePalette } from '../theme/palette';
@@ -8,7 +8,13 @@ import type { TypeName } from '../theme/type';
 
 export type Tone = 'ink' | 'secondary' | 'tertiary' | 'paper';
 
-type Props = TextProps & { type?: TypeName; tone?: Tone };
+export type TextInstance = ComponentRef<typeof NativeText>;
+
+type Props = TextProps & {
+  type?: TypeName;
+  tone?: Tone;
+  ref?: Ref<TextInstance>;
+};
 
 export function Text({
   type = 'body',

@@ -6,6 +6,7 @@
 import * as Web from 'react-native-web';
 
 export * from 'react-native-web';
+export { AccessibilityInfo } from './accessibilityInfo';
 
 const fontScale = Number(
   new URLSearchParams(location.search).get('fontScale') ?? 1,
