@@ -19,3 +19,16 @@ export function expectOnlyLineDiffers(before, after, score, line) {
     );
   }
 }
+
+/** The time of the first sample that differs in either channel, or Infinity if none does. */
+export function findFirstDifferenceSec(expectedPath, actualPath) {
+  const timesSec = ['c0', 'c1'].map(channel => {
+    const expected = decode(expectedPath, `pan=mono|c0=${channel}`);
+    const actual = decode(actualPath, `pan=mono|c0=${channel}`);
+    const firstIndex = expected.findIndex(
+      (sample, index) => sample !== actual[index],
+    );
+    return firstIndex === -1 ? Infinity : firstIndex / RATE_HZ;
+  });
+  return Math.min(...timesSec);
+}
