@@ -10,7 +10,7 @@ import { openSearch, type Search } from './search/search';
 import { openJobRecords } from './storage/jobRecords';
 import { openLibrary, type Library } from './storage/library';
 import { openPlaylists, type Playlists } from './storage/playlists';
-import { migrate } from './storage/schema';
+import { migrate, requireDatabase } from './storage/schema';
 import { openSearchEntries } from './storage/searchEntries';
 import { openSignals, type Signals } from './storage/signals';
 import { openTags, type Tags } from './storage/tags';
@@ -30,6 +30,7 @@ export type Services = {
 };
 
 export async function startServices(platform: Platform): Promise<Services> {
+  await requireDatabase(platform);
   await migrate(platform.database);
   await clearLeftovers(platform);
   const library = openLibrary(platform.database);

@@ -27,6 +27,15 @@ thread_local const fs::path* partialFolder = nullptr;
                           (full ? "ENOSPC: cannot " : "Cannot ") + verb + " " + path.string());
 }
 
+/** Makes a rename durable. Errors are ignored, because some file systems cannot sync a directory.
+ */
+void syncDirectory(const fs::path& directory) {
+  const int descriptor = ::open(directory.c_str(), O_RDONLY | O_CLOEXEC);
+  if (descriptor < 0) return;
+  ::fsync(descriptor);
+  ::close(descriptor);
+}
+
 }  // namespace
 
 fs::path pathInside(const fs::path& home, const std::string& relative) {
@@ -113,11 +122,13 @@ void OutputFile::write(uint64_t offset, std::span<const std::byte> bytes) {
 
 void OutputFile::sync() {
   if (::fsync(descriptor_) != 0) fail("write", path_, errno);
+  isSynced_ = true;
 }
 
 void OutputFile::commit() {
   if (::close(std::exchange(descriptor_, -1)) != 0) fail("write", path_, errno);
   if (::rename(partial_.c_str(), path_.c_str()) != 0) fail("write", path_, errno);
+  if (isSynced_) syncDirectory(path_.parent_path());
 }
 
 }  // namespace linnet

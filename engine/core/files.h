@@ -59,7 +59,7 @@ class OutputFile {
   /** Copies another file's bytes from `first` up to `end`. */
   void append(const InputFile& from, uint64_t first, uint64_t end);
   void write(uint64_t offset, std::span<const std::byte> bytes);
-  /** Waits until the bytes would survive a loss of power. */
+  /** Flushes the bytes to storage, and makes `commit` flush the directory entry too. */
   void sync();
   void commit();
 
@@ -68,6 +68,7 @@ class OutputFile {
   std::string partial_;
   int descriptor_ = -1;
   uint64_t size_ = 0;
+  bool isSynced_ = false;
 };
 
 }  // namespace linnet

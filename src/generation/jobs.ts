@@ -4,8 +4,10 @@ import { v4 as uuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { describeError } from '../i18n';
 import type { Score } from '../music/score/score';
+import { Problem } from '../problem';
+import { toStorageProblem } from '../storage/errors';
 import { checkpointFolder, songFolder, sourceFolder } from '../storage/folders';
-import type { JobRecords, JobStatus } from '../storage/jobRecords';
+import type { JobRecords, JobStatus, MediaCopy } from '../storage/jobRecords';
 import type { Library } from '../storage/library';
 import { isVersion } from '../storage/orders';
 import type { Job, JobState, Order } from '../storage/records';
@@ -33,23 +35,32 @@ export interface Jobs {
   resume(): Promise<void>;
 }
 
-/** Ends the run of a job that was paused or cancelled. */
-class Stopped extends Error {}
+/** Aborts the run of a job that was paused or cancelled. */
+class JobStopped extends Error {}
 
-/** A job takes its own copy of a photo or recording, which outlives the draft's. */
-function withOwnMedia(
+/** Points the order at the job's own copy of its photo or recording, which outlives the draft's. */
+function relocateMedia(
   order: Order,
   songId: string,
-): { order: Order; copy?: [from: string, to: string] } {
+): { order: Order; mediaCopy?: MediaCopy } {
   if (isVersion(order) || !order.source.mediaPath) {
     return { order };
   }
-  const brought = order.source.mediaPath;
-  const mediaPath = `${sourceFolder(songId)}/${brought.split('/').pop()}`;
+  const sourcePath = order.source.mediaPath;
+  const targetPath = `${sourceFolder(songId)}/${sourcePath.split('/').pop()}`;
   return {
-    order: { ...order, source: { ...order.source, mediaPath } },
-    copy: [brought, mediaPath],
+    order: { ...order, source: { ...order.source, mediaPath: targetPath } },
+    mediaCopy: { sourcePath, targetPath },
   };
+}
+
+/** The engine's read errors name the file that is missing or corrupt. */
+function describeJobError(error: unknown, jobId: string): string {
+  const isCheckpointError =
+    String(error).includes(checkpointFolder(jobId)) && !toStorageProblem(error);
+  return describeError(
+    isCheckpointError ? new Problem('generation.checkpointDamaged') : error,
+  );
 }
 
 export async function openJobs(
@@ -58,91 +69,112 @@ export async function openJobs(
   library: Library,
 ): Promise<Jobs> {
   const { files } = studio;
-  const reopened = await records.reopen();
+  const reopenedJobs = await records.reopen();
   const store: Jobs['store'] = createStore(() => ({
-    jobs: Object.fromEntries(reopened.map(job => [job.id, job])),
+    jobs: Object.fromEntries(reopenedJobs.map(job => [job.id, job])),
   }));
-  const inTurn = pLimit(1);
-  let away = false;
+  const runExclusive = pLimit(1);
+  let isInBackground = false;
 
-  const jobOf = (id: string): LiveJob => store.getState().jobs[id];
-  const idsIn = (...states: JobState[]): string[] =>
+  const getJob = (id: string): LiveJob => store.getState().jobs[id];
+  const listJobIds = (...states: JobState[]): string[] =>
     Object.keys(store.getState().jobs).filter(id =>
-      states.includes(jobOf(id).state),
+      states.includes(getJob(id).state),
     );
 
-  function show(id: string, changes: Partial<LiveJob>): void {
+  function updateJob(id: string, changes: Partial<LiveJob>): void {
     store.setState(({ jobs }) => ({
       jobs: { ...jobs, [id]: { ...jobs[id], ...changes } },
     }));
   }
 
-  async function save(id: string, changes: Partial<JobStatus>): Promise<void> {
-    show(id, changes);
-    // A status that can't be written, as on a full disk, costs nothing: the job reopens paused.
-    await records.save(id, jobOf(id)).catch(() => {});
+  async function saveStatus(
+    id: string,
+    changes: Partial<JobStatus>,
+  ): Promise<void> {
+    updateJob(id, changes);
+    // A failed status write, as on a full disk, is harmless: the job reopens paused.
+    await records.save(id, getJob(id)).catch(() => {});
   }
 
-  function watch(id: string): Watcher {
-    const start = { time: Date.now(), progress: jobOf(id).progress };
-    return (stage, done) => {
-      if (jobOf(id).state !== 'running') {
-        throw new Stopped();
+  function createWatcher(id: string): Watcher {
+    const startTime = Date.now();
+    const startProgress = getJob(id).progress;
+    return (stage, stageProgress) => {
+      if (getJob(id).state !== 'running') {
+        throw new JobStopped();
       }
-      const progress = overallProgress(stage, done);
-      if (progress > jobOf(id).progress) {
-        const pace =
-          (Date.now() - start.time) / 1000 / (progress - start.progress);
-        show(id, { secondsLeft: Math.ceil(pace * (1 - progress)) });
-        save(id, { stage, progress });
+      const progress = overallProgress(stage, stageProgress);
+      if (progress > getJob(id).progress) {
+        const elapsedSec = (Date.now() - startTime) / 1000;
+        const totalSec = elapsedSec / (progress - startProgress);
+        updateJob(id, { secondsLeft: Math.ceil(totalSec * (1 - progress)) });
+        saveStatus(id, { stage, progress });
       }
     };
   }
 
-  async function run(id: string): Promise<void> {
-    const job = jobOf(id);
+  async function runJob(id: string): Promise<void> {
+    const job = getJob(id);
     if (job.state !== 'queued') {
       return;
     }
-    const watcher = watch(id);
+    const watcher = createWatcher(id);
     try {
-      await save(id, { state: 'running' });
+      await saveStatus(id, { state: 'running' });
       const production = await productionOf(studio, library, job);
       const score = job.score ?? (await production.writeScore());
-      show(id, { score });
+      updateJob(id, { score });
       await requireSpaceForSong(files, score.durationSec * (1 - job.progress));
-      const to = {
+      const destination = {
         folder: songFolder(job.songId),
         checkpoint: checkpointFolder(id),
       };
-      const song = await production.record(score, to, watcher);
-      if (jobOf(id).state !== 'cancelled') {
+      const song = await production.record(score, destination, watcher);
+      if (getJob(id).state !== 'cancelled') {
         await records.finish(job, song);
-        show(id, { state: 'done', progress: 1, secondsLeft: 0 });
+        updateJob(id, { state: 'done', progress: 1, secondsLeft: 0 });
       }
     } catch (error) {
-      if (!(error instanceof Stopped) && jobOf(id).state !== 'cancelled') {
-        await save(id, { state: 'failed', error: describeError(error) });
+      if (!(error instanceof JobStopped) && getJob(id).state !== 'cancelled') {
+        await saveStatus(id, {
+          state: 'failed',
+          error: describeJobError(error, id),
+        });
       }
     }
   }
 
-  async function enqueue(id: string): Promise<void> {
-    show(id, { cutOff: false });
-    await save(id, { state: away ? 'paused' : 'queued' });
-    inTurn(run, id);
+  async function enqueueJob(id: string): Promise<void> {
+    updateJob(id, { cutOff: false });
+    await saveStatus(id, { state: isInBackground ? 'paused' : 'queued' });
+    runExclusive(runJob, id);
   }
 
-  async function carryOn(ids: string[]): Promise<void> {
-    away = false;
-    await Promise.all(ids.map(enqueue));
+  async function resumeJobs(ids: string[]): Promise<void> {
+    isInBackground = false;
+    await Promise.all(ids.map(enqueueJob));
+  }
+
+  async function commitCancellation(id: string): Promise<void> {
+    // The job may have finished while the cancellation was queued.
+    if (getJob(id).state !== 'cancelled') {
+      return;
+    }
+    try {
+      await records.cancel(getJob(id));
+    } catch (error) {
+      // Its row and files still exist, so the job must stay visible.
+      updateJob(id, { state: 'failed', error: describeError(error) });
+      throw error;
+    }
   }
 
   return {
     store,
-    async start(asked) {
+    async start(requestedOrder) {
       const songId = uuid();
-      const { order, copy } = withOwnMedia(asked, songId);
+      const { order, mediaCopy } = relocateMedia(requestedOrder, songId);
       const production = await productionOf(studio, library, { songId, order });
       const score = await production.check();
       const job: Job = {
@@ -154,49 +186,39 @@ export async function openJobs(
         progress: 0,
         error: null,
       };
-      await records.add(job);
-      try {
-        if (copy) {
-          await files.makeFolder(sourceFolder(songId));
-          await files.copy(...copy);
-        }
-      } catch (error) {
-        await records.cancel(job);
-        throw error;
-      }
-      show(job.id, { ...job, score });
-      await enqueue(job.id);
+      await records.add(job, mediaCopy);
+      updateJob(job.id, { ...job, score });
+      await enqueueJob(job.id);
       return job;
     },
     async cancel(id) {
-      if (jobOf(id).state === 'done') {
+      if (getJob(id).state === 'done') {
         return;
       }
-      show(id, { state: 'cancelled' });
-      await inTurn(async () => {
-        if (jobOf(id).state === 'cancelled') {
-          await records.cancel(jobOf(id));
-        }
-      });
+      updateJob(id, { state: 'cancelled' });
+      await runExclusive(commitCancellation, id);
     },
     async retry(id) {
-      if (jobOf(id).state !== 'failed') {
+      if (getJob(id).state !== 'failed') {
         return;
       }
-      show(id, { stage: 'composing', progress: 0, error: null });
-      // A damaged checkpoint may be why it failed.
+      updateJob(id, { stage: 'composing', progress: 0, error: null });
+      // A corrupt checkpoint may have caused the failure.
       await Promise.all([
-        inTurn(() => files.remove(checkpointFolder(id))),
-        enqueue(id),
+        runExclusive(() => files.remove(checkpointFolder(id))),
+        enqueueJob(id),
       ]);
     },
     async pause() {
-      away = true;
+      isInBackground = true;
       await Promise.all(
-        idsIn('queued', 'running').map(id => save(id, { state: 'paused' })),
+        listJobIds('queued', 'running').map(id =>
+          saveStatus(id, { state: 'paused' }),
+        ),
       );
     },
-    wake: () => carryOn(idsIn('paused').filter(id => !jobOf(id).cutOff)),
-    resume: () => carryOn(idsIn('paused')),
+    wake: () =>
+      resumeJobs(listJobIds('paused').filter(id => !getJob(id).cutOff)),
+    resume: () => resumeJobs(listJobIds('paused')),
   };
 }

@@ -1,6 +1,7 @@
 /** The interface's wording. It has no React in it, so the command line words its messages here too. */
 import { createInstance } from 'i18next';
 import { Problem } from '../problem';
+import { toStorageProblem } from '../storage/errors';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -20,8 +21,10 @@ i18n.init({
 });
 
 export function describeError(error: unknown): string {
-  if (error instanceof Problem) {
-    return i18n.t(error.key, { ...error.values, defaultValue: error.key });
+  const problem = error instanceof Problem ? error : toStorageProblem(error);
+  if (problem) {
+    const { key, values } = problem;
+    return i18n.t(key, { ...values, defaultValue: key });
   }
   return i18n.t('common.unexpected', {
     cause: error instanceof Error ? error.message : String(error),

@@ -1,6 +1,9 @@
 /** Where the library keeps its files. */
 
-export const songFolder = (songId: string): string => `songs/${songId}`;
+export const SONGS_DIRECTORY = 'songs';
+
+export const songFolder = (songId: string): string =>
+  `${SONGS_DIRECTORY}/${songId}`;
 
 /** The photo or recording that a song came from. */
 export const sourceFolder = (sourceId: string): string => `sources/${sourceId}`;

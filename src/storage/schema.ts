@@ -4,6 +4,8 @@
  */
 import type { Database, Statement } from '../platform/database';
 import { Problem } from '../problem';
+import { SONGS_DIRECTORY } from './folders';
+import type { Stores } from './trash';
 
 /** The error for deleting a song that an unfinished job is making a version of. */
 export const PARENT_IN_USE = 'parentInUse';
@@ -121,10 +123,28 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   ],
 ];
 
+async function readSchemaVersion(database: Database): Promise<number> {
+  const [row] = await database.select<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  return row.user_version;
+}
+
+/** Throws if song files exist without a database, which `migrate` would silently replace with an empty one. */
+export async function requireDatabase({
+  database,
+  files,
+}: Stores): Promise<void> {
+  if (
+    (await readSchemaVersion(database)) === 0 &&
+    (await files.list(SONGS_DIRECTORY)).length > 0
+  ) {
+    throw new Problem('generation.libraryMissing');
+  }
+}
+
 export async function migrate(database: Database): Promise<void> {
-  const [{ user_version: version }] = await database.select<{
-    user_version: number;
-  }>('PRAGMA user_version');
+  const version = await readSchemaVersion(database);
   if (version > MIGRATIONS.length) {
     throw new Problem('generation.newerLibrary');
   }
