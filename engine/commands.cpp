@@ -14,6 +14,7 @@
 #include "meaning/embed.h"
 #include "mix/mix.h"
 #include "packs/packs.h"
+#include "packs/sha256.h"
 #include "voice/sing.h"
 
 namespace linnet {
@@ -31,8 +32,8 @@ std::filesystem::path outputOf(const Json& request) {
   return pathInside(folder(request, "home"), request["path"].string());
 }
 
-/** The folder of voices and instruments: the app's own, or those of the clip's pack. */
-std::filesystem::path soundsFor(const Json& request) {
+/** The directory that contains `instruments/`: the clip's pack, or else the app's assets. */
+std::filesystem::path getInstrumentRoot(const Json& request) {
   const Json& clip = request["clip"];
   return clip.has("pack") ? pathInside(folder(request, "packs"), clip["pack"].string())
                           : folder(request, "assets");
@@ -54,14 +55,20 @@ std::string toJson(const listen::PitchTrack& track, const std::string& more = ""
 
 std::string runThreads(const Json&) { return std::to_string(usefulThreads()); }
 
+std::string runHashText(const Json& request) {
+  packs::Sha256 hash;
+  hash.add(std::as_bytes(std::span(request["text"].string())));
+  return '"' + hash.digest() + '"';
+}
+
 std::string runSing(const Json& request) {
-  voice::sing(request["clip"], soundsFor(request), outputOf(request));
+  voice::sing(request["clip"], folder(request, "assets"), outputOf(request));
   return "null";
 }
 
 std::string runPlay(const Json& request) {
-  const auto out = outputOf(request);
-  writeClip(out, band::play(request["clip"], soundsFor(request)));
+  const auto outputPath = outputOf(request);
+  writeClip(outputPath, band::play(request["clip"], getInstrumentRoot(request)));
   return "null";
 }
 
@@ -121,6 +128,7 @@ std::string runInstalledPacks(const Json& request) {
 std::string run(std::string_view command, std::string_view request) {
   static const std::map<std::string_view, std::string (*)(const Json&)> commands = {
       {"threads", runThreads},
+      {"hashText", runHashText},
       {"sing", runSing},
       {"play", runPlay},
       {"mix", runMix},

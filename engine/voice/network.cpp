@@ -16,7 +16,6 @@ constexpr int kPlaceFeatures = 4;
 constexpr int kFarthestSlots = 6;
 constexpr float kMostSlots = 80;
 
-/** A larger voice has more blocks in each stage. */
 std::vector<Block> readBlocks(const Weights& weights, const std::string& name, int kernel) {
   std::vector<Block> blocks;
   for (int i = 0; weights.has(name + "." + std::to_string(i) + ".mix.weight"); ++i) {

@@ -1,9 +1,7 @@
 /**
- * A Score becomes audio. Each sung line and each stretch of the band is a clip, kept in a file
- * named by its hash: the files are the checkpoint, so a second call does only what is left.
+ * Renders a Score to audio. Each sung line and each segment of the band is a clip file in the
+ * checkpoint directory, so a second call renders only the clips that are missing.
  */
-import { digest } from 'ohash';
-import pLimit from 'p-limit';
 import { audioTags } from '../exports/marker';
 import { arrange } from '../music/arranger/arrange';
 import { cutIntoClips } from '../music/arranger/clips';
@@ -15,8 +13,8 @@ import { runInSlices } from '../music/work';
 import { requirePack, usingPack } from '../packs/using';
 import type { Engine, Master, Mix } from '../platform/engine';
 import type { Files } from '../platform/files';
-import type { Stage } from '../storage/records';
 import { bandWithin, vocalsWithin } from './audible';
+import { openClipRenderer, waitForAll } from './clipRenderer';
 import type { Watcher } from './progress';
 
 export type Rendering = Pick<Mix, 'stems' | 'gains' | 'patch'> & {
@@ -43,59 +41,37 @@ export function render(
   rendering: Rendering,
   watcher: Watcher,
 ): Promise<Master> {
-  const work = (): Promise<Master> => recordAndMix(tools, rendering, watcher);
+  const renderAudio = (): Promise<Master> =>
+    renderAndMixClips(tools, rendering, watcher);
   return rendering.quality === 'quality'
-    ? usingPack(tools.engine, 'quality', work)
-    : work();
+    ? usingPack(tools.engine, 'quality', renderAudio)
+    : renderAudio();
 }
 
-async function recordAndMix(
+async function renderAndMixClips(
   { engine, files }: Tools,
   { score, quality, checkpoint, audioPath, stems, gains, patch }: Rendering,
   watcher: Watcher,
 ): Promise<Master> {
-  await files.makeFolder(checkpoint);
-  const claimed = new Set(await files.list(checkpoint));
-  const inTurn = pLimit(await engine.threads());
+  const renderClips = await openClipRenderer(
+    { engine, files },
+    checkpoint,
+    watcher,
+  );
+  // Stems that the patched master lacks need every clip.
+  const window = stems && !patch?.stems ? undefined : patch;
 
-  async function record<Clip>(
-    stage: Stage,
-    clips: Placed<Clip>[],
-    write: (clip: Clip, path: string) => Promise<void>,
-  ): Promise<Placed<string>[]> {
-    let finished = 0;
-    const recordings = clips.map(({ startSec, clip }) =>
-      inTurn(async () => {
-        watcher(stage, finished / clips.length);
-        const name = `${digest(JSON.stringify(clip))}.clip`;
-        if (!claimed.has(name)) {
-          claimed.add(name);
-          await write(clip, `${checkpoint}/${name}`);
-        }
-        finished++;
-        return { startSec, clip: `${checkpoint}/${name}` };
-      }),
-    );
-    // After a failure too, the engine must have stopped writing before anyone clears the folder.
-    await Promise.allSettled(recordings);
-    return Promise.all(recordings);
+  async function renderBand(): Promise<Placed<string>[]> {
+    const bandClips = cutIntoClips(await runInSlices(arrange(score, quality)));
+    return renderClips('playing', bandWithin(window, bandClips), engine.play);
   }
 
-  // Stems that the earlier master lacks need every clip.
-  const window = stems && !patch?.stems ? undefined : patch;
-  const vocals = await record(
-    'singing',
-    vocalsWithin(window, await runInSlices(perform(score, quality))),
-    engine.sing,
-  );
-  const band = await record(
-    'playing',
-    bandWithin(
-      window,
-      cutIntoClips(await runInSlices(arrange(score, quality))),
-    ),
-    engine.play,
-  );
+  const vocalClips = await runInSlices(perform(score, quality));
+  // This thread arranges the band while the engine's threads render the vocals.
+  const [vocals, band] = await waitForAll([
+    renderClips('singing', vocalsWithin(window, vocalClips), engine.sing),
+    renderBand(),
+  ]);
   watcher('mixing', 0);
   return engine.mix(
     {

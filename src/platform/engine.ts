@@ -50,6 +50,8 @@ export type PackStatus = 'valid' | 'notPack' | 'otherPack' | 'damaged';
 export interface Engine extends AudioFiles {
   /** How many calls are worth running at once. */
   threads(): Promise<number>;
+  /** The SHA-256 of the text's UTF-8 bytes, in hexadecimal. Without a JIT, hashing a clip in JavaScript drops frames. */
+  hashText(text: string): Promise<string>;
   sing(clip: VocalClip, path: string): Promise<void>;
   play(clip: BandClip, path: string): Promise<void>;
   mix(mix: Mix, path: string): Promise<Master>;
@@ -88,6 +90,7 @@ export function createEngine(
   return {
     ...audioFileCommands(run),
     threads: () => run('threads', {}),
+    hashText: text => run('hashText', { text }),
     sing: (clip, path) => run('sing', { clip, path }),
     play: (clip, path) => run('play', { clip, path }),
     mix: (mix, path) => run('mix', { mix, path }),
