@@ -1,38 +1,29 @@
 // @ts-check
 /** Every check, quickest first. `node scripts/check.mjs lint types` runs only those. */
-import { execFileSync } from 'node:child_process';
-import { ROOT, run } from './shell.mjs';
-
-/**
- * @param {string[]} patterns
- * @returns {string[]}
- */
-function sources(...patterns) {
-  const args = [
-    'ls-files',
-    '--cached',
-    '--others',
-    '--exclude-standard',
-    ...patterns,
-  ];
-  return execFileSync('git', args, { cwd: ROOT, encoding: 'utf8' })
-    .trim()
-    .split('\n');
-}
+import { listSources, run } from './shell.mjs';
 
 /** @type {Record<string, string[][]>} */
 const CHECKS = {
   lint: [
     ['npx', 'prettier', '--check', '.'],
     ['npx', 'eslint', '--max-warnings=0', '--ext=.js,.jsx,.mjs,.ts,.tsx', '.'],
-    ['clang-format', '--dry-run', '--Werror', ...sources('*.cpp', '*.h')],
+    [
+      'clang-format',
+      '--dry-run',
+      '--Werror',
+      ...listSources('*.cpp', '*.h', '*.mm'),
+    ],
     ['build/python/bin/ruff', 'check'],
-    ['build/python/bin/ruff', 'format', '--check', ...sources('*.py')],
+    ['build/python/bin/ruff', 'format', '--check', ...listSources('*.py')],
   ],
   types: [
     ['npx', 'tsc'],
     ['npx', 'tsc', '--project', 'tsconfig.desktop.json'],
-    ['build/python/bin/mypy', '--ignore-missing-imports', ...sources('*.py')],
+    [
+      'build/python/bin/mypy',
+      '--ignore-missing-imports',
+      ...listSources('*.py'),
+    ],
   ],
   engine: [
     [
@@ -45,6 +36,9 @@ const CHECKS = {
   ],
   unit: [['npx', 'jest']],
   bundles: [['node', 'scripts/bundles.mjs']],
+  native: [['node', 'scripts/native.mjs']],
+  sanitizers: [['node', 'scripts/engines.mjs', 'sanitizers']],
+  arm64: [['node', 'scripts/engines.mjs', 'arm64']],
   browser: [['npx', 'playwright', 'test']],
 };
 

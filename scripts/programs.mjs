@@ -10,6 +10,13 @@ import { run, runQuietly, succeeds } from './shell.mjs';
  */
 const onPath = program => ['sh', '-c', `command -v ${program}`];
 
+/**
+ * Returns a command that succeeds if the Debian package is installed.
+ * @param {string} packageName
+ * @returns {string[]}
+ */
+const queryPackage = packageName => ['dpkg', '--status', packageName];
+
 /** @type {Programs} */
 export const FOR_BUILDING = {
   cmake: onPath('cmake'),
@@ -20,6 +27,7 @@ export const FOR_BUILDING = {
 
 /** @type {Programs} */
 export const FOR_TESTING = {
+  abcmidi: onPath('abc2midi'),
   chromium: onPath('chromium'),
   'clang-format': onPath('clang-format'),
   ffmpeg: onPath('ffmpeg'),
@@ -31,7 +39,21 @@ export const FOR_TESTING = {
     '-c',
     'echo "#include <gtest/gtest.h>" | c++ -E -x c++ -',
   ],
+  'poppler-utils': onPath('pdfinfo'),
   'python3-venv': ['python3', '-c', 'import ensurepip'],
+};
+
+/** @type {Programs} */
+export const FOR_CHECKING_PHONES = {
+  'clang-19': onPath('clang++-19'),
+  'default-jre-headless': onPath('java'),
+  'g++-aarch64-linux-gnu': onPath('aarch64-linux-gnu-g++'),
+  googletest: queryPackage('googletest'),
+  'libc++-19-dev': queryPackage('libc++-19-dev'),
+  'libc++abi-19-dev': queryPackage('libc++abi-19-dev'),
+  'libclang-rt-19-dev': queryPackage('libclang-rt-19-dev'),
+  maven: onPath('mvn'),
+  'qemu-user': onPath('qemu-aarch64'),
 };
 
 /**

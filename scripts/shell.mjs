@@ -1,6 +1,8 @@
 // @ts-check
 /** Running programs. The set-up scripts use only Node itself, since they come before any package. */
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -40,4 +42,23 @@ export function runQuietly(command) {
  */
 export function succeeds([program, ...args]) {
   return spawnSync(program, args, { cwd: ROOT, stdio: 'ignore' }).status === 0;
+}
+
+/**
+ * Lists the tracked and untracked files that match any of the Git `pathspecs`, less ignored ones.
+ * @param {string[]} pathspecs
+ * @returns {string[]}
+ */
+export function listSources(...pathspecs) {
+  const args = [
+    'ls-files',
+    '--cached',
+    '--others',
+    '--exclude-standard',
+    ...pathspecs,
+  ];
+  return execFileSync('git', args, { cwd: ROOT, encoding: 'utf8' })
+    .trim()
+    .split('\n')
+    .filter(file => existsSync(path.join(ROOT, file)));
 }
