@@ -14,11 +14,11 @@ export const phone = {
 const running = new Map();
 
 export default {
-  run: (ticket, command, json) =>
+  run: (requestId, command, json) =>
     new Promise((resolve, reject) => {
       const request = JSON.parse(json);
       const end = (settle, value) => {
-        running.delete(ticket);
+        running.delete(requestId);
         phone.ended.push([command, request]);
         settle(value);
       };
@@ -26,7 +26,7 @@ export default {
         command === 'awaitAction' &&
         phone.queue.length > 0 &&
         end(resolve, JSON.stringify(phone.queue[0]));
-      running.set(ticket, {
+      running.set(requestId, {
         look,
         cancel: () => end(reject, new Error('Cancelled')),
       });
@@ -39,5 +39,5 @@ export default {
         setTimeout(() => end(resolve, '{}'), phone.delayMs(request));
       }
     }),
-  cancel: ticket => running.get(ticket)?.cancel(),
+  cancel: requestId => running.get(requestId)?.cancel(),
 };

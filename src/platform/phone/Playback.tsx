@@ -6,53 +6,54 @@ import Video, { type VideoRef } from 'react-native-video';
 import type { PlaybackProps } from '../playback';
 
 /**
- * A locked Android phone obeys commands, but holds changed props back and replays them on waking.
- * A replayed `source` would start the song over, so there that prop never changes.
+ * While the screen is locked, Android executes imperative commands but defers prop updates until it
+ * resumes. A deferred `source` update would restart the song, so on Android that prop is constant.
  */
-const BY_COMMAND = Platform.OS === 'android';
+const USES_COMMANDS = Platform.OS === 'android';
 
 export function Playback({
   ref,
   uri,
   paused,
+  isPreview = false,
   onPosition,
   onInterrupted,
   onEnd,
   onError,
 }: PlaybackProps): ReactElement {
   const video = useRef<VideoRef>(null);
-  const [firstUri] = useState(uri);
-  // Until a file has loaded, the players drop seeks, and may still report on the one before.
-  const loaded = useRef(false);
-  const earlySeek = useRef<number>(null);
+  const [initialUri] = useState(uri);
+  // Until `onLoad`, the native players drop seeks and may still emit events for the previous file.
+  const isLoaded = useRef(false);
+  const pendingSeekSec = useRef<number>(null);
 
   useEffect(() => {
-    loaded.current = false;
-    earlySeek.current = null;
-    if (BY_COMMAND) {
+    isLoaded.current = false;
+    pendingSeekSec.current = null;
+    if (USES_COMMANDS) {
       video.current?.setSource({ uri });
     }
   }, [uri]);
   useEffect(() => {
-    if (BY_COMMAND) {
+    if (USES_COMMANDS) {
       video.current?.[paused ? 'pause' : 'resume']();
     }
   }, [paused, uri]);
   useImperativeHandle(ref, () => ({
     seek(seconds) {
-      if (loaded.current) {
+      if (isLoaded.current) {
         video.current?.seek(seconds, 0);
       } else {
-        earlySeek.current = seconds;
+        pendingSeekSec.current = seconds;
       }
     },
   }));
 
-  function onLoad(): void {
-    loaded.current = true;
-    if (earlySeek.current !== null) {
-      video.current?.seek(earlySeek.current, 0);
-      earlySeek.current = null;
+  function handleLoad(): void {
+    isLoaded.current = true;
+    if (pendingSeekSec.current !== null) {
+      video.current?.seek(pendingSeekSec.current, 0);
+      pendingSeekSec.current = null;
     }
   }
 
@@ -60,22 +61,22 @@ export function Playback({
     <View aria-hidden style={styles.unseen}>
       <Video
         ref={video}
-        source={{ uri: BY_COMMAND ? firstUri : uri }}
+        source={{ uri: USES_COMMANDS ? initialUri : uri }}
         paused={paused}
         playInBackground
         playWhenInactive
-        ignoreSilentSwitch="ignore"
-        disableAudioSessionManagement
+        // AudioFocus.kt holds the focus for songs.
+        disableFocus={!isPreview}
         preventsDisplaySleepDuringVideoPlayback={false}
-        onLoad={onLoad}
+        onLoad={handleLoad}
         onProgress={({ currentTime }) =>
-          loaded.current && onPosition(currentTime)
+          isLoaded.current && onPosition(currentTime)
         }
         onAudioBecomingNoisy={onInterrupted}
         onAudioFocusChanged={({ hasAudioFocus }) =>
           hasAudioFocus || onInterrupted()
         }
-        onEnd={() => loaded.current && onEnd()}
+        onEnd={() => isLoaded.current && onEnd()}
         onError={onError}
       />
     </View>

@@ -1,17 +1,34 @@
 /** `Database` on op-sqlite. */
-import { open } from '@op-engineering/op-sqlite';
-import { DATABASE_FILE, type Database, type SqlValue } from '../database';
+import { open, type DB } from '@op-engineering/op-sqlite';
+import {
+  CONNECTION_PRAGMAS,
+  DATABASE_FILE,
+  type Database,
+  type SqlValue,
+} from '../database';
 import { HOME } from './files';
 
 export function openDatabase(): Database {
   const sqlite = open({ name: DATABASE_FILE, location: HOME });
-  sqlite.executeSync('PRAGMA journal_mode = WAL');
-  sqlite.executeSync('PRAGMA foreign_keys = ON');
+  let isConfigured = false;
+
+  function getConnection(): DB {
+    if (!isConfigured) {
+      CONNECTION_PRAGMAS.forEach(pragma => sqlite.executeSync(pragma));
+      isConfigured = true;
+    }
+    return sqlite;
+  }
+
   return {
     select: async <Row>(sql: string, values?: SqlValue[]) =>
-      (await sqlite.execute(sql, values)).rows as Row[],
+      (await getConnection().execute(sql, values)).rows as Row[],
     async write(statements) {
-      await sqlite.executeBatch(
+      // op-sqlite rejects an empty batch.
+      if (statements.length === 0) {
+        return;
+      }
+      await getConnection().executeBatch(
         statements.map(([sql, values]) =>
           values?.length ? [sql, values] : [sql],
         ),

@@ -41,6 +41,21 @@ async function addSizes(
   }
 }
 
+async function removePath(path: string): Promise<void> {
+  if (await fs.exists(absolute(path))) {
+    await fs.unlink(absolute(path));
+  }
+}
+
+/** iOS neither copies nor moves onto an existing file. If `sourcePath` is missing, this rejects and keeps the target. */
+async function clearTarget(
+  sourcePath: string,
+  targetPath: string,
+): Promise<void> {
+  await fs.stat(absolute(sourcePath));
+  await removePath(targetPath);
+}
+
 export const files: Files = {
   list: async folder =>
     (await fs.exists(absolute(folder))) ? fs.readdir(absolute(folder)) : [],
@@ -55,13 +70,17 @@ export const files: Files = {
   writeBytes: (path, bytes) => writePieces(absolute(path), bytes),
   readAsset: async path =>
     readPieces(`${(await runSystem('findAssets', {})).path}/${path}`),
-  copy: (from, to) => fs.copyFile(absolute(from), absolute(to)),
-  move: (from, to) => fs.moveFile(absolute(from), absolute(to)),
-  async remove(path) {
-    if (await fs.exists(absolute(path))) {
-      await fs.unlink(absolute(path));
-    }
+  async copy(sourcePath, targetPath) {
+    await clearTarget(sourcePath, targetPath);
+    await fs.copyFile(absolute(sourcePath), absolute(targetPath));
+    // The app copies only photos, covers and recordings, and iOS may reset the attribute on a copy.
+    await runSystem('keepOutOfBackups', { path: absolute(targetPath) });
   },
+  async move(sourcePath, targetPath) {
+    await clearTarget(sourcePath, targetPath);
+    await fs.moveFile(absolute(sourcePath), absolute(targetPath));
+  },
+  remove: removePath,
   async sizes(folder) {
     const sizes = {};
     await addSizes(folder ? `${folder}/` : '', sizes);

@@ -9,7 +9,7 @@ import { runSystem } from './system';
 
 /** Android's source without gain control or noise suppression, which takes a held note for noise. */
 const VOICE_RECOGNITION = 6;
-const MOST_STOPPING_MS = 5000;
+const STOP_TIMEOUT_MS = 5000;
 
 /** Hermes has it, though React Native's types leave it out. */
 declare function atob(base64: string): string;
@@ -45,12 +45,12 @@ export const recorder: Recorder = {
     AudioRecord.start();
     return {
       async stop() {
-        // On Android, a recording that could not be written never answers. Reading it says what is wrong.
+        // On Android, `stop` never settles after a failed write. Reading the file then reports the error.
         await Promise.race([
           AudioRecord.stop(),
-          new Promise<void>(resolve => setTimeout(resolve, MOST_STOPPING_MS)),
+          new Promise<void>(resolve => setTimeout(resolve, STOP_TIMEOUT_MS)),
         ]);
-        await runSystem('readyToPlay', {});
+        await runSystem('setPlaybackCategory', {});
       },
     };
   },

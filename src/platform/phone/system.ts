@@ -31,8 +31,8 @@ type SystemCommands = {
     { from: string; to: string; maxSec: number },
     { readable: boolean },
   ];
-  /** Recording leaves iOS in a mode in which nothing plays. */
-  readyToPlay: [object, object];
+  /** Recording leaves the iOS audio session in the `record` category, which mutes playback. */
+  setPlaybackCategory: [object, object];
   /** As the system sees it, with no request made. */
   isOnline: [object, { online: boolean; metered: boolean }];
   findFold: [object, { fold?: Rect }];
@@ -46,23 +46,27 @@ type SystemCommands = {
   delaySuspension: [object, object];
 };
 
-let lastTicket = 0;
+let lastRequestId = 0;
 
 export async function runSystem<Command extends keyof SystemCommands>(
   command: Command,
   request: SystemCommands[Command][0],
   signal?: AbortSignal,
 ): Promise<SystemCommands[Command][1]> {
-  const ticket = ++lastTicket;
-  const answer = NativeSystem.run(ticket, command, JSON.stringify(request));
-  const cancel = (): void => NativeSystem.cancel(ticket);
+  const requestId = ++lastRequestId;
+  const response = NativeSystem.run(
+    requestId,
+    command,
+    JSON.stringify(request),
+  );
+  const cancelRequest = (): void => NativeSystem.cancel(requestId);
   if (signal?.aborted) {
-    cancel();
+    cancelRequest();
   }
-  signal?.addEventListener('abort', cancel);
+  signal?.addEventListener('abort', cancelRequest);
   try {
-    return JSON.parse(await answer);
+    return JSON.parse(await response);
   } finally {
-    signal?.removeEventListener('abort', cancel);
+    signal?.removeEventListener('abort', cancelRequest);
   }
 }
