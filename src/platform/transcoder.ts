@@ -18,4 +18,6 @@ export interface Transcoder {
     maxSec: number,
     signal?: AbortSignal,
   ): Promise<boolean>;
+  /** Reads the container's metadata without decoding. Returns 0 if the duration is unknown or the file unreadable. */
+  readDurationSec(path: string): Promise<number>;
 }

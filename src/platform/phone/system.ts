@@ -31,6 +31,8 @@ type SystemCommands = {
     { from: string; to: string; maxSec: number },
     { readable: boolean },
   ];
+  /** From the container's metadata; 0 if it is unknown or the file is unreadable. */
+  readAudioDuration: [{ path: string }, { durationSec: number }];
   /** Recording leaves the iOS audio session in the `record` category, which mutes playback. */
   setPlaybackCategory: [object, object];
   /** As the system sees it, with no request made. */

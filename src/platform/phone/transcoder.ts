@@ -15,4 +15,8 @@ export const transcoder: Transcoder = {
     const request = { from: absolute(from), to: absolute(wav), maxSec };
     return (await runSystem('decodeAudio', request, signal)).readable;
   },
+  async readDurationSec(path) {
+    const request = { path: absolute(path) };
+    return (await runSystem('readAudioDuration', request)).durationSec;
+  },
 };
