@@ -3,7 +3,6 @@ import { i18n } from '../../src/i18n';
 import { splitPoem } from '../../src/music/lyrics/passages';
 import { loadPronouncer } from '../../src/music/lyrics/pronouncer';
 import { newSeed } from '../../src/music/random';
-import { MAX_SENTENCE_LENGTH } from '../../src/music/score/limits';
 import type { Passage, Quality } from '../../src/music/score/proposal';
 import type { Tune } from '../../src/music/score/tune';
 import type { PhotoReading } from '../../src/photo/readPhoto';
@@ -17,10 +16,14 @@ import {
 import type { Picture } from '../../src/platform/images';
 import { Problem } from '../../src/problem';
 import type { SongOrder } from '../../src/storage/records';
-import { guessMood, type Brief } from '../../src/writing/brief';
+import {
+  guessLyricsMood,
+  guessMood,
+  type Brief,
+} from '../../src/writing/brief';
 import { proposalFromLyrics, type Fixed } from '../../src/writing/fromLyrics';
 import { wordsForTune } from '../../src/writing/onTune';
-import { languageForLyrics } from '../../src/writing/language';
+import { detectLyricsLanguage } from '../../src/writing/language';
 import { propose } from '../../src/writing/propose';
 import { openLanguageModel } from '../languageModel/languageModel';
 
@@ -59,7 +62,7 @@ async function passagesFrom(brief: Brief): Promise<Passage[]> {
 }
 
 export async function writeOrder(
-  { text, lyrics: given, reading, tune }: Brought,
+  { text, lyrics: lyricsOption, reading, tune }: Brought,
   choices: Choices,
 ): Promise<{ order: SongOrder; warnings: string[] }> {
   const {
@@ -81,8 +84,9 @@ export async function writeOrder(
     edits: language ? { language } : {},
   };
   // Given lyrics take the place of the photo's own, and of their heading.
-  const offer = photo && given === undefined ? offerOf(photo) : undefined;
-  const lyrics = offer?.lyrics || given;
+  const offer =
+    photo && lyricsOption === undefined ? offerOf(photo) : undefined;
+  const lyrics = offer?.lyrics || lyricsOption;
   const warnings: string[] =
     offer && !offer.subject && !offer.lyrics ? [i18n.t('cli.blankPhoto')] : [];
   const brief = briefWithPhoto(text, photo, {
@@ -92,7 +96,7 @@ export async function writeOrder(
     mood:
       mood ??
       guessMood(text, language) ??
-      guessMood((given ?? '').slice(0, MAX_SENTENCE_LENGTH), language),
+      guessLyricsMood(lyricsOption ?? '', language),
     language,
     styleId: choices.style,
     voiceId: choices.voice,
@@ -105,26 +109,26 @@ export async function writeOrder(
 
   const fixed = { tempo, key };
   const model = openLanguageModel();
-  const proposing =
+  const usesModel =
     lyrics === undefined &&
     (await model.availability(brief.language)) === 'available';
-  if (lyrics === undefined && !proposing) {
+  if (lyrics === undefined && !usesModel) {
     warnings.push(noModelWarning(brief));
   }
-  const asWritten = {
+  const lyricsBrief = {
     ...brief,
-    language: languageForLyrics(
+    language: detectLyricsLanguage(
       lyrics ?? text,
       { language, voiceId: choices.voice },
       brief.language,
     ),
   };
-  const proposal = proposing
+  const proposal = usesModel
     ? await propose(model, brief, { seed, fixed })
     : await proposalFromLyrics(
-        asWritten,
+        lyricsBrief,
         lyrics === undefined
-          ? await passagesFrom(asWritten)
+          ? await passagesFrom(lyricsBrief)
           : splitPoem(lyrics),
         seed,
         fixed,

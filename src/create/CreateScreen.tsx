@@ -19,7 +19,7 @@ import { ScrollBody } from '../ui/ScrollBody';
 import { SideBySide } from '../ui/SideBySide';
 import { TopBar } from '../ui/TopBar';
 import { useKeyboardOpen } from '../ui/useKeyboardOpen';
-import { briefOf } from './draft';
+import { deriveBrief } from './draft';
 import { useDraft, useUnsaved } from './draftStore';
 import { modeOf } from './lyrics/stanzas';
 import { useWriter } from './lyrics/useWriter';
@@ -34,7 +34,7 @@ export function CreateScreen({
 }: ScreenProps<'Create'>): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'create' });
   const draft = useDraft();
-  const brief = useMemo(() => briefOf(draft), [draft]);
+  const brief = useMemo(() => deriveBrief(draft), [draft]);
   const writer = useWriter(brief.language);
   const mode = modeOf(draft, writer.availability === 'available');
   const flow = useFlow(

@@ -2,7 +2,7 @@
 import { i18n } from '../i18n';
 import { isWithin } from '../music/composer/check';
 import { LENGTHS, MAX_LYRICS_LENGTH } from '../music/score/limits';
-import { briefOf, isStarted } from './draft';
+import { deriveBrief, isStarted } from './draft';
 import type { Draft, Errors, LyricsMode } from './draft';
 import { stanzasOf } from './lyrics/stanzas';
 
@@ -21,7 +21,7 @@ export function checkSource(draft: Draft): Errors {
 }
 
 export function checkLength(draft: Draft): Errors {
-  const { format, durationSec } = briefOf(draft);
+  const { format, durationSec } = deriveBrief(draft);
   const { min, max } = LENGTHS[format];
   const fits = durationSec === undefined || isWithin(durationSec, { min, max });
   return fits ? {} : { durationSec: i18n.t('music.badLength', { min, max }) };

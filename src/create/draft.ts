@@ -8,8 +8,8 @@ import type { Format, Quality, SectionKind } from '../music/score/proposal';
 import type { Tune } from '../music/score/tune';
 import { briefWithPhoto, photoName } from '../photo/songPhoto';
 import type { SongPhoto } from '../photo/songPhoto';
-import { guessMood } from '../writing/brief';
-import { languageForLyrics } from '../writing/language';
+import { guessLyricsMood } from '../writing/brief';
+import { detectLyricsLanguage } from '../writing/language';
 import type { Brief } from '../writing/brief';
 
 export type StepName = 'source' | 'format' | 'music' | 'lyrics' | 'proposal';
@@ -120,25 +120,25 @@ function readNumber(typed: string, unit: RegExp): number | undefined {
     : undefined;
 }
 
-export function briefOf(draft: Draft): Brief {
+export function deriveBrief(draft: Draft): Brief {
   const { text, photo, hum, answers, typed } = draft;
   const chosen = { ...draft.chosen, ...(hum && { tune: hum.tune }) };
-  // A poem is the lyrics and not a request, so it suggests a mood and nothing more.
+  // When `text` is a poem it is the lyrics, so only mood and language are inferred from it.
   const guess = isPoem(text)
     ? briefWithPhoto('', photo, {
-        mood: guessMood(text.slice(0, MAX_SENTENCE_LENGTH), chosen.language),
+        mood: guessLyricsMood(text, chosen.language),
         ...chosen,
-        language: languageForLyrics(text, chosen),
+        language: detectLyricsLanguage(text, chosen),
       })
     : briefWithPhoto(text.trim(), photo, chosen);
   const { min, max } = LENGTHS[guess.format];
-  const asked =
+  const requestedDurationSec =
     typed.durationSec === undefined
       ? guess.durationSec
       : readSeconds(typed.durationSec);
   return {
     ...guess,
     answer: answers[guess.format] ?? guess.answer,
-    durationSec: min === max ? min : asked,
+    durationSec: min === max ? min : requestedDurationSec,
   };
 }

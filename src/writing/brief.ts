@@ -1,4 +1,5 @@
 /** What the user asks for, and our first guess at it from their sentence. */
+import { normalizeLyrics } from '../music/lyrics/normalize';
 import { MAX_SENTENCE_LENGTH } from '../music/score/limits';
 import type { Format, Language, Mood } from '../music/score/proposal';
 import type { Tune } from '../music/score/tune';
@@ -99,6 +100,15 @@ export function guessMood(
     return (name ? NAMED_MOOD_WEIGHT : 0) + hints.filter(Boolean).length;
   });
   return moods[weights.indexOf(Math.max(1, ...weights))];
+}
+
+/** Reads only the first `MAX_SENTENCE_LENGTH` characters of the sung words. */
+export function guessLyricsMood(
+  lyrics: string,
+  language?: Language,
+): Mood | undefined {
+  const opening = normalizeLyrics(lyrics).slice(0, MAX_SENTENCE_LENGTH);
+  return guessMood(opening, language);
 }
 
 /** What the sentence already says in reply to a format's question. */

@@ -6,6 +6,7 @@ import {
   LATIN_LANGUAGES,
   letterCount,
 } from '../music/lyrics/language';
+import { normalizeLyrics } from '../music/lyrics/normalize';
 import { LANGUAGES, type Language } from '../music/score/proposal';
 import { findVoice } from '../music/singer/voices';
 import { cuesFor, type Cues } from './cues/cues';
@@ -114,13 +115,13 @@ function unlessChosen(
   return language ?? findVoice(voiceId)?.language ?? guess ?? 'en';
 }
 
-/** `inDoubt` serves for lyrics that say too little to tell. */
-export function languageForLyrics(
+/** `fallback` applies to lyrics that are too short to identify. */
+export function detectLyricsLanguage(
   lyrics: string,
   chosen: Chosen = {},
-  inDoubt?: Language,
+  fallback?: Language,
 ): Language {
-  return unlessChosen(chosen, writtenIn(lyrics) ?? inDoubt);
+  return unlessChosen(chosen, writtenIn(normalizeLyrics(lyrics)) ?? fallback);
 }
 
 /** The one that the sentence asks for, as in "a lullaby in Spanish", or else its own. */

@@ -1,5 +1,5 @@
 import { checkLength } from '../checks';
-import { briefOf, emptyDraft, hasWords, readSeconds } from '../draft';
+import { deriveBrief, emptyDraft, hasWords, readSeconds } from '../draft';
 import {
   awaitsProposal,
   modeOf,
@@ -35,7 +35,7 @@ test('a poem typed as the source is the lyrics, byte for byte', async () => {
 
 test('a word in a poem is not a request for a format', () => {
   expect(
-    briefOf(from('I hear the harness jingle\nall along the lane')).format,
+    deriveBrief(from('I hear the harness jingle\nall along the lane')).format,
   ).toBe('full');
 });
 
@@ -44,7 +44,10 @@ test('a choice outlives a change to the sentence, and a guess follows it', () =>
     { ...from('a jingle'), chosen: { styleId: 'rock' } },
     'a lullaby',
   );
-  expect(briefOf(draft)).toMatchObject({ format: 'lullaby', styleId: 'rock' });
+  expect(deriveBrief(draft)).toMatchObject({
+    format: 'lullaby',
+    styleId: 'rock',
+  });
 });
 
 test('a kind that the user chose outlives edits to the poem', () => {
@@ -137,6 +140,6 @@ test('words written by hand are sung in their own language, unless one was chose
   ).toBe('en');
 
   const asking = from('a lullaby for my niece in Spanish');
-  expect(briefOf(asking).language).toBe('es');
+  expect(deriveBrief(asking).language).toBe('es');
   expect((await proposalOf(asking, 'steps')).language).toBe('en');
 });

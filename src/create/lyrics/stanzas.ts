@@ -6,9 +6,9 @@ import type { Passage, Proposal } from '../../music/score/proposal';
 import { briefAsLyrics, offerOf } from '../../photo/songPhoto';
 import type { SongPhoto } from '../../photo/songPhoto';
 import type { Brief } from '../../writing/brief';
-import { languageForLyrics } from '../../writing/language';
+import { detectLyricsLanguage } from '../../writing/language';
 import { wordsForTune } from '../../writing/onTune';
-import { briefOf, hasWords, isPoem } from '../draft';
+import { deriveBrief, hasWords, isPoem } from '../draft';
 import type { Draft, LyricsMode, Stanza } from '../draft';
 
 export function toStanzas(passages: Passage[]): Stanza[] {
@@ -65,7 +65,7 @@ export function poemOf({ text, poem }: Draft): string {
 
 /** Words written by hand need not be in the language that the sentence has, or asks for. */
 export function briefIn(draft: Draft, mode: LyricsMode): Brief {
-  const brief = briefOf(draft);
+  const brief = deriveBrief(draft);
   if (mode === 'propose' || mode === 'photo') {
     return brief;
   }
@@ -73,7 +73,7 @@ export function briefIn(draft: Draft, mode: LyricsMode): Brief {
     draft.stanzas[mode]?.map(({ text }) => text).join('\n') ?? draft.text;
   return {
     ...brief,
-    language: languageForLyrics(words, draft.chosen, brief.language),
+    language: detectLyricsLanguage(words, draft.chosen, brief.language),
   };
 }
 
@@ -169,7 +169,7 @@ export function withStanzas(
 /** The parts of the brief that the model's words depend on. */
 function basisOf(draft: Draft): string {
   const { sentence, subject, format, answer, mood, language, tune } =
-    briefOf(draft);
+    deriveBrief(draft);
   return JSON.stringify([
     sentence,
     subject,

@@ -9,7 +9,12 @@ import { loadPronouncer, type Pronouncer } from '../../music/lyrics/pronouncer';
 import { countSyllables } from '../../music/lyrics/rhyme';
 import { MAX_LYRICS_LENGTH } from '../../music/score/limits';
 import { sungWords } from '../../writing/lines';
-import { briefOf, type Draft, type LyricsMode, type Stanza } from '../draft';
+import {
+  deriveBrief,
+  type Draft,
+  type LyricsMode,
+  type Stanza,
+} from '../draft';
 import { briefIn, linesIn, stanzasOf } from './stanzas';
 
 export type StanzaFit = {
@@ -36,7 +41,7 @@ function fitsOf(
     kind,
     lyrics: linesIn(text).map(read),
   }));
-  const outlines = outlinesOf({ format: briefOf(draft).format, stanzas });
+  const outlines = outlinesOf({ format: deriveBrief(draft).format, stanzas });
   return fitStanzas(draft.hum.tune, outlines)
     .slice(0, stanzas.length)
     .map(({ shares, next }, index) => ({

@@ -7,7 +7,7 @@ import type { Language, Passage } from '../../music/score/proposal';
 import { useServices } from '../../navigation/servicesContext';
 import type { Availability } from '../../platform/languageModel';
 import { propose } from '../../writing/propose';
-import { briefOf, draftName } from '../draft';
+import { deriveBrief, draftName } from '../draft';
 import { editDraft, useDraft } from '../draftStore';
 import { withProposal } from './stanzas';
 
@@ -51,7 +51,7 @@ export function useWriter(language: Language): Writer {
       }
     };
     const draft = useDraft.getState();
-    const brief = briefOf(draft);
+    const brief = deriveBrief(draft);
     // Someone who brought a poem and then asks for a proposal gets one on its first line.
     const sentence = brief.sentence || (brief.subject ? '' : draftName(draft));
     // The next seed takes the next angle, and a retry never asks the very same questions.

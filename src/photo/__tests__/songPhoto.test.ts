@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { briefOf, emptyDraft } from '../../create/draft';
+import { deriveBrief, emptyDraft } from '../../create/draft';
 import {
   modeOf,
   stanzasOf,
@@ -44,14 +44,14 @@ const from = (photo, text = '') =>
   withPhoto(withText(emptyDraft(7), text), photo);
 
 test('a choice outranks the sentence, and the sentence outranks the photo', () => {
-  expect(briefOf(from(DOG, 'Biscuit'))).toMatchObject({
+  expect(deriveBrief(from(DOG, 'Biscuit'))).toMatchObject({
     sentence: 'Biscuit',
     subject: 'a dog on a beach',
     mood: 'playful',
   });
   const sad = from(DOG, 'a sad goodbye');
-  expect(briefOf(sad).mood).toBe('sad');
-  expect(briefOf({ ...sad, chosen: { mood: 'calm' } }).mood).toBe('calm');
+  expect(deriveBrief(sad).mood).toBe('sad');
+  expect(deriveBrief({ ...sad, chosen: { mood: 'calm' } }).mood).toBe('calm');
 });
 
 test('with no language model, neither cover nor mood is proposed, and verse is still sung', () => {

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { briefOf } from '../../create/draft';
+import { deriveBrief } from '../../create/draft';
 import { choose, useDraft } from '../../create/draftStore';
 import { styleName } from '../../library/styleName';
 import { MAX_SENTENCE_LENGTH } from '../../music/score/limits';
@@ -82,7 +82,7 @@ function MoodChoice(): ReactElement {
       hint={
         mood &&
         t('photoStep.mood.sound', {
-          style: styleName(briefOf(draft).styleId),
+          style: styleName(deriveBrief(draft).styleId),
           mode: t(`photoStep.mood.modes.${MOOD_MANNERS[mood].mode}`),
         })
       }

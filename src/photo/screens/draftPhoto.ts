@@ -1,6 +1,6 @@
 /** The changes that are made to the draft's photo. */
 import { v4 as uuid } from 'uuid';
-import { briefOf } from '../../create/draft';
+import { deriveBrief } from '../../create/draft';
 import { editDraft, useDraft } from '../../create/draftStore';
 import { withPhoto } from '../../create/lyrics/stanzas';
 import type { Original } from '../../platform/camera';
@@ -43,7 +43,7 @@ export async function adoptPhoto(
   const [picture, availability] = await Promise.all([
     keepPhoto(images, original.uri, newPath()).finally(original.release),
     languageModel
-      .availability(briefOf(useDraft.getState()).language)
+      .availability(deriveBrief(useDraft.getState()).language)
       .catch(() => 'notReady'),
   ]);
   replacePhoto({ picture, proposes: availability === 'available', edits: {} });

@@ -1,5 +1,5 @@
 /** A photo in a few words, for its row and for the screen reader. */
-import { briefOf } from '../../create/draft';
+import { deriveBrief } from '../../create/draft';
 import type { Draft } from '../../create/draft';
 import { i18n } from '../../i18n';
 import type { Mood } from '../../music/score/proposal';
@@ -13,7 +13,7 @@ export function countLines({ lyrics }: PhotoOffer): number {
 /** The song's one mood, once the photo has proposed one or the user has chosen one. */
 export function settledMood(draft: Draft): Mood | undefined {
   return draft.photo && offerOf(draft.photo).mood
-    ? briefOf(draft).mood
+    ? deriveBrief(draft).mood
     : draft.chosen.mood;
 }
 

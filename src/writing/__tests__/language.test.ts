@@ -4,9 +4,13 @@ import { findStyle } from '../../music/styles/catalogue';
 import { guessBrief } from '../brief';
 import { cleanLines, isRefusal } from '../clean';
 import { cuesFor } from '../cues/cues';
-import { languageForLyrics, languageForSentence, writtenIn } from '../language';
+import {
+  detectLyricsLanguage,
+  languageForSentence,
+  writtenIn,
+} from '../language';
 import { breakIntoLines } from '../lineBreaks';
-import { titleFromLine } from '../title';
+import { extractTitle } from '../title';
 
 // prettier-ignore
 test.each([
@@ -73,8 +77,8 @@ test('short English is not taken for anything else', () => {
 
 test('a choice outranks the guess', () => {
   const lyrics = 'Mi abuela riega las flores del patio\nY el gato duerme';
-  expect(languageForLyrics(lyrics)).toBe('es');
-  expect(languageForLyrics(lyrics, { language: 'en' })).toBe('en');
+  expect(detectLyricsLanguage(lyrics)).toBe('es');
+  expect(detectLyricsLanguage(lyrics, { language: 'en' })).toBe('en');
   expect(languageForSentence('a lullaby in Spanish for Mia')).toBe('es');
   expect(languageForSentence('bored in Spanish class')).toBe('en');
 });
@@ -92,7 +96,7 @@ test.each([
   ['ja', '小さな町に電車が止まって子供たちが駅で手を振っている', ['小さな町に電車が止まって', '子供たちが駅で手を振っている']],
 ])('%s is broken into lines between its words', (language, text, lines) => {
   expect(breakIntoLines(text, language)).toEqual(lines);
-  expect(titleFromLine(text, language)).toBe(lines[0].replace('，', ''));
+  expect(extractTitle(text, language)).toBe(lines[0].replace('，', ''));
 });
 
 test('breaking lines loses nothing', () => {
