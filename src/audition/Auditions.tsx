@@ -65,6 +65,7 @@ export function Auditions({ children }: { children: ReactNode }): ReactElement {
       {children}
       {turn && path && !turn.failure && (
         <Playback
+          isPreview
           key={path}
           ref={null}
           uri={files.uri(path)}

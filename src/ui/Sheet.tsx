@@ -60,7 +60,6 @@ export function Sheet({
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <ScrollView
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[page, styles.body]}
           >

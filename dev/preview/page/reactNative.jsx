@@ -38,3 +38,8 @@ export const TextInput =
 export function useWindowDimensions() {
   return { ...Web.useWindowDimensions(), fontScale };
 }
+
+/** A browser's scroll container needs keyboard focus; a phone's screen reader scrolls without it. */
+export function ScrollView(props) {
+  return <Web.ScrollView tabIndex={0} {...props} />;
+}

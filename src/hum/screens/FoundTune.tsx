@@ -101,6 +101,7 @@ export function FoundTune({ found, playAtOnce }: FoundProps): ReactElement {
         </Text>
         {file && (
           <Playback
+            isPreview
             key={`${file} ${startSec}`}
             ref={handle}
             uri={files.uri(file)}
