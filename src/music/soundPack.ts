@@ -1,6 +1,6 @@
 import type { Quality } from './score/proposal';
 
-/** A pack whose voices and instruments take the place of the app's own. */
+/** A pack whose instrument bank replaces the built-in bank. */
 export type SoundPack = 'quality';
 
 export function soundPackOf(quality: Quality): SoundPack | undefined {

@@ -7,7 +7,6 @@ import type { Placed } from '../score/placed';
 import type { Quality } from '../score/proposal';
 import type { Line, Score, Section } from '../score/score';
 import { secondsAt } from '../score/time';
-import { soundPackOf } from '../soundPack';
 import { findStyle } from '../styles/catalogue';
 import type { VocalManner } from '../styles/style';
 import type { Work } from '../work';
@@ -108,8 +107,7 @@ export function* perform(
     const delivery = { voice, manner, mood: score.mood, section: section.kind };
     const choir = choirFor(score, section, quality);
     for (const line of section.lines.filter(({ notes }) => notes.length > 0)) {
-      const { startSec, clip } = performLine(score, line, delivery, choir);
-      clips.push({ startSec, clip: { ...clip, pack: soundPackOf(quality) } });
+      clips.push(performLine(score, line, delivery, choir));
       yield;
     }
   }

@@ -1,5 +1,4 @@
 /** What the singer hands the engine: one sung line. Times are seconds from the clip's own start. */
-import type { SoundPack } from '../soundPack';
 
 /** One symbol of the voices' alphabet. A consonant is sung `stretch` times as long as it is spoken, and `gainDb` louder. */
 export type Token = { symbol: string; stretch?: number; gainDb?: number };
@@ -75,7 +74,6 @@ export type VocalPart = {
 export type VocalClip = {
   /** As `Voice.network`. */
   network: string;
-  pack?: SoundPack;
   /** The clip's length, reverberation included. */
   durSec: number;
   phrases: Phrase[];
