@@ -16,7 +16,10 @@ class Decoder {
  public:
   Decoder(const std::filesystem::path& path, int rateHz) : file_(path) {
     const ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 1, rateHz);
-    if (ma_decoder_init_file(path.c_str(), &config, &decoder_) != MA_SUCCESS) file_.damaged();
+    // ma_decoder_init_file frees an invalid pointer if the header's sample rate is unusable.
+    if (ma_decoder_init_vfs(nullptr, path.c_str(), &config, &decoder_) != MA_SUCCESS) {
+      file_.damaged();
+    }
   }
   Decoder(const Decoder&) = delete;
   Decoder& operator=(const Decoder&) = delete;

@@ -82,6 +82,7 @@ std::vector<float> embed(std::string_view text, const std::filesystem::path& ass
     text.remove_prefix(std::min(end + 1, text.size()));
   }
   const float length = std::sqrt(std::inner_product(sum.begin(), sum.end(), sum.begin(), 0.f));
+  if (!std::isfinite(length)) table.damaged();
   if (length > 0) {
     for (float& value : sum) value /= length;
   }
