@@ -2,7 +2,12 @@
 /** `npm run setup`: installs and builds whatever is missing. `--for-tests` adds what `npm test` needs. */
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { FOR_BUILDING, FOR_TESTING, installPrograms } from './programs.mjs';
+import {
+  FOR_BUILDING,
+  FOR_CHECKING_PHONES,
+  FOR_TESTING,
+  installPrograms,
+} from './programs.mjs';
 import { ROOT, run } from './shell.mjs';
 
 const forTests = process.argv.includes('--for-tests');
@@ -26,7 +31,10 @@ function installOnce(folder, list, install) {
   }
 }
 
-installPrograms({ ...FOR_BUILDING, ...(forTests ? FOR_TESTING : {}) });
+installPrograms({
+  ...FOR_BUILDING,
+  ...(forTests ? { ...FOR_TESTING, ...FOR_CHECKING_PHONES } : {}),
+});
 installOnce('node_modules', 'package-lock.json', () =>
   run(['npm', 'ci', '--include=dev', '--loglevel=error'], {
     env: {
