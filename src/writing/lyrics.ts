@@ -11,7 +11,7 @@ import { questionFor, syllablesIn, type Desk } from './lines';
 import { BRIDGE, PLANS, RAP_SYLLABLES, VERSE_LINES } from './plans';
 import { titleTask } from './prompts';
 import { writeStanza } from './stanza';
-import { titleFromLine } from './title';
+import { extractTitle } from './title';
 import { typedWords } from './words';
 
 /** What a stanza takes to sing, with its share of the bars in which nobody sings. */
@@ -125,7 +125,7 @@ export async function writeTitle(
   if (brief.format === 'jingle15' || brief.format === 'striking') {
     const hook = givenWords(brief).at(-1);
     if (hook) {
-      return titleFromLine(hook, brief.language);
+      return extractTitle(hook, brief.language);
     }
   }
   const [chorus] = passages.filter(({ kind }) => kind === 'chorus');
@@ -135,6 +135,6 @@ export async function writeTitle(
   );
   const [title = ''] = isRefusal(answer) ? [] : cleanLines(answer);
   return typedWords(title).length <= MOST_TITLE_WORDS
-    ? titleFromLine(title, brief.language)
+    ? extractTitle(title, brief.language)
     : '';
 }

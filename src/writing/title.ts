@@ -13,16 +13,18 @@ import {
 
 /** As in "# Home" or "- Home". */
 const LIST_MARK = /^\s*[#>*•–-]+\s+/;
+/** Soft hyphens and zero-width spaces, which text copied from web pages carries. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u2060]/g;
 
-export function titleFromLine(line: string, language: Language): string {
-  const [opening = ''] = breakIntoLines(
-    unquote(line.replace(LIST_MARK, '')),
+export function extractTitle(line: string, language: Language): string {
+  const [firstPart = ''] = breakIntoLines(
+    unquote(line.replace(INVISIBLE_CHARACTERS, '').replace(LIST_MARK, '')),
     language,
   );
-  const words = typedWords(opening);
-  const wasCut = plainWords(opening).length < plainWords(line).length;
+  const words = typedWords(firstPart);
+  const isTruncated = plainWords(firstPart).length < plainWords(line).length;
   while (
-    wasCut &&
+    isTruncated &&
     words.length > 1 &&
     cuesFor(language).leaningWords.includes(words[words.length - 1])
   ) {
@@ -44,5 +46,5 @@ export function titleFromLyrics(
   ]
     .flatMap(({ lines }) => lines)
     .find(line => plainWords(line).length > 0);
-  return titleFromLine(hook ?? '', language);
+  return extractTitle(hook ?? '', language);
 }
