@@ -13,8 +13,10 @@ const rewrite = rewriter('aeiouyàâéèêëîïôùûüœ', [
   [/e(rs?|z|ds?)$/, 'e'], [/ets?$/, 'ɛ'], [/e(?=mment)/, 'a'],
 
   [/e?au/, 'o'], [/oin(?!V|[nh])/, 'wɛ̃'], [/oy(?=V)/, 'waj'], [/o[iîy]/, 'wa'],
-  [/(?<=[cg])ueill?|(eu|œ|oe)ill?/, 'œj'], [/ouill/, 'uj'], [/ail(l|s?$)/, 'aj'], [/eil(l|s?$)/, 'ɛj'],
-  [/(?<=^(v|m|l|tranqu))ill/, 'il'], [/(?<=.)ill(?=V)/, 'ij'],
+  // The vowel and the "ll" have separate rules, so that a syllable boundary can fall between them.
+  [/((?<=[cg])ue|eu|œ|oe)i(?=llV)/, 'œ'], [/oui(?=llV)/, 'u'], [/ai(?=llV)/, 'a'], [/ei(?=llV)/, 'ɛ'],
+  [/(?<=.)i(?=llV)/, 'i'], [/(?<=^(v|m|l|tranqu)i)ll/, 'l'], [/(?<=.i)ll(?=V)/, 'j'],
+  [/((?<=[cg])ue|eu|œ|oe)il/, 'œj'], [/ails?$/, 'aj'], [/eils?$/, 'ɛj'],
   [/[ae]i[nm](?!V|[nmh])/, 'ɛ̃'], [/ay(?=V)/, 'ɛj'], [/(?<=.[ei]r)ai$/, 'e'], [/(?<=f)ai(?=s[ao])/, 'ə'],
   [/[ae][iîy]/, 'ɛ'], [/(?<=[iéy])en(?=[st]?$|dr|tôt|ven)/, 'ɛ̃'], [/^(en(?=nu|ivr)|em(?=m))/, 'ɑ̃'],
   [/[ae](n(?!V|[nh])|m(?=[bp]))/, 'ɑ̃'], [/[iîy](n(?!V|[nh]|g$)|m(?=[bp]))/, 'ɛ̃'],
