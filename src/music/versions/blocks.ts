@@ -3,7 +3,7 @@ import { cutAt } from '../composer/harmony';
 import { toBeats } from '../composer/metre';
 import type { PlayedPart } from '../composer/parts';
 import { hookOf, playHook, playSolo } from '../composer/playedSections';
-import type { Song } from '../composer/theme';
+import type { Hook, Song } from '../composer/theme';
 import { clearPickups, moved } from '../composer/writeSections';
 import type { Chord, Score, Section } from '../score/score';
 import { endOf } from '../score/time';
@@ -86,19 +86,33 @@ export function endAt(score: Score, durationSec: number): Score {
   };
 }
 
-/** A new passage for the band. `count` tells one solo of the song from another. */
-export function* playedBlock(
+/** The hook is played in a loop, so its last note is cut where the next repeat's pickup begins. */
+function extractHook(song: Song, blocks: readonly Block[]): Hook {
+  const sungBlocks = blocks.filter(hasLines);
+  const block =
+    sungBlocks.find(({ kind }) => kind === 'chorus') ?? sungBlocks[0];
+  const onsets = block.lines.flatMap(({ notes }) =>
+    notes.map(({ beat }) => beat),
+  );
+  const loopEndBeat = block.beats + Math.min(0, ...onsets);
+  const lines = block.lines.map(line => ({
+    ...line,
+    notes: cutAt(line.notes, loopEndBeat),
+  }));
+  return hookOf(song, { ...block, lines });
+}
+
+/** A block with no lines. Each `soloIndex` gives a different solo. */
+export function* composeBandBlock(
   song: Song,
   blocks: readonly Block[],
   part: PlayedPart,
-  count: number,
+  soloIndex: number,
 ): Work<Block> {
-  const sung = blocks.filter(hasLines);
-  const quoted = sung.find(({ kind }) => kind === 'chorus') ?? sung[0];
-  const played =
+  const { tune, chords } =
     part.plays === 'solo'
-      ? yield* playSolo(song, part, count)
-      : playHook(song, part, hookOf(song, quoted));
+      ? yield* playSolo(song, part, soloIndex)
+      : playHook(song, part, extractHook(song, blocks));
   const beats = part.bars * song.metre.beatsPerBar;
-  return { kind: part.kind, beats, lines: [], ...played };
+  return { kind: part.kind, beats, lines: [], tune, chords };
 }

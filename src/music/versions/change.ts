@@ -10,7 +10,7 @@ import type { Work } from '../work';
 import { editLine, sungLine, type LineEdit } from './lineEdit';
 import { lengthen } from './longer';
 import { setLyrics } from './newLyrics';
-import { redoFrom } from './redo';
+import { redoScoreFrom } from './redo';
 import { restyle, type Restyling } from './restyle';
 import { recompose, rework } from './take';
 import { varyMelody } from './variation';
@@ -58,7 +58,7 @@ function* changeSungScore(
     }
     case 'redoFrom': {
       const seed = deriveSeed(score.seed, change.seed);
-      return yield* redoFrom(score, change.fromSec, seed);
+      return yield* redoScoreFrom(score, change.fromSec, seed);
     }
     case 'longer':
       return yield* lengthen(score);

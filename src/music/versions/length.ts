@@ -6,7 +6,7 @@ import { LENGTHS, TEMPO } from '../score/limits';
 import type { Score, SungNote } from '../score/score';
 import { endOf, spanOf } from '../score/time';
 import type { Work } from '../work';
-import { blocksOf, endAt, playedBlock, withBlocks } from './blocks';
+import { blocksOf, endAt, composeBandBlock, withBlocks } from './blocks';
 import { linesOf } from './lineEdit';
 import { hasLines, songOf } from './songOf';
 
@@ -70,7 +70,7 @@ function* withLongerIntro(score: Score, extraBars: number): Work<Score> {
   const body = hasLines(blocks[0]) ? blocks : blocks.slice(1);
   const bars =
     extraBars + (body === blocks ? 0 : blocks[0].beats / score.beatsPerBar);
-  const intro = yield* playedBlock(
+  const intro = yield* composeBandBlock(
     songOf(score, score.seed),
     blocks,
     { kind: 'intro', plays: 'hook', bars },

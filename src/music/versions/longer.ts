@@ -8,7 +8,7 @@ import type { Score } from '../score/score';
 import type { Work } from '../work';
 import {
   blocksOf,
-  playedBlock,
+  composeBandBlock,
   retimed,
   withBlocks,
   type Block,
@@ -78,7 +78,7 @@ export function* lengthen(score: Score): Work<Score> {
     Math.abs(beatsOf(way) - wanted),
   );
   yield;
-  const interlude = yield* playedBlock(
+  const interlude = yield* composeBandBlock(
     songOf(score, score.seed),
     blocks,
     playedPartOf(score, {

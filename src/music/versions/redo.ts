@@ -1,9 +1,11 @@
 /** The song up to a moment, and new music after it. A line that is under way is sung to its end. */
+import { isEqual } from 'ohash';
 import { roundUp } from '../../arithmetic';
 import { Problem } from '../../problem';
-import { cutAt } from '../composer/harmony';
+import { chordAt, cutAt } from '../composer/harmony';
 import { beatsBetweenAccents, gridFor, toBeats } from '../composer/metre';
 import { roleOf } from '../composer/parts';
+import { deriveSeed } from '../random';
 import type { Line, Score } from '../score/score';
 import { endOf, secondsAt } from '../score/time';
 import type { Work } from '../work';
@@ -121,33 +123,78 @@ function keepsChorus(score: Score, fromSec: number): boolean {
   );
 }
 
-/** The Score keeps its seed, so that the singer and the band come up to the join as they did before. */
-export function* redoFrom(
+/** Takes the music after `fromSec` from `recomposed`, except for the choruses that `keepsChorus` retains. */
+function* mergeScores(
+  score: Score,
+  recomposed: Score,
+  fromSec: number,
+): Work<Score> {
+  const fromBeat = toBeats(score, fromSec);
+  const spliced = yield* splice(score, recomposed, fromBeat, fromSec);
+  if (!keepsChorus(score, fromSec)) {
+    return spliced;
+  }
+  let merged = spliced;
+  let currentSource = recomposed;
+  for (const { kind, beat } of score.sections) {
+    const source = roleOf(kind) === 'chorus' ? score : recomposed;
+    if (beat > fromBeat && source !== currentSource) {
+      merged = yield* splice(merged, source, beat, fromSec);
+      currentSource = source;
+    }
+  }
+  // A rap verse often has only one good rhythm, so the chorus may be all that can change.
+  return isEqual(sungLines(merged), sungLines(score)) ? spliced : merged;
+}
+
+function hasDifferentMusic(first: Score, second: Score): boolean {
+  const hasDifferentChord = [...first.chords, ...second.chords].some(
+    ({ beat }) =>
+      chordAt(first.chords, beat).symbol !==
+      chordAt(second.chords, beat).symbol,
+  );
+  return hasDifferentChord || !isEqual(first.sections, second.sections);
+}
+
+/**
+ * A recomposed line may have no valid splice point, so this tries again until the first line after
+ * `fromSec` has changed. The result keeps `score.seed`, so the performance before the splice is the same.
+ */
+export function* redoScoreFrom(
   score: Score,
   fromSec: number,
   seed: number,
 ): Work<Score> {
-  const tooLate = new Problem('versions.badMoment', {
+  const outOfRange = new Problem('versions.badMoment', {
     max: redoMoments(score).at(-1)!.sec,
   });
   if (!(fromSec >= 0 && fromSec < score.durationSec)) {
-    throw tooLate;
+    throw outOfRange;
   }
-  const fresh = yield* (score.tune ? rework : recompose)(score, seed);
-  const fromBeat = toBeats(score, fromSec);
-  let redone = yield* splice(score, fresh, fromBeat, fromSec);
-  if (keepsChorus(score, fromSec)) {
-    let playing = fresh;
-    for (const { kind, beat } of score.sections) {
-      const next = roleOf(kind) === 'chorus' ? score : fresh;
-      if (beat > fromBeat && next !== playing) {
-        redone = yield* splice(redone, next, beat, fromSec);
-        playing = next;
-      }
+  const lines = sungLines(score);
+  const lineIndex = lines.findIndex(line => isToCome(score, line, fromSec));
+  // `rework` keeps the rhythm, which a hummed tune requires and which is the easiest to splice.
+  const strategies = score.tune
+    ? [rework, rework]
+    : [recompose, recompose, rework];
+
+  const candidates: Score[] = [];
+  for (const [attempt, composeScore] of strategies.entries()) {
+    const recomposed = yield* composeScore(score, deriveSeed(seed, attempt));
+    const candidate = yield* mergeScores(score, recomposed, fromSec);
+    if (
+      lineIndex >= 0 &&
+      !isEqual(sungLines(candidate)[lineIndex], lines[lineIndex])
+    ) {
+      return candidate;
     }
+    candidates.push(candidate);
   }
-  if (redone === score) {
-    throw tooLate;
+  const fallback = candidates.find(candidate =>
+    hasDifferentMusic(score, candidate),
+  );
+  if (!fallback) {
+    throw outOfRange;
   }
-  return redone;
+  return fallback;
 }

@@ -17,7 +17,7 @@ import { writeSections } from '../composer/writeSections';
 import type { Score } from '../score/score';
 import { endOf } from '../score/time';
 import type { Work } from '../work';
-import { blocksOf, playedBlock, withBlocks } from './blocks';
+import { blocksOf, composeBandBlock, withBlocks } from './blocks';
 import { reharmonise } from './reharmonise';
 import { hasLines, playedPartOf, songOf, stanzasOf } from './songOf';
 import { varyMelody } from './variation';
@@ -92,7 +92,7 @@ function* rearrange(score: Score, seed: number): Work<Score> {
   for (const [index, block] of blocks.entries()) {
     const part = playedPartOf(score, block);
     if (!hasLines(block) && part.plays === 'solo') {
-      blocks[index] = yield* playedBlock(song, blocks, part, index);
+      blocks[index] = yield* composeBandBlock(song, blocks, part, index);
     }
   }
   return withBlocks(score, blocks);

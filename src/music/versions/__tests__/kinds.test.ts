@@ -19,14 +19,14 @@ const getSungSections = (score, kind) =>
   score.sections.filter(
     section => section.kind === kind && section.lines.length > 0,
   );
+const getNoteKey = ({ beat, pitchMidi }) => `${beat}/${pitchMidi}`;
 const getLinePitches = ({ notes }) => notes.map(note => note.pitchMidi);
 const getSectionPitches = ({ lines }) => lines.flatMap(getLinePitches);
 
 /** The fraction of the version's notes that have the onset and pitch of a note in the parent. */
 function getUnchangedFraction(parent, version) {
-  const getKey = ({ beat, pitchMidi }) => `${beat}/${pitchMidi}`;
-  const parentKeys = new Set(notesOf(parent).map(getKey));
-  const versionKeys = notesOf(version).map(getKey);
+  const parentKeys = new Set(notesOf(parent).map(getNoteKey));
+  const versionKeys = notesOf(version).map(getNoteKey);
   return (
     versionKeys.filter(key => parentKeys.has(key)).length / versionKeys.length
   );
@@ -107,6 +107,34 @@ describe('a redo from the middle of a line', () => {
 
   test('changes the next line', () => {
     expect(lines[2].notes).not.toEqual(parentLines[2].notes);
+  });
+});
+
+describe('a redo from the moment of a line', () => {
+  const passages = PASSAGES.slice(0, 4);
+  /** The last line of the second verse. Only choruses follow it. */
+  const LINE_INDEX = 11;
+
+  function findFirstChangedLine(score) {
+    const getMelodies = source =>
+      linesOf(source).map(({ notes }) => notes.map(getNoteKey).join());
+    const parentMelodies = getMelodies(score);
+    const fromSec = redoMoments(score)[LINE_INDEX].sec;
+    const redone = changed(score, { kind: 'redoFrom', fromSec, seed: 1 });
+    return getMelodies(redone).findIndex(
+      (melody, index) => melody !== parentMelodies[index],
+    );
+  }
+
+  test.each([1, 2, 3])('changes that line first (song seed %d)', seed => {
+    expect(findFirstChangedLine(composeScore({ passages }, seed))).toBe(
+      LINE_INDEX,
+    );
+  });
+
+  test('changes that line or a later one in a rap', () => {
+    const rap = composeScore({ passages, styleId: 'trap', tempo: 140 });
+    expect(findFirstChangedLine(rap)).toBeGreaterThanOrEqual(LINE_INDEX);
   });
 });
 

@@ -1,5 +1,6 @@
 import { CHORUS, composeScore, PASSAGES } from '../../../../test/scores';
 import {
+  brokenRules,
   changed,
   getChangeError,
   notesOf,
@@ -86,6 +87,22 @@ describe('a change of tempo', () => {
   test('scales the duration', () => {
     expect(slower.durationSec / song.durationSec).toBeCloseTo(2, 1);
   });
+});
+
+test('the looped intro of a faster jingle has no overlapping notes', () => {
+  const passages = [
+    {
+      kind: 'verse',
+      lines: ['The bakery is open and the bread is on the way'],
+    },
+  ];
+  for (let seed = 1; seed <= 6; seed++) {
+    const jingle = composeScore(
+      { styleId: 'rnb', format: 'jingle15', tempo: 75, passages },
+      seed,
+    );
+    expect(brokenRules(applyWorkshop(jingle, { tempo: 120 }))).toEqual([]);
+  }
 });
 
 describe('an instrumental', () => {
