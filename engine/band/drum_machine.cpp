@@ -42,7 +42,7 @@ void addWave(Oscillator oscillator, double hz, double level, std::span<float> so
   }
 }
 
-Samples render(const DrumRecipe::Rattle& rattle, dsp::Noise& noise) {
+Samples renderRattle(const DrumRecipe::Rattle& rattle, dsp::Noise& noise) {
   const int burst = toFrames(kBurstSec), attack = toFrames(rattle.attackSec);
   Samples sound(rattle.bursts * burst + attack + toFrames(rattle.decaySec * kDecaysPlayed));
   addWave({Wave::kNoise, 0, noise.bits()}, 1, 1 - rattle.metal, sound);
@@ -50,14 +50,14 @@ Samples render(const DrumRecipe::Rattle& rattle, dsp::Noise& noise) {
     for (const double hz : kMetalHz)
       addWave({Wave::kSquare, noise.unit(), 0}, hz, 2 * rattle.metal, sound);
   }
-  dsp::Biquad lowCut = dsp::Biquad::highPass(rattle.lowHz), steeper = lowCut;
-  dsp::Biquad highCut = dsp::Biquad::lowPass(rattle.highHz);
+  for (int stage = 0; stage < 2; ++stage) dsp::Biquad::highPass(rattle.lowHz).process(sound);
+  dsp::Biquad::lowPass(rattle.highHz).process(sound);
   const double fall = fallPerFrame(rattle.decaySec);
   double level = 0;
   for (int i = 0; i < std::ssize(sound); ++i) {
-    const bool struck = i <= rattle.bursts * burst && i % burst == 0;
-    level = i < attack ? rattle.level * i / attack : struck ? rattle.level : level * fall;
-    sound[i] = static_cast<float>(level) * highCut(steeper(lowCut(sound[i])));
+    const bool isOnset = i <= rattle.bursts * burst && i % burst == 0;
+    level = i < attack ? rattle.level * i / attack : isOnset ? rattle.level : level * fall;
+    sound[i] *= static_cast<float>(level);
   }
   return sound;
 }
@@ -76,7 +76,7 @@ const DrumMachine::Hit& DrumMachine::hit(int key, uint32_t take) {
     dsp::addScaled(layer, 1, sound);
   };
   for (const auto& tone : recipe.tones) add(render(tone));
-  for (const auto& rattle : recipe.rattles) add(render(rattle, noise));
+  for (const auto& rattle : recipe.rattles) add(renderRattle(rattle, noise));
 
   const auto bend = static_cast<float>(recipe.drive * recipe.drive - 1);
   const auto gain = static_cast<float>(recipe.drive * dbToGain(kLevelDb + recipe.gainDb));

@@ -20,6 +20,10 @@ constexpr double kRumbleHz = 24;
 /** The note that would choke a drum may lie in the next clip, so none rings for longer than this.
  */
 constexpr double kLongestOpenBeats = 1;
+/** Covers a typical clip with its tails, so that its buffers are never reallocated. */
+constexpr double kReservedSec = 26;
+/** A stereo chunk of this length stays in the L1 cache while it is added to each bus. */
+constexpr size_t kChunkFrames = 1024;
 
 std::unique_ptr<Instrument> makeInstrument(const Json& json, const std::filesystem::path& assets) {
   enum { kSampled, kKit, kSynth, kDrumMachine };
@@ -65,24 +69,38 @@ void markChokes(std::vector<Note>& notes, const Instrument& instrument, const Pu
   }
 }
 
-void send(const Track& track, float gain, Samples& bus) {
+/** The sum of the parts, and their mono sends to the two effects. */
+struct Buses {
+  Track dry;
+  Samples reverbSend, echoSend;
+};
+
+void addSend(StereoSpan chunk, size_t startFrame, float gain, Samples& bus) {
   if (gain == 0) return;
-  bus.resize(std::max(bus.size(), track.left.size()));
-  dsp::addScaled(track.left, gain / 2, bus);
-  dsp::addScaled(track.right, gain / 2, bus);
+  bus.resize(std::max(bus.size(), startFrame + chunk.size()));
+  dsp::addScaled(chunk.left, gain / 2, std::span(bus).subspan(startFrame));
+  dsp::addScaled(chunk.right, gain / 2, std::span(bus).subspan(startFrame));
 }
 
-}  // namespace
+void addToBuses(StereoSpan part, const Channel& channel, Buses& buses) {
+  for (size_t frame = 0; frame < part.size(); frame += kChunkFrames) {
+    const StereoSpan chunk = part.subspan(frame, std::min(kChunkFrames, part.size() - frame));
+    const StereoSpan dry = buses.dry.at(frame, chunk.size());
+    dsp::addScaled(chunk.left, 1, dry.left);
+    dsp::addScaled(chunk.right, 1, dry.right);
+    addSend(chunk, frame, channel.reverbSend(), buses.reverbSend);
+    addSend(chunk, frame, channel.echoSend(), buses.echoSend);
+  }
+}
 
-Clip play(const Json& clip, const std::filesystem::path& assets) {
-  const Pulse pulse{clip["beatSec"].number(0.1, 3),
-                    clip["firstBeatSec"].number(-kLatestStartSec, kLatestStartSec)};
-  const dsp::Room room{.decaySec = clip["roomSec"].number(0.1, 10)};
-  const dsp::Echo echo{.delaySec = kEchoBeats * pulse.beatSec};
+Buses renderParts(const Json& clip, const Pulse& pulse, const std::filesystem::path& assets) {
   const uint32_t seed = clip["seed"].seed();
-
-  Track sum, track;
-  Samples toRoom, toEcho;
+  Buses buses;
+  Track track;
+  for (Samples* buffer : {&buses.dry.left, &buses.dry.right, &buses.reverbSend, &buses.echoSend,
+                          &track.left, &track.right}) {
+    buffer->reserve(toFrames(kReservedSec));
+  }
   for (const Json& part : clip["parts"].items()) {
     const Channel channel(part["channel"]);
     const auto instrument = makeInstrument(part["instrument"], assets);
@@ -93,22 +111,31 @@ Clip play(const Json& clip, const std::filesystem::path& assets) {
     for (const Note& note : notes) instrument->play(note, track);
     track.resize(track.left.size() + toFrames(kStripTailSec));
     channel.process(track.whole(), pulse);
-    const StereoSpan out = sum.at(0, track.left.size());
-    dsp::addScaled(track.left, 1, out.left);
-    dsp::addScaled(track.right, 1, out.right);
-    send(track, channel.reverbSend(), toRoom);
-    send(track, channel.echoSend(), toEcho);
+    addToBuses(track.whole(), channel, buses);
   }
+  return buses;
+}
 
-  if (!toEcho.empty())
-    dsp::addEcho(toEcho, echo, sum.at(0, toEcho.size() + toFrames(echo.tailSec())));
-  if (!toRoom.empty())
-    dsp::addReverb(toRoom, room, sum.at(0, toRoom.size() + toFrames(room.decaySec)));
-  dsp::Biquad::highPass(kRumbleHz).process(sum.whole());
-  const size_t fade = std::min<size_t>(toFrames(kStripTailSec), sum.left.size());
-  dsp::ramp(std::span(sum.left).last(fade), 1, 0);
-  dsp::ramp(std::span(sum.right).last(fade), 1, 0);
-  return {std::move(sum.left), std::move(sum.right), {}};
+}  // namespace
+
+Clip play(const Json& clip, const std::filesystem::path& assets) {
+  const Pulse pulse{clip["beatSec"].number(0.1, 3),
+                    clip["firstBeatSec"].number(-kLatestStartSec, kLatestStartSec)};
+  const dsp::Room room{.decaySec = clip["roomSec"].number(0.1, 10)};
+  const dsp::Echo echo{.delaySec = kEchoBeats * pulse.beatSec};
+
+  auto [output, reverbSend, echoSend] = renderParts(clip, pulse, assets);
+  if (!echoSend.empty()) {
+    dsp::addEcho(echoSend, echo, output.at(0, echoSend.size() + toFrames(echo.tailSec())));
+  }
+  if (!reverbSend.empty()) {
+    dsp::addReverb(reverbSend, room, output.at(0, reverbSend.size() + toFrames(room.decaySec)));
+  }
+  dsp::Biquad::highPass(kRumbleHz).process(output.whole());
+  const size_t fadeFrames = std::min<size_t>(toFrames(kStripTailSec), output.left.size());
+  dsp::ramp(std::span(output.left).last(fadeFrames), 1, 0);
+  dsp::ramp(std::span(output.right).last(fadeFrames), 1, 0);
+  return {std::move(output.left), std::move(output.right), {}};
 }
 
 }  // namespace linnet::band

@@ -13,7 +13,8 @@ constexpr int kTapsBefore = kTaps / 2 - 1;
 constexpr int kPhaseBits = 9;
 constexpr uint64_t kOneFrame = uint64_t{1} << 32;
 
-const auto kKernels = [] {
+/** Aligned so that no kernel straddles two cache lines. */
+alignas(32) const auto kKernels = [] {
   std::array<std::array<float, kTaps>, 1 << kPhaseBits> kernels;
   for (size_t phase = 0; phase < kernels.size(); ++phase) {
     const double fraction = static_cast<double>(phase) / kernels.size();

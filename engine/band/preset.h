@@ -50,6 +50,7 @@ struct Recording {
 struct Range {
   int low, high;
 
+  bool operator==(const Range&) const = default;
   bool holds(int value) const { return value >= low && value <= high; }
 };
 

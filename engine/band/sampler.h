@@ -16,8 +16,6 @@ class Sampler : public Instrument {
   int chokeGroup(int key) const override;
 
  private:
-  void playZone(const Zone& zone, const Settings& settings, const Note& note, Track& track);
-
   std::shared_ptr<Bank> bank_;
   Kind kind_;
   const Preset& preset_;

@@ -102,7 +102,7 @@ void render(const SynthPatch& patch, const Note& note, float gain, Track& track)
       if (const auto& filter = patch.filter) {
         const double octaves = filter->sweepOctaves * remaining(sec, filter->sweepSec) +
                                kVelocityOctaves * (note.velocity - kReferenceVelocity);
-        filters[side].tune(static_cast<float>(filter->cutoffHz * std::exp2(octaves)), q);
+        filters[side].setCutoff(static_cast<float>(filter->cutoffHz * std::exp2(octaves)), q);
         filters[side].process(sides[side]);
       }
       dsp::ramp(sides[side], level, next);

@@ -2,6 +2,7 @@
 
 #include <array>
 
+#include "codec/crc.h"
 #include "dsp/vectors.h"
 
 namespace linnet::codec {
@@ -14,24 +15,6 @@ enum Coupling : uint32_t { kLeftRight = 1, kMidSide = 10 };
 static_assert(kFlacBlockFrames == 4096 && kSampleRate == 44100);
 
 using Channel = std::array<int32_t, kFlacBlockFrames>;
-
-template <typename Word, Word kPolynomial>
-Word crc(const Bytes& bytes) {
-  constexpr int kBits = 8 * sizeof(Word);
-  static constexpr auto kTable = [] {
-    std::array<Word, 256> table{};
-    for (int byte = 0; byte < 256; ++byte) {
-      Word value = byte << (kBits - 8);
-      for (int bit = 0; bit < 8; ++bit)
-        value = value << 1 ^ (value >> (kBits - 1) ? kPolynomial : 0);
-      table[byte] = value;
-    }
-    return table;
-  }();
-  Word value = 0;
-  for (const uint8_t byte : bytes) value = value << 8 ^ kTable[value >> (kBits - 8) ^ byte];
-  return value;
-}
 
 /** FLAC numbers its frames in the manner of UTF-8. */
 void putFrameNumber(BitWriter& out, uint32_t number) {
@@ -68,12 +51,12 @@ void appendFrame(Bytes& to, uint32_t number, std::span<const int16_t> pcm) {
   out.put(kDepthIs16 << 1, 4);
   putFrameNumber(out, number);
   if (count != kFlacBlockFrames) out.put(count - 1, 16);
-  out.put(crc<uint8_t, 0x07>(out.bytes()), 8);
+  out.put(computeCrc<uint8_t, 0x07>(out.bytes()), 8);
   putSubframe(out, std::span(coupled ? mid : left).first(count), 16);
   putSubframe(out, std::span(coupled ? side : right).first(count), coupled ? 17 : 16);
 
   const Bytes frame = out.bytes();
-  const uint16_t check = crc<uint16_t, 0x8005>(frame);
+  const uint16_t check = computeCrc<uint16_t, 0x8005>(frame);
   to.insert(to.end(), frame.begin(), frame.end());
   to.push_back(check >> 8);
   to.push_back(check & 0xff);

@@ -5,13 +5,15 @@
 namespace linnet::dsp {
 
 Biquad::Biquad(double hz, Polynomial zeros, Polynomial poles) {
-  const double k = std::tan(kPi * std::clamp(hz / kSampleRate, 1e-5, 0.49));
-  const double scale = 1 / (poles.square + poles.linear * k + poles.constant * k * k);
-  b0_ = scale * (zeros.square + zeros.linear * k + zeros.constant * k * k);
-  b1_ = scale * 2 * (zeros.constant * k * k - zeros.square);
-  b2_ = scale * (zeros.square - zeros.linear * k + zeros.constant * k * k);
-  a1_ = scale * 2 * (poles.constant * k * k - poles.square);
-  a2_ = scale * (poles.square - poles.linear * k + poles.constant * k * k);
+  // Scaling s by `poleFrequency` brings the denominator to the form s² + damping · s + 1.
+  const double poleFrequency = std::sqrt(poles.constant / poles.square);
+  const double warpedHz = std::tan(kPi * std::clamp(hz / kSampleRate, 1e-5, 0.49));
+  filter_ = {.warpedCutoff = static_cast<float>(warpedHz * poleFrequency),
+             .damping = static_cast<float>(poles.linear * poleFrequency / poles.constant),
+             .highPassGain = static_cast<float>(zeros.square / poles.square),
+             .bandPassGain = static_cast<float>(zeros.linear * poleFrequency / poles.constant),
+             .lowPassGain = static_cast<float>(zeros.constant / poles.constant)};
+  kernel_ = FilterKernel(filter_);
 }
 
 Biquad Biquad::lowPass(double hz, double q) { return {hz, {0, 0, 1}, {1, 1 / q, 1}}; }
@@ -29,20 +31,29 @@ Biquad Biquad::highShelf(double hz, double gainDb) {
   return {hz, {root * root, root * slope, root}, {1, slope, root}};
 }
 
-void Biquad::process(std::span<float> samples) {
-  Biquad inRegisters = *this;
-  for (float& sample : samples) sample = inRegisters(sample);
-  *this = inRegisters;
+Float4 Biquad::filterRemainder(std::span<float> samples, Float4 state) const {
+  float bandState = state[0], lowState = state[1];
+  for (float& sample : samples.last(samples.size() % 4)) {
+    sample = filter_.filterSample(sample, bandState, lowState);
+  }
+  return Float4{bandState, lowState, 0, 0};
 }
 
+void Biquad::process(std::span<float> samples) {
+  Float4 state = leftState_;
+  for (size_t i = 0; i + 4 <= samples.size(); i += 4) kernel_.filterVector(&samples[i], state);
+  leftState_ = filterRemainder(samples, state);
+}
+
+// One loop for both channels lets the processor overlap their dependency chains.
 void Biquad::process(StereoSpan sound) {
-  Biquad inRegisters = *this;
-  for (size_t i = 0; i < sound.size(); ++i) {
-    const Pair out = inRegisters.step(Pair{sound.left[i], sound.right[i]});
-    sound.left[i] = static_cast<float>(out[0]);
-    sound.right[i] = static_cast<float>(out[1]);
+  Float4 leftState = leftState_, rightState = rightState_;
+  for (size_t i = 0; i + 4 <= sound.size(); i += 4) {
+    kernel_.filterVector(&sound.left[i], leftState);
+    kernel_.filterVector(&sound.right[i], rightState);
   }
-  *this = inRegisters;
+  leftState_ = filterRemainder(sound.left, leftState);
+  rightState_ = filterRemainder(sound.right, rightState);
 }
 
 }  // namespace linnet::dsp

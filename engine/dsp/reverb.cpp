@@ -24,144 +24,161 @@ constexpr uint32_t kLayoutSeed = 11;
 
 using Block = std::array<float, kBlock>;
 
-class Delay {
+/** A ring buffer whose start is mirrored past its end, so that every block is contiguous. */
+class DelayLine {
  public:
-  explicit Delay(int frames) : ring_(frames) {}
+  explicit DelayLine(int delayFrames)
+      : capacity_((delayFrames / kBlock + 2) * kBlock),
+        readIndex_(capacity_ - delayFrames),
+        ring_(capacity_ + kMirroredFrames) {}
 
-  void read(float* block) const {
-    const int head = headroom();
-    std::copy_n(&ring_[at_], head, block);
-    std::copy_n(ring_.data(), kBlock - head, block + head);
-  }
+  /** The delayed block. The two frames after it are readable too. */
+  const float* getOutput() const { return &ring_[readIndex_]; }
+  float* getInput() { return &ring_[writeIndex_]; }
 
-  void write(const Block& block) {
-    const int head = headroom();
-    std::copy_n(block.data(), head, &ring_[at_]);
-    std::copy_n(block.data() + head, kBlock - head, ring_.data());
-    at_ += kBlock;
-    if (at_ >= ring_.size()) at_ -= ring_.size();
+  /** Call after writing a block to `getInput()`. */
+  void advanceBlock() {
+    if (writeIndex_ < kMirroredFrames) std::copy_n(getInput(), kBlock, getInput() + capacity_);
+    for (int* index : {&readIndex_, &writeIndex_}) {
+      *index += kBlock;
+      if (*index >= capacity_) *index -= capacity_;
+    }
   }
 
  private:
-  int headroom() const { return std::min(kBlock, static_cast<int>(ring_.size() - at_)); }
+  static constexpr int kMirroredFrames = 2 * kBlock;
 
+  int capacity_, readIndex_, writeIndex_ = 0;
   Samples ring_;
-  size_t at_ = 0;
 };
 
-/** Spreads each channel over all. The energy grows by the number of channels. */
+/** Mixes every channel into every other. It multiplies the energy by `kCount`. */
 template <size_t kCount>
-void hadamard(std::array<Block, kCount>& channels) {
-  constexpr int kStages = std::countr_zero(kCount);
-  for (int i = 0; i < kBlock; i += 4) {
-    Float4 values[kCount];
-    for (size_t c = 0; c < kCount; ++c) values[c] = load4(&channels[c][i]);
+void applyHadamard(Float4 (&channels)[kCount]) {
+  constexpr int kStageCount = std::countr_zero(kCount);
 #pragma GCC unroll 4
-    for (int stage = 0; stage < kStages; ++stage) {
-      const size_t stride = size_t{1} << stage;
+  for (int stage = 0; stage < kStageCount; ++stage) {
+    const size_t stride = size_t{1} << stage;
 #pragma GCC unroll 16
-      for (size_t c = 0; c < kCount; ++c) {
-        if (c & stride) continue;
-        const Float4 other = values[c | stride];
-        values[c | stride] = values[c] - other;
-        values[c] += other;
-      }
+    for (size_t c = 0; c < kCount; ++c) {
+      if (c & stride) continue;
+      const Float4 other = channels[c | stride];
+      channels[c | stride] = channels[c] - other;
+      channels[c] += other;
     }
-    for (size_t c = 0; c < kCount; ++c) store4(&channels[c][i], values[c]);
   }
 }
 
-/** Turns one impulse into 512 in each channel, without colouring their sum. */
-class Diffuser {
+/** Turns each impulse into eight in every channel, with a flat overall frequency response. */
+class DiffusionStage {
  public:
-  Diffuser() {
-    Noise noise(kLayoutSeed);
-    for (const double sec : kDiffusionSec) {
-      for (size_t c = 0; c < kDiffusers; ++c) {
-        delays_.emplace_back(kBlock +
-                             toFrames(sec * (c * 3 % kDiffusers + noise.unit()) / kDiffusers));
-        gains_.push_back(std::copysign(1 / std::sqrt(float{kDiffusers}), noise.next()));
-      }
+  DiffusionStage(double maxDelaySec, Noise& noise) {
+    for (size_t c = 0; c < kDiffusers; ++c) {
+      const double delaySec = maxDelaySec * (c * 3 % kDiffusers + noise.unit()) / kDiffusers;
+      delays_.emplace_back(kBlock + toFrames(delaySec));
+      gains_[c] = Float4{} + std::copysign(1 / std::sqrt(float{kDiffusers}), noise.next());
     }
   }
 
-  void process(std::array<Block, kDiffusers>& channels) {
-    for (size_t line = 0; line < delays_.size();) {
-      for (Block& channel : channels) {
-        Block delayed;
-        delays_[line].read(delayed.data());
-        delays_[line].write(channel);
-        const float gain = gains_[line++];
-        for (int i = 0; i < kBlock; ++i) channel[i] = gain * delayed[i];
-      }
-      hadamard(channels);
+  void processBlock(std::array<Block, kDiffusers>& channels) {
+    const float* outputs[kDiffusers];
+    float* inputs[kDiffusers];
+    for (size_t c = 0; c < kDiffusers; ++c) {
+      outputs[c] = delays_[c].getOutput();
+      inputs[c] = delays_[c].getInput();
     }
+    for (int i = 0; i < kBlock; i += 4) {
+      Float4 delayed[kDiffusers];
+      for (size_t c = 0; c < kDiffusers; ++c) delayed[c] = gains_[c] * load4(outputs[c] + i);
+      applyHadamard(delayed);
+      for (size_t c = 0; c < kDiffusers; ++c) {
+        store4(inputs[c] + i, load4(&channels[c][i]));
+        store4(&channels[c][i], delayed[c]);
+      }
+    }
+    for (DelayLine& delay : delays_) delay.advanceBlock();
   }
 
  private:
-  std::vector<Delay> delays_;
-  std::vector<float> gains_;
+  std::vector<DelayLine> delays_;
+  Float4 gains_[kDiffusers];
 };
 
-/** A delay that loses what the room absorbs over its length. */
-class Line {
+/** Each line ends in a symmetric three-tap filter, which models the absorption over its length. */
+class FeedbackDelayNetwork {
  public:
-  Line(int frames, double decaySec) : delay_(frames) {
-    const double gain = dbToGain(-60.0 * frames / kSampleRate / decaySec);
-    const double curve = 2 - 2 * std::cos(2 * kPi * kDampingHz / kSampleRate);
-    const double side = std::min(0.25, (1 - gain) / curve);
-    side_ = static_cast<float>(gain * side / std::sqrt(kLines));
-    centre_ = static_cast<float>(gain * (1 - 2 * side) / std::sqrt(kLines));
-    kept_ = gain * gain;
+  explicit FeedbackDelayNetwork(double decaySec) {
+    const double dampingResponse = 2 - 2 * std::cos(2 * kPi * kDampingHz / kSampleRate);
+    double retainedEnergy = 0;
+    for (size_t c = 0; c < kLines; ++c) {
+      const double gain = dbToGain(-60.0 * kLineFrames[c] / kSampleRate / decaySec);
+      const double sideWeight = std::min(0.25, (1 - gain) / dampingResponse);
+      delays_.emplace_back(kLineFrames[c] + 2);
+      sideTaps_[c] = Float4{} + static_cast<float>(gain * sideWeight / std::sqrt(kLines));
+      centreTaps_[c] =
+          Float4{} + static_cast<float>(gain * (1 - 2 * sideWeight) / std::sqrt(kLines));
+      retainedEnergy += gain * gain / kLines;
+    }
+    outputGain_ = static_cast<float>(std::sqrt(1 - retainedEnergy));
   }
 
-  double keptEnergy() const { return kept_; }
-  void write(const Block& block) { delay_.write(block); }
-
-  void read(Block& block) {
-    std::copy_n(&recent_[kBlock], 2, recent_.data());
-    delay_.read(&recent_[2]);
-    const float centre = centre_, side = side_;
-    for (int i = 0; i < kBlock; ++i) {
-      block[i] = centre * recent_[i + 1] + side * (recent_[i] + recent_[i + 2]);
+  /** Adds one block to `output`, or as much of it as fits. */
+  void processBlock(const std::array<Block, kDiffusers>& diffused, StereoSpan output) {
+    const float* outputs[kLines];
+    float* inputs[kLines];
+    for (size_t c = 0; c < kLines; ++c) {
+      outputs[c] = delays_[c].getOutput();
+      inputs[c] = delays_[c].getInput();
     }
+    for (int i = 0; i < kBlock; i += 4) {
+      Float4 feedback[kLines];
+#pragma GCC unroll 16
+      for (size_t c = 0; c < kLines; ++c) {
+        const float* delayed = outputs[c] + i;
+        feedback[c] = centreTaps_[c] * load4(delayed + 1) +
+                      sideTaps_[c] * (load4(delayed) + load4(delayed + 2));
+      }
+      applyHadamard(feedback);
+#pragma GCC unroll 16
+      for (size_t c = 0; c < kLines; ++c) {
+        const Float4 input = load4(&diffused[c % kDiffusers][i]);
+        store4(inputs[c] + i, c % 3 ? feedback[c] + input : feedback[c] - input);
+      }
+    }
+    addScaled({inputs[kLeftLine], output.size()}, outputGain_, output.left);
+    addScaled({inputs[kRightLine], output.size()}, outputGain_, output.right);
+    for (DelayLine& delay : delays_) delay.advanceBlock();
   }
 
  private:
-  Delay delay_;
-  std::array<float, kBlock + 2> recent_{};
-  float centre_, side_;
-  double kept_;
+  static constexpr size_t kLeftLine = 5, kRightLine = 10;
+
+  std::vector<DelayLine> delays_;
+  Float4 centreTaps_[kLines], sideTaps_[kLines];
+  float outputGain_;
 };
 
 }  // namespace
 
 void addReverb(std::span<const float> send, const Room& room, StereoSpan out) {
   Biquad lowCut = Biquad::highPass(room.lowCutHz), highCut = Biquad::lowPass(room.highCutHz);
-  Diffuser diffuser;
-  std::vector<Line> lines;
-  double kept = 0;
-  for (const int frames : kLineFrames) {
-    kept += lines.emplace_back(frames, room.decaySec).keptEnergy() / kLines;
-  }
-  const auto level = static_cast<float>(std::sqrt(1 - kept));
+  Noise noise(kLayoutSeed);
+  std::vector<DiffusionStage> stages;
+  for (const double maxDelaySec : kDiffusionSec) stages.emplace_back(maxDelaySec, noise);
+  FeedbackDelayNetwork network(room.decaySec);
 
   std::array<Block, kDiffusers> diffused;
-  std::array<Block, kLines> ringing;
-  for (size_t from = 0, to = toFrames(room.preDelaySec); to < out.size(); to += kBlock) {
-    Block input;
-    for (float& sample : input) sample = highCut(lowCut(from < send.size() ? send[from++] : 0));
+  for (size_t frame = toFrames(room.preDelaySec); frame < out.size(); frame += kBlock) {
+    Block input{};
+    const size_t inputCount = std::min<size_t>(kBlock, send.size());
+    std::copy_n(send.begin(), inputCount, input.begin());
+    send = send.subspan(inputCount);
+    lowCut.process(input);
+    highCut.process(input);
     diffused.fill(input);
-    diffuser.process(diffused);
-    for (size_t c = 0; c < kLines; ++c) lines[c].read(ringing[c]);
-    hadamard(ringing);
-    for (size_t c = 0; c < kLines; ++c) {
-      addScaled(diffused[c % kDiffusers], c % 3 ? 1 : -1, ringing[c]);
-      lines[c].write(ringing[c]);
-    }
-    const size_t count = std::min<size_t>(kBlock, out.size() - to);
-    addScaled(std::span(ringing[5]).first(count), level, out.left.subspan(to));
-    addScaled(std::span(ringing[10]).first(count), level, out.right.subspan(to));
+    for (DiffusionStage& stage : stages) stage.processBlock(diffused);
+    network.processBlock(diffused,
+                         out.subspan(frame, std::min<size_t>(kBlock, out.size() - frame)));
   }
 }
 

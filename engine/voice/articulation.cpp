@@ -34,19 +34,19 @@ void markVowels(Chant& chant, const Landmarks& marks) {
     std::fill(&chant.voiced[std::min(first + 2, hold - 1)],
               &chant.voiced[std::max(last - 1, hold + 2)], 1.0f);
   }
-  chant.vowel = smooth(chant.vowel, 1);
+  chant.vowel = blurCurve(chant.vowel, 1);
 }
 
 /** Takes the creak out of vowels. */
 void iron(Chant& chant) {
-  const Matrix steady = smooth(chant.logAmplitude, kIroningSec / kChantFrameSec);
+  const Matrix steady = blurRows(chant.logAmplitude, kIroningSec / kChantFrameSec);
   for (int frame = 0; frame < chant.frames(); ++frame) {
     float* row = chant.logAmplitude[frame];
     for (int band = 0; band < kBands; ++band) {
       row[band] = mix(row[band], steady[frame][band], chant.vowel[frame]);
     }
   }
-  chant.phase = smooth(chant.phase, kPhaseSmoothingSec / kChantFrameSec);
+  chant.phase = blurRows(chant.phase, kPhaseSmoothingSec / kChantFrameSec);
 }
 
 Curve gainsDb(const Chant& chant, const Phrase& phrase, const Landmarks& marks) {
@@ -64,7 +64,7 @@ Curve gainsDb(const Chant& chant, const Phrase& phrase, const Landmarks& marks) 
         kFadeDbPerFrame * std::clamp(frame + kFadeFrames - marks.end, 0, kFadeFrames);
     gains[frame] = kVowelDb - usualDb + evening + lift + fade;
   }
-  return smooth(gains, kGainSmoothingSec / kChantFrameSec);
+  return blurCurve(gains, kGainSmoothingSec / kChantFrameSec);
 }
 
 }  // namespace

@@ -45,7 +45,7 @@ Curve blockPowers(std::span<const float> samples) {
 }
 
 Curve gainsOf(const Compressor& compressor, std::span<const float> key) {
-  Curve gains = smooth(blockPowers(key), compressor.smoothingSec * kSampleRate / kBlock);
+  Curve gains = blurCurve(blockPowers(key), compressor.smoothingSec * kSampleRate / kBlock);
   for (float& value : gains) {
     const float overDb = 10 * std::log10(value + 1e-12f) - compressor.thresholdDb;
     value = dbToGain(-std::clamp(overDb * (1 - 1 / compressor.ratio), 0.0f, compressor.mostDb));
@@ -75,14 +75,10 @@ void addReturn(const Samples& voices, float level, const Compressor& ducker, Ste
 
 }  // namespace
 
-void polish(std::span<float> take) {
-  Biquad highPass = Biquad::highPass(kHighPassHz);
-  Biquad sibilant = Biquad::highPass(kSibilanceHz);
-  Samples sibilance(take.size());
-  for (size_t i = 0; i < take.size(); ++i) {
-    take[i] = highPass(take[i]);
-    sibilance[i] = sibilant(take[i]);
-  }
+void applyChannelStrip(std::span<float> take) {
+  Biquad::highPass(kHighPassHz).process(take);
+  Samples sibilance(take.begin(), take.end());
+  Biquad::highPass(kSibilanceHz).process(sibilance);
   applyGains(gainsOf(kDeEsser, sibilance), take);
   applyGains(gainsOf(kLeveller, take), take);
 }

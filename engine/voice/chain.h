@@ -7,7 +7,7 @@
 namespace linnet::voice {
 
 /** High-pass, de-essing and compression. */
-void polish(std::span<float> take);
+void applyChannelStrip(std::span<float> take);
 
 /** Adds a take to the stage at its singer's level, side and delay. */
 void place(std::span<const float> take, const Part& part, StereoSpan stage);

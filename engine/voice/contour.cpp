@@ -83,10 +83,10 @@ double dipDbAt(const std::vector<Note>& notes, double sec) {
 
 Contour shapeContour(const Part& part, int steps, double stepSec) {
   const Intent intent = intentOf(part.notes, steps, stepSec);
-  const Curve quick = smooth(intent.pitchMidi, kGlideSec / stepSec);
-  const Curve slow = smooth(intent.pitchMidi, kOvershootSec / stepSec);
-  const Curve depth = smooth(intent.vibratoSemitones, kEffortSmoothingSec / stepSec);
-  const Curve forceDb = smooth(intent.forceDb, kEffortSmoothingSec / stepSec);
+  const Curve quick = blurCurve(intent.pitchMidi, kGlideSec / stepSec);
+  const Curve slow = blurCurve(intent.pitchMidi, kOvershootSec / stepSec);
+  const Curve depth = blurCurve(intent.vibratoSemitones, kEffortSmoothingSec / stepSec);
+  const Curve forceDb = blurCurve(intent.forceDb, kEffortSmoothingSec / stepSec);
 
   Contour contour;
   double cycles = 0;

@@ -4,8 +4,22 @@
 #include <numeric>
 
 #include "dsp/noise.h"
+#include "dsp/vectors.h"
 
 namespace linnet::voice {
+namespace {
+
+Curve createGaussianKernel(double sigma) {
+  const int radius = static_cast<int>(std::ceil(3 * sigma));
+  Curve kernel;
+  for (int i = -radius; i <= radius; ++i)
+    kernel.push_back(std::exp(-0.5 * i * i / (sigma * sigma)));
+  const float total = std::accumulate(kernel.begin(), kernel.end(), 0.0f);
+  for (float& weight : kernel) weight /= total;
+  return kernel;
+}
+
+}  // namespace
 
 double along(std::span<const Point> points, double x) {
   const auto after = std::partition_point(points.begin(), points.end(),
@@ -16,28 +30,32 @@ double along(std::span<const Point> points, double x) {
   return before.y + (after->y - before.y) * (x - before.x) / (after->x - before.x);
 }
 
-Matrix smooth(const Matrix& rows, double sigma) {
-  const int reach = static_cast<int>(std::ceil(3 * sigma)), count = rows.rows();
-  Curve bell;
-  for (int i = -reach; i <= reach; ++i) bell.push_back(std::exp(-0.5 * i * i / (sigma * sigma)));
-  const float total = std::accumulate(bell.begin(), bell.end(), 0.0f);
-
-  Matrix out(count, rows.columns);
-  for (int i = -reach; i <= reach; ++i) {
-    const float weight = bell[i + reach] / total;
-    for (int row = 0; row < count; ++row) {
-      const float* from = rows[std::clamp(row + i, 0, count - 1)];
-      for (int column = 0; column < rows.columns; ++column)
-        out[row][column] += weight * from[column];
+Matrix blurRows(const Matrix& input, double sigma) {
+  const Curve kernel = createGaussianKernel(sigma);
+  const int radius = static_cast<int>(kernel.size() / 2), rowCount = input.rows();
+  const size_t columnCount = input.columns;
+  Matrix output(rowCount, input.columns);
+  for (int row = 0; row < rowCount; ++row) {
+    for (int tap = 0; tap < std::ssize(kernel); ++tap) {
+      const int sourceRow = std::clamp(row + tap - radius, 0, rowCount - 1);
+      dsp::addScaled({input[sourceRow], columnCount}, kernel[tap], {output[row], columnCount});
     }
   }
-  return out;
+  return output;
 }
 
-Curve smooth(Curve curve, double sigma) {
-  Matrix column;
-  column.values = std::move(curve);
-  return smooth(column, sigma).values;
+Curve blurCurve(const Curve& input, double sigma) {
+  if (input.empty()) return {};
+  const Curve kernel = createGaussianKernel(sigma);
+  const size_t radius = kernel.size() / 2;
+  Curve padded(radius, input.front());
+  padded.insert(padded.end(), input.begin(), input.end());
+  padded.insert(padded.end(), radius, input.back());
+  Curve output(input.size());
+  for (size_t tap = 0; tap < kernel.size(); ++tap) {
+    dsp::addScaled(std::span(padded).subspan(tap, input.size()), kernel[tap], output);
+  }
+  return output;
 }
 
 double wander(uint32_t seed, double x) {

@@ -34,9 +34,9 @@ inline double ease(double x) {
   return x * x * (3 - 2 * x);
 }
 
-/** A Gaussian blur down the rows; `sigma` is in rows. */
-Matrix smooth(const Matrix& rows, double sigma);
-Curve smooth(Curve curve, double sigma);
+/** Gaussian blurs that repeat the edge values. `sigma` is in rows, or in entries of the curve. */
+Matrix blurRows(const Matrix& input, double sigma);
+Curve blurCurve(const Curve& input, double sigma);
 
 /** A seeded drift between -1 and 1 that takes a new turn at each whole `x`. */
 double wander(uint32_t seed, double x);

@@ -25,7 +25,7 @@ Curve sonorityOf(const Chant& chant) {
     sonority[i] =
         (low[i] + middle[i]) / 2 - kHissWeight * hiss - kUnvoicedDb * (1 - chant.voiced[i]);
   }
-  return smooth(sonority, kSonoritySmoothingSec / kChantFrameSec);
+  return blurCurve(sonority, kSonoritySmoothingSec / kChantFrameSec);
 }
 
 VowelFrames findVowel(const Chant& chant, const Curve& sonority, const SungVowel& vowel,

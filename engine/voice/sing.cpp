@@ -15,12 +15,12 @@ void sing(const Json& clip, const std::filesystem::path& assets, const std::file
   const size_t frames = toFrames(line.durSec);
   Clip sound{Samples(frames), Samples(frames), singTake(phrases, line.lead)};
   const StereoSpan stage{sound.left, sound.right};
-  polish(sound.lead);
+  applyChannelStrip(sound.lead);
   addBreaths(line.breaths, line.lead, sound.lead);
   place(sound.lead, line.lead, stage);
   for (const Part& part : line.backing) {
     Samples take = singTake(phrases, part);
-    polish(take);
+    applyChannelStrip(take);
     place(take, part, stage);
   }
   addSpace(line.space, stage);

@@ -1,5 +1,7 @@
 #include "voice/timbre.h"
 
+#include "dsp/exponential.h"
+
 namespace linnet::voice {
 namespace {
 
@@ -37,28 +39,36 @@ Timbre::Timbre(const Part& part) : consonantsDb_(part.consonantsDb) {
   }
 }
 
-Timbre::Spectrum Timbre::spectrumOf(const Chant& chant, const Moment& moment) const {
+Timbre::Spectrum Timbre::computeSpectrum(const Chant& chant, const Moment& moment) const {
   const int frame = static_cast<int>(moment.frame);
-  const auto read = [&](const Matrix& rows, int column) {
-    return mix(rows[frame][column], rows[frame + 1][column], moment.frame - frame);
+  const float fraction = moment.frame - frame;
+  const auto readColumn = [&](const Matrix& rows, int column) {
+    return mix(rows[frame][column], rows[frame + 1][column], fraction);
   };
   const float voiced = between(chant.voiced.data(), moment.frame);
   const float vowel = between(chant.vowel.data(), moment.frame);
-  // WORLD fixes the share of noise at both ends of the spectrum.
-  const float spokenDb[] = {-60, read(chant.noiseDb, 0), read(chant.noiseDb, 1),
-                            read(chant.noiseDb, 2), 0};
+  // WORLD fixes the aperiodicity at both ends of the spectrum.
+  const float aperiodicityDb[] = {-60, readColumn(chant.noiseDb, 0), readColumn(chant.noiseDb, 1),
+                                  readColumn(chant.noiseDb, 2), 0};
   const float consonantDb = consonantsDb_ * (1 - (vowel + voiced) / 2);
 
+  // The table lookup has its own loop, so that the next one is vectorised.
+  Bands spokenNoiseDb;
+  for (int band = 0; band < kBands; ++band) {
+    spokenNoiseDb[band] = between(aperiodicityDb, noisePlace_[band]);
+  }
   Spectrum spectrum;
   for (int band = 0; band < kBands; ++band) {
     const float gainDb =
         presenceDb_[band] + consonantDb + voiced * moment.forceDb * brightening_[band];
-    const float power = std::exp(2 * (read(chant.logAmplitude, band) + gainDb * kNepersPerDb));
-    const float noiseDb = mix(between(spokenDb, noisePlace_[band]), breathDb_[band], vowel);
-    const float toneShare = voiced * std::max(0.0f, 1 - std::exp(2 * kNepersPerDb * noiseDb));
-    spectrum.tone[band] = power * toneShare;
-    spectrum.noise[band] = power * (1 - toneShare);
-    spectrum.phase[band] = read(chant.phase, band);
+    const float power =
+        dsp::approximateExp(2 * (readColumn(chant.logAmplitude, band) + gainDb * kNepersPerDb));
+    const float noiseDb = mix(spokenNoiseDb[band], breathDb_[band], vowel);
+    const float toneRatio =
+        voiced * std::max(0.0f, 1 - dsp::approximateExp(2 * kNepersPerDb * noiseDb));
+    spectrum.tone[band] = power * toneRatio;
+    spectrum.noise[band] = power * (1 - toneRatio);
+    spectrum.phase[band] = readColumn(chant.phase, band);
   }
   return spectrum;
 }
@@ -89,7 +99,7 @@ void Timbre::setHarmonics(const Spectrum& spectrum, const Moment& moment, Sound&
 }
 
 Sound Timbre::soundOf(const Chant& chant, const Moment& moment) const {
-  const Spectrum spectrum = spectrumOf(chant, moment);
+  const Spectrum spectrum = computeSpectrum(chant, moment);
   Sound sound;
   sound.pitchHz = moment.pitchHz;
   sound.pulsing = kPulsing * between(chant.voiced.data(), moment.frame);

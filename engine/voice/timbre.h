@@ -24,7 +24,7 @@ class Timbre {
     Bands tone, noise, phase;
   };
 
-  Spectrum spectrumOf(const Chant& chant, const Moment& moment) const;
+  Spectrum computeSpectrum(const Chant& chant, const Moment& moment) const;
   static void setHarmonics(const Spectrum& spectrum, const Moment& moment, Sound& sound);
 
   float consonantsDb_;

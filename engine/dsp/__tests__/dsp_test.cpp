@@ -1,6 +1,7 @@
 #include "__tests__/helpers.h"
 #include "dsp/biquad.h"
 #include "dsp/echo.h"
+#include "dsp/exponential.h"
 #include "dsp/fft.h"
 #include "dsp/loudness.h"
 #include "dsp/reverb.h"
@@ -26,10 +27,49 @@ TEST(Biquad, HasTheGainsThatItsNamesPromise) {
   EXPECT_NEAR(responseDb(Biquad::highShelf(2000, 6), 100), 0, 0.1);
 }
 
+TEST(Biquad, OutputDoesNotDependOnChunkSize) {
+  Samples expected = noise(1, 0.2), actual = expected;
+  Biquad::highPass(300).process(expected);
+  Biquad filter = Biquad::highPass(300);
+  for (size_t start = 0, size = 1; start < actual.size(); start += size++) {
+    filter.process(std::span(actual).subspan(start, std::min(size, actual.size() - start)));
+  }
+  dsp::addScaled(expected, -1, actual);
+  EXPECT_LT(levelDb(actual), levelDb(expected) - 110);
+}
+
+TEST(Biquad, FiltersStereoChannelsIndependently) {
+  Track expected{noise(1, 0.201), sine(500, 0.201)}, actual = expected;
+  Biquad::lowPass(700).process(expected.left);
+  Biquad::lowPass(700).process(expected.right);
+  Biquad::lowPass(700).process(actual.whole());
+  EXPECT_EQ(actual.left, expected.left);
+  EXPECT_EQ(actual.right, expected.right);
+}
+
+TEST(Biquad, SubsonicHighPassRemovesAConstantOffset) {
+  Samples samples(toFrames(1), 0.5f);
+  Biquad::highPass(24).process(samples);
+  EXPECT_LT(dsp::peak(between(samples, 0.5, 1)), dbToGain(-96));
+}
+
+TEST(ApproximateExp, IsWithinOneMillionthOfExp) {
+  for (float x = -80; x <= 80; x += 0.01f) {
+    ASSERT_NEAR(dsp::approximateExp(x) / std::exp(double{x}), 1, 1e-6) << "x = " << x;
+  }
+}
+
+TEST(ApproximateExp, ClampsItsArgument) {
+  EXPECT_EQ(dsp::approximateExp(-1e9f), dsp::approximateExp(-80));
+  EXPECT_EQ(dsp::approximateExp(1e9f), dsp::approximateExp(80));
+}
+
+TEST(ApproximateExp, PropagatesNan) { EXPECT_TRUE(std::isnan(dsp::approximateExp(-NAN))); }
+
 TEST(SweepFilter, AtRestEqualsABiquad) {
   Samples swept = noise(1, 0.2), plain = swept;
   dsp::SweepFilter filter;
-  filter.tune(700, 3);
+  filter.setCutoff(700, 3);
   filter.process(swept);
   Biquad::lowPass(700, 3).process(plain);
   dsp::addScaled(plain, -1, swept);
