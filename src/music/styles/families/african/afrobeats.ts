@@ -11,7 +11,7 @@ import type { Style } from '../../style';
 const GROOVE: Groove = {
   kick: 'X . X .',
   rim: '...x ..x. ..x. x...',
-  shaker: 'xoox',
+  shaker: 'x.ox',
 };
 
 export const AFROBEATS: Style = {
@@ -42,11 +42,11 @@ export const AFROBEATS: Style = {
         sound: KITS.deepMachine,
         channel: { gainDb: 1.5 },
         plays: {
-          0: { shaker: 'xoox' },
+          0: { shaker: 'x.ox' },
           1: GROOVE,
           3: {
             ...GROOVE,
-            kick: 'X x X ..x.',
+            kick: 'X..x . X ..x.',
             clap: '. . . x',
             lowConga: '. ...o .o.. ...x',
           },

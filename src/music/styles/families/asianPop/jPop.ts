@@ -39,10 +39,14 @@ export const J_POP: Style = {
         sound: KITS.studio,
         channel: { gainDb: -5 },
         plays: {
-          1: { kick: 'X. .x .x ..', snare: SOFT_BACKBEAT, hat: 'xo' },
+          1: {
+            kick: 'X. ...x .x ..',
+            snare: SOFT_BACKBEAT,
+            hat: 'xo x.oo xo xoo.',
+          },
           3: {
             kick: FOUR_ON_THE_FLOOR,
-            snare: '. X . X | . X .x .X',
+            snare: '. X ...o X | . X .x .X',
             pedal: 'x',
             openHat: OFF_BEATS,
           },
@@ -55,7 +59,7 @@ export const J_POP: Style = {
         sound: SOUNDS.pickedBass,
         channel: { gainDb: 0.5 },
         centre: 37,
-        plays: { 0: 'x - - -', 1: 'X- -x -x 5a', 3: 'X8 x8 x8 5a' },
+        plays: { 0: 'x - - -', 1: 'X- ---x -x 5a', 3: 'X--x --8- x8 5a' },
       },
       {
         role: 'keys',
@@ -66,8 +70,8 @@ export const J_POP: Style = {
         touch: 'ring',
         plays: {
           0: '13 24 35 42',
-          1: 'x- -x -- 34',
-          3: 'X- -x -- x- | -x -x -4 32',
+          1: 'x- ---x -- 34',
+          3: 'X--x --x- -- x- | X--x --x- -4 32',
         },
       },
       lead(SOUNDS.violin, 79, { gainDb: 5 }),

@@ -39,7 +39,12 @@ export const BLUES_SHUFFLE: Style = {
         plays: {
           1: GROOVE,
           2: { ...GROOVE, snare: '.o Xo .o Xo' },
-          3: { kick: 'x', snare: 'oo Xo oo Xo', ride: 'xo' },
+          3: {
+            kick: 'x',
+            snare: 'oo Xo oo Xo',
+            ride: 'x',
+            pedal: SOFT_BACKBEAT,
+          },
         },
         fills: FILLS.shuffle,
       },

@@ -31,10 +31,10 @@ export const SLOW_BLUES: Style = {
     core: [
       {
         role: 'drums',
-        sound: KITS.studio,
+        sound: KITS.jazz,
         channel: { gainDb: -2 },
         plays: {
-          1: { kick: 'x ..o x ..o', snare: SOFT_BACKBEAT, hat: 'ooo' },
+          1: { kick: 'x ..o x ..o', rim: SOFT_BACKBEAT, hat: 'ooo' },
           3: {
             kick: 'X ..x X ..x',
             snare: BACKBEAT,

@@ -58,8 +58,8 @@ export const REGGAE: Style = {
           3: '. X.u. . X.u.',
         },
       },
-      lead(SOUNDS.brass, 68, { gainDb: 3.5, echo: 0.2 }),
-      lead(SOUNDS.harmonica, 72, { gainDb: 1, echo: 0.4 }),
+      lead(SOUNDS.trombone, 62, { gainDb: 3.5, echo: 0.2 }),
+      lead(SOUNDS.jazzOrgan, 74, { echo: 0.4 }),
     ],
     extras: [
       {

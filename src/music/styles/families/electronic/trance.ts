@@ -15,7 +15,11 @@ import { SYNTH_BASSES } from '../../library/synthBasses';
 import { SYNTHS } from '../../library/synths';
 import type { Style } from '../../style';
 
-const GROOVE: Groove = { kick: FOUR_ON_THE_FLOOR, hat: 'ooxo' };
+const GROOVE: Groove = {
+  kick: FOUR_ON_THE_FLOOR,
+  hat: OFF_BEATS,
+  shaker: 'ooxo',
+};
 
 export const TRANCE: Style = {
   id: 'trance',

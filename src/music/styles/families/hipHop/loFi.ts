@@ -47,6 +47,7 @@ export const LO_FI: Style = {
             kick: 'X..o . .ox. ...o',
             snare: SOFT_BACKBEAT,
             hat: 'x.oo x.o. x.oo x.o?',
+            rim: '. ...o . . | . . ...o .o..',
           },
         },
         fills: FILLS.gentle,

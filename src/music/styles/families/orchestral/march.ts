@@ -40,8 +40,8 @@ export const MARCH: Style = {
         sound: KITS.jazz,
         channel: { gainDb: -6, reverb: 0.25 },
         plays: {
-          1: { kick: 'x . x .', snare: 'x. o.oo x. oo' },
-          3: { kick: 'X x X x', snare: 'X.oo x.oo xooo X.x.' },
+          1: { kick: 'x . x .', snare: 'x. o..o x. ooo' },
+          3: { kick: 'X x X x', snare: 'X..o x. xoo X.x. | X..o x. oooooo X' },
           4: {
             kick: 'X x X x',
             snare: 'X.oo xooo X.oo oooooo',

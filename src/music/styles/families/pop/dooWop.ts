@@ -31,10 +31,10 @@ export const DOO_WOP: Style = {
     core: [
       {
         role: 'drums',
-        sound: KITS.jazz,
+        sound: KITS.studio,
         channel: { gainDb: -2.5 },
         plays: {
-          1: { kick: 'x ..o x .', rim: SOFT_BACKBEAT, hat: 'xoo' },
+          1: { kick: 'x ..o x .', clap: '. o . o', hat: 'x' },
           3: { kick: 'X ..x X ..o', snare: BACKBEAT, ride: 'xoo' },
         },
         fills: FILLS.shuffle,

@@ -71,6 +71,7 @@ export const METAL: Style = {
         },
       },
       lead(SOUNDS.drivenGuitar, 74, { echo: 0.3, reverb: 0.3 }),
+      lead(SOUNDS.strings, 76),
     ],
     extras: [
       {

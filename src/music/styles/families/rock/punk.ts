@@ -7,7 +7,7 @@ import { BACKBEAT } from '../../library/rhythms';
 import { KITS, SOUNDS } from '../../library/sounds';
 import type { Style } from '../../style';
 
-const GROOVE: Groove = { kick: 'X. .x .x ..', snare: BACKBEAT, floorTom: 'xo' };
+const GROOVE: Groove = { kick: 'X x X x', snare: '. X . Xx', floorTom: 'xo' };
 
 export const PUNK: Style = {
   id: 'punk',
@@ -39,7 +39,7 @@ export const PUNK: Style = {
         plays: {
           1: GROOVE,
           2: { ...GROOVE, kick: 'Xx .x Xx ..', pedal: 'x' },
-          3: { kick: 'X. .x .x ..', snare: '. X . X | . X . Xx', openHat: 'x' },
+          3: { kick: 'X x X x', snare: '.X', openHat: 'x' },
           4: { kick: 'X Xx.. X Xx..', snare: '.X', ride: 'X' },
         },
         fills: FILLS.toms,

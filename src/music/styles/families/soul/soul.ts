@@ -34,8 +34,8 @@ export const SOUL: Style = {
         sound: KITS.jazz,
         channel: { gainDb: -3 },
         plays: {
-          1: { kick: 'X. .. x. .o', snare: SOFT_BACKBEAT, hat: 'xo' },
-          3: { kick: 'X. .x .x .x', snare: 'x X x X', hat: 'xo' },
+          1: { kick: 'X. .. x. .o', snare: 'o x o x', hat: 'x' },
+          3: { kick: 'X. .x .x .x', snare: 'x X x X', ride: 'xo' },
         },
         fills: FILLS.pickup,
       },
