@@ -29,7 +29,7 @@ export type Search = {
 
 const MOST_CANDIDATES = 80;
 /** The cost of each degree away from an outline. */
-const LOYALTY = { state: 0.2, answer: 0.5, repeat: 0.7, known: 1 };
+const LOYALTY = { state: 0.45, answer: 0.5, repeat: 0.7, known: 1 };
 /** How far above the tune's centre the peak lies, as a share of its span. */
 const PEAK_HEIGHT = 0.55;
 const PEAK_APPROACH_NOTES = 2;

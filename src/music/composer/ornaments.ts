@@ -1,8 +1,15 @@
 /** Last touches to the lengths of notes that must be heard: a name, and the song's last word. */
+import { roundUp } from '../../arithmetic';
 import type { Chord, Line, Section } from '../score/score';
-import { toBeats, toSeconds, type Metre } from './metre';
+import type { Brief } from './brief';
+import { toBeats, toSeconds } from './metre';
+import { holdsName } from './parts';
 
-const LAST_NOTE_SEC = { clipped: 0.8, held: 1.4 };
+/** A final note shorter than `min` is extended towards `target`. */
+const FINAL_NOTE_SEC = { min: 0.8, target: 1.4 };
+/** An extended note ends this long before the closing chord does, so that the fade-out spares its consonants. */
+const END_MARGIN_SEC = 0.4;
+const RESOLUTION_BEATS = 0.25;
 
 /** Shortens whatever would outlast a name. `featured` holds the index of its word in each line. */
 export function giveNameLongestNote(
@@ -25,28 +32,37 @@ export function giveNameLongestNote(
   }));
 }
 
-/** Holds the song's last word for as long as the tonic lasts, if it would be clipped. The band's tune waits for it. */
-export function holdLastNote(
-  metre: Metre,
+/** Extends a short final sung note while the tonic chord lasts, and removes the instrumental notes that it then overlaps. */
+export function sustainFinalNote(
+  brief: Brief,
   sections: readonly Section[],
   chords: readonly Chord[],
 ): Section[] {
-  const last = sections
-    .flatMap(({ lines }) => lines.flatMap(({ notes }) => notes))
-    .at(-1)!;
-  if (toSeconds(metre, last.beats) >= LAST_NOTE_SEC.clipped) {
+  const { metre } = brief;
+  const finalSection = sections.filter(({ lines }) => lines.length > 0).at(-1)!;
+  const sectionNotes = finalSection.lines.flatMap(({ notes }) => notes);
+  const finalNote = sectionNotes.at(-1)!;
+  if (toSeconds(metre, finalNote.beats) >= FINAL_NOTE_SEC.min) {
     return [...sections];
   }
-  const closing = chords.at(-1)!;
-  const away = chords.find(
+  const originalEndBeat = finalNote.beat + finalNote.beats;
+  const closingChord = chords.at(-1)!;
+  const nextNonTonicChord = chords.find(
     ({ beat, symbol }) =>
-      beat >= last.beat + last.beats && symbol !== closing.symbol,
+      beat >= originalEndBeat && symbol !== closingChord.symbol,
   );
-  const end = Math.min(
-    Math.ceil(last.beat + toBeats(metre, LAST_NOTE_SEC.held)),
-    Math.max(
-      last.beat + last.beats,
-      away?.beat ?? closing.beat + Math.floor(closing.beats / 2),
+  const marginBeats = roundUp(toBeats(metre, END_MARGIN_SEC), RESOLUTION_BEATS);
+  // A name keeps the longest note of its section.
+  const maxBeats = holdsName(brief, finalSection.kind)
+    ? Math.max(...sectionNotes.map(({ beats }) => beats)) - RESOLUTION_BEATS
+    : Infinity;
+  const endBeat = Math.max(
+    originalEndBeat,
+    Math.min(
+      Math.ceil(finalNote.beat + toBeats(metre, FINAL_NOTE_SEC.target)),
+      nextNonTonicChord?.beat ??
+        closingChord.beat + closingChord.beats - marginBeats,
+      finalNote.beat + maxBeats,
     ),
   );
   return sections.map(section => ({
@@ -54,9 +70,11 @@ export function holdLastNote(
     lines: section.lines.map(line => ({
       ...line,
       notes: line.notes.map(note =>
-        note === last ? { ...note, beats: end - note.beat } : note,
+        note === finalNote ? { ...note, beats: endBeat - note.beat } : note,
       ),
     })),
-    tune: section.tune.filter(({ beat }) => beat < last.beat || beat >= end),
+    tune: section.tune.filter(
+      ({ beat }) => beat < finalNote.beat || beat >= endBeat,
+    ),
   }));
 }

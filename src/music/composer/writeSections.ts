@@ -3,8 +3,8 @@ import type { Chord, Score, Section } from '../score/score';
 import type { Work } from '../work';
 import type { Form } from './form';
 import { cutAt } from './harmony';
-import { holdLastNote } from './ornaments';
-import { holdsName, isSung } from './parts';
+import { sustainFinalNote } from './ornaments';
+import { isSung } from './parts';
 import { playEnding, playHook, playSolo, type Played } from './playedSections';
 import type { SungParts } from './sungSections';
 import type { Song } from './theme';
@@ -35,7 +35,7 @@ export function* writeSections(
 ): Work<Pick<Score, 'sections' | 'chords'>> {
   const { beatsPerBar } = song.metre;
   const closingBeat = closingBar * beatsPerBar;
-  const closing = {
+  const closingChord = {
     beat: closingBeat,
     beats: endBeat - closingBeat,
     symbol: song.changes.tonic,
@@ -43,7 +43,7 @@ export function* writeSections(
   const sections: Section[] = [];
   const chords: Chord[] = [];
   let beat = 0;
-  let solos = 0;
+  let soloCount = 0;
   for (const [index, part] of parts.entries()) {
     const isLast = index === parts.length - 1;
     const beats = isLast ? endBeat - beat : part.bars * beatsPerBar;
@@ -58,10 +58,10 @@ export function* writeSections(
       }));
       played = { tune: [], chords: setting.chords };
     } else if (part.plays === 'solo') {
-      played = yield* playSolo(song, part, solos++);
+      played = yield* playSolo(song, part, soloCount++);
     } else {
       played = isLast
-        ? playEnding(song, part, hook, closing.beats)
+        ? playEnding(song, part, hook, closingChord.beats)
         : playHook(song, part, hook);
     }
     sections.push({
@@ -75,9 +75,9 @@ export function* writeSections(
     beat += beats;
     yield;
   }
-  const closed = [...cutAt(chords, closingBeat), closing];
-  const held = holdsName(song, 'chorus')
-    ? sections
-    : holdLastNote(song.metre, sections, closed);
-  return { sections: clearPickups(held), chords: closed };
+  const allChords = [...cutAt(chords, closingBeat), closingChord];
+  return {
+    sections: clearPickups(sustainFinalNote(song, sections, allChords)),
+    chords: allChords,
+  };
 }

@@ -1,5 +1,6 @@
 /** Which stretch of a given tune each stanza sings. The song goes through the whole tune first, and later stanzas return to their kind's stretch. */
 import { countSyllables } from '../../lyrics/rhyme';
+import { wordsKey } from '../../lyrics/wordsKey';
 import type { SectionKind } from '../../score/proposal';
 import type { Note } from '../../score/score';
 import type { Stanza } from '../brief';
@@ -29,11 +30,11 @@ const FULL_PHRASES: Record<SectionKind, number> = {
   outro: 0,
 };
 
-export function outlineOf({ kind, lyrics }: Stanza): Outline {
+export function getStanzaOutline({ kind, lyrics }: Stanza): Outline {
   return {
     kind,
     text: lyrics
-      .map(({ words }) => words.map(word => word.text.toLowerCase()).join(' '))
+      .map(({ words }) => words.map(word => wordsKey(word.text)).join(' '))
       .join('\n'),
     counts: lyrics.map(({ words }) => countSyllables(words)),
   };

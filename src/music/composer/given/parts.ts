@@ -7,7 +7,12 @@ import { refrainOf } from '../hook';
 import { beatsNear, gridFor } from '../metre';
 import { roleOf, type PartMaker } from '../parts';
 import { findDownbeats, layPhrases, pickupOf } from './bars';
-import { outlineOf, planCourses, type Outline, type Repeats } from './course';
+import {
+  getStanzaOutline,
+  planCourses,
+  type Outline,
+  type Repeats,
+} from './course';
 import { cutTune } from './cut';
 
 /** A part's stretch of the tune, at the pitch of the recording. */
@@ -38,11 +43,14 @@ export function outlinesOf(
   brief: Pick<Brief, 'format' | 'stanzas'>,
 ): Outline[] {
   const { stanzas } = brief;
-  const outlines = stanzas.map(outlineOf);
+  const outlines = stanzas.map(getStanzaOutline);
   return brief.format === 'jingle15' ||
     stanzas.some(({ kind }) => kind === 'chorus')
     ? outlines
-    : [...outlines, outlineOf({ kind: 'chorus', lyrics: refrainOf(brief) })];
+    : [
+        ...outlines,
+        getStanzaOutline({ kind: 'chorus', lyrics: refrainOf(brief) }),
+      ];
 }
 
 export function createTunePartMaker(
@@ -65,7 +73,9 @@ export function createTunePartMaker(
   );
 
   return stanza => {
-    const { start, order, shares, lines, states } = courseOf(outlineOf(stanza));
+    const { start, order, shares, lines, states } = courseOf(
+      getStanzaOutline(stanza),
+    );
     const { notes, bars } = layPhrases(metre, barred, order, pickup);
     return {
       kind: stanza.kind,
