@@ -2,34 +2,38 @@
 import { Command, CommanderError } from 'commander';
 import { describeError } from '../../src/i18n';
 import { Problem } from '../../src/problem';
-import { addEdit } from './edit';
-import { addExport } from './export';
-import { addMake } from './make';
-import { addPack } from './pack';
-import { addReadPhoto } from './readPhoto';
-import { addReadTune } from './readTune';
-import { addStyles } from './styles';
-import { addVersion } from './version';
 
-const program = new Command('linnet')
-  .description('Makes a complete sung song on this machine.')
-  .showSuggestionAfterError(false)
-  .exitOverride();
+type RegisterCommand = (program: Command) => void;
 
-for (const add of [
-  addMake,
-  addEdit,
-  addVersion,
-  addExport,
-  addReadPhoto,
-  addReadTune,
-  addStyles,
-  addPack,
-]) {
-  add(program);
+const COMMAND_LOADERS: [name: string, load: () => Promise<RegisterCommand>][] =
+  [
+    ['make', async () => (await import('./make')).addMake],
+    ['edit', async () => (await import('./edit')).addEdit],
+    ['version', async () => (await import('./version')).addVersion],
+    ['export', async () => (await import('./export')).addExport],
+    ['read-photo', async () => (await import('./readPhoto')).addReadPhoto],
+    ['read-tune', async () => (await import('./readTune')).addReadTune],
+    ['styles', async () => (await import('./styles')).addStyles],
+    ['pack', async () => (await import('./pack')).addPack],
+  ];
+
+/** Loads only the requested command's modules. Help and usage errors need every command. */
+async function runProgram(): Promise<void> {
+  const program = new Command('linnet')
+    .description('Makes a complete sung song on this machine.')
+    .showSuggestionAfterError(false)
+    .exitOverride();
+  const requested = COMMAND_LOADERS.filter(
+    ([name]) => name === process.argv[2],
+  );
+  for (const [, load] of requested.length > 0 ? requested : COMMAND_LOADERS) {
+    const registerCommand = await load();
+    registerCommand(program);
+  }
+  await program.parseAsync();
 }
 
-program.parseAsync().catch((error: unknown) => {
+runProgram().catch((error: unknown) => {
   if (error instanceof CommanderError) {
     process.exitCode = error.exitCode === 0 ? 0 : 2;
     return;
