@@ -1,55 +1,71 @@
-/** Full mixes to read a melody from, made by `linnet` itself. */
+/** Full mixes with a known melody, rendered by `linnet`. */
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { distance } from 'fastest-levenshtein';
+import type { SongJson } from '../src/exports/songJson';
 import { intervalsOf } from './hums';
 import { linnet } from './linnet';
+
+type PitchedNote = { pitchMidi: number };
 
 export const MIX_SEC = 20;
 const LYRICS =
   'The kettle sings at seven\nThe cat is on the chair\nCome in and close the door\nThere is plenty here to share';
 
-/** FFmpeg writes the kind of file that its last argument names. Returns that path. */
-export function ffmpeg(...args: string[]) {
+/** Returns the output path, which is the last argument. */
+export function runFfmpeg(...args: string[]) {
   execFileSync('ffmpeg', ['-v', 'error', '-y', ...args]);
   return args[args.length - 1];
 }
 
-/** The song, its band alone, and the notes that are sung. */
-export function makeMix(folder: string) {
-  const lyrics = path.join(folder, 'lyrics.txt');
-  const out = path.join(folder, 'mix');
-  fs.writeFileSync(lyrics, LYRICS);
-  const choices = `--format shortVideo --style pop --mood happy --quality light --seconds ${MIX_SEC} --seed 1000 --stems`;
-  linnet(['make', '--lyrics', lyrics, ...choices.split(' '), '--out', out]);
-  const { sections } = JSON.parse(
-    fs.readFileSync(path.join(out, 'song.json'), 'utf8'),
-  );
+export function renderMix(directory: string) {
+  const lyricsPath = path.join(directory, 'lyrics.txt');
+  const outputDirectory = path.join(directory, 'mix');
+  fs.writeFileSync(lyricsPath, LYRICS);
+  const options = `--format shortVideo --style pop --mood happy --quality light --seconds ${MIX_SEC} --seed 1000 --stems`;
+  linnet([
+    ...['make', '--lyrics', lyricsPath, '--out', outputDirectory],
+    ...options.split(' '),
+  ]);
   return {
-    song: path.join(out, 'song.flac'),
-    band: path.join(out, 'band.flac'),
-    notes: notesIn(sections),
+    lyricsPath,
+    songPath: path.join(outputDirectory, 'song.flac'),
+    bandPath: path.join(outputDirectory, 'band.flac'),
+    notes: parseVocalNotes(
+      fs.readFileSync(path.join(outputDirectory, 'song.json'), 'utf8'),
+    ),
   };
 }
 
-export function notesIn(sections) {
+/** `json` is a stored Score or the contents of song.json. */
+export function parseVocalNotes(json: string) {
+  const { sections }: SongJson = JSON.parse(json);
   return sections.flatMap(({ lines }) => lines.flatMap(({ notes }) => notes));
 }
 
-export function joinSounds(files: string[], to: string) {
-  const join = ['-filter_complex', `concat=n=${files.length}:v=0:a=1`];
-  return ffmpeg(...files.flatMap(file => ['-i', file]), ...join, to);
+export function concatenateAudio(inputPaths: string[], outputPath: string) {
+  return runFfmpeg(
+    ...inputPaths.flatMap(inputPath => ['-i', inputPath]),
+    ...['-filter_complex', `concat=n=${inputPaths.length}:v=0:a=1`],
+    outputPath,
+  );
 }
 
-/** From 0 to 1: how much of a melody's shape is in other notes, in any key. */
-export function likeness(notes, melody) {
-  const [found, meant] = [notes, melody].map(each =>
-    String.fromCharCode(
-      ...intervalsOf(each.map(({ pitchMidi }) => pitchMidi))
-        .filter(Boolean)
-        .map(step => step + 64),
-    ),
+/** One character for each change of pitch. */
+function encodeIntervals(notes: PitchedNote[]) {
+  const intervals = intervalsOf(notes.map(({ pitchMidi }) => pitchMidi));
+  return String.fromCharCode(
+    ...intervals.filter(Boolean).map(interval => interval + 64),
   );
-  return 1 - distance(found.slice(0, meant.length), meant) / meant.length;
+}
+
+/** 1 minus the normalised edit distance from the opening of `notes` to `expectedNotes`, in any key. */
+export function measureSimilarity(
+  notes: PitchedNote[],
+  expectedNotes: PitchedNote[],
+) {
+  const expected = encodeIntervals(expectedNotes);
+  const actual = encodeIntervals(notes).slice(0, expected.length);
+  return 1 - distance(actual, expected) / expected.length;
 }

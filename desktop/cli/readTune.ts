@@ -6,7 +6,7 @@ import { Option, type Command } from 'commander';
 import { importSong } from '../../src/covers/importSong';
 import { MAX_IMPORT_MINUTES } from '../../src/covers/original';
 import {
-  followMelody,
+  trackSongMelody,
   readFirstTune,
   type Melody,
   type StretchReading,
@@ -63,7 +63,7 @@ async function followFile(file: string): Promise<Melody> {
     },
     'song.wav',
   );
-  return followMelody(engine, 'song.wav', frames);
+  return trackSongMelody(engine, 'song.wav', frames);
 }
 
 function readFrom(melody: Melody, fromSec?: number): Promise<StretchReading> {

@@ -7,41 +7,74 @@ import { Problem } from '../problem';
 import { requireSpace } from '../storage/space';
 import { MAX_IMPORT_MINUTES } from './original';
 
-type Parts = Pick<Platform, 'engine' | 'files' | 'transcoder'>;
+type Adapters = Pick<Platform, 'engine' | 'files' | 'transcoder'>;
 
-/** Encoders pad a file. A song that reaches this is too long. */
-const CUT_OFF_SEC = 60 * MAX_IMPORT_MINUTES + 1;
+/** Exclusive. The extra second allows for encoder padding. */
+const DURATION_LIMIT_SEC = 60 * MAX_IMPORT_MINUTES + 1;
 /** The longest song as 32-bit stereo at 192 kHz. */
-const MAX_BYTES = CUT_OFF_SEC * 192_000 * 8;
+const MAX_BYTES = DURATION_LIMIT_SEC * 192_000 * 8;
 /** The longest song as the system decodes it, and as we keep it. */
 const WORKING_BYTES = 150_000_000;
 
-const tooLong = (): Problem =>
+const createTooLongError = (): Problem =>
   new Problem('covers.tooLong', { max: MAX_IMPORT_MINUTES });
 
-/** Returns the song's length in frames. Throws a `Problem` for a file that is unreadable or too long. */
-export async function convertSong(
-  { engine, files, transcoder }: Parts,
-  from: string,
-  path: string,
+/** Returns the frame count, or undefined if the engine can't decode `inputPath`. */
+function convertWithEngine(
+  { engine }: Adapters,
+  inputPath: string,
+  outputPath: string,
+): Promise<number | undefined> {
+  return unlessDamaged(
+    engine.copySound(inputPath, DURATION_LIMIT_SEC, outputPath),
+  );
+}
+
+/** Returns the frame count, or undefined if the system can't decode `inputPath`. */
+async function convertWithSystemDecoder(
+  adapters: Adapters,
+  inputPath: string,
+  outputPath: string,
+  signal?: AbortSignal,
+): Promise<number | undefined> {
+  const { files, transcoder } = adapters;
+  // A phone's decoder is too slow to find the duration by decoding.
+  if ((await transcoder.readDurationSec(inputPath)) >= DURATION_LIMIT_SEC) {
+    throw createTooLongError();
+  }
+  const wavPath = `${outputPath}.decoded.wav`;
+  try {
+    const isReadable = await transcoder.decode(
+      inputPath,
+      wavPath,
+      DURATION_LIMIT_SEC + 1,
+      signal,
+    );
+    return isReadable
+      ? await convertWithEngine(adapters, wavPath, outputPath)
+      : undefined;
+  } finally {
+    await files.remove(wavPath);
+  }
+}
+
+/** Returns the frame count. Throws a `Problem` if `inputPath` is unreadable or too long. */
+async function convertSong(
+  adapters: Adapters,
+  inputPath: string,
+  outputPath: string,
   signal?: AbortSignal,
 ): Promise<number> {
-  const copy = (file: string): Promise<number | undefined> =>
-    unlessDamaged(engine.copySound(file, CUT_OFF_SEC, path));
-  const decoded = `${path}.decoded.wav`;
-  const frames =
-    (await copy(from)) ||
-    (await transcoder
-      .decode(from, decoded, CUT_OFF_SEC + 1, signal)
-      .then(readable => (readable ? copy(decoded) : undefined))
-      .finally(() => files.remove(decoded)));
-  if (!frames) {
+  const frameCount =
+    (await convertWithEngine(adapters, inputPath, outputPath)) ||
+    (await convertWithSystemDecoder(adapters, inputPath, outputPath, signal));
+  if (!frameCount) {
     throw new Problem('hum.unreadable');
   }
-  if (frames >= framesIn(CUT_OFF_SEC)) {
-    throw tooLong();
+  if (frameCount >= framesIn(DURATION_LIMIT_SEC)) {
+    throw createTooLongError();
   }
-  return frames;
+  return frameCount;
 }
 
 /** A file's title, and the extension by which iOS chooses a decoder. */
@@ -50,26 +83,26 @@ export function splitName(name: string): [title: string, extension: string] {
   return [name.slice(0, name.length - extension.length).trim(), extension];
 }
 
-/** The same for a file from the picker. */
+/** Converts `picked` to a 16 kHz mono WAV at `outputPath` and returns its frame count. */
 export async function importSong(
-  parts: Parts,
+  adapters: Adapters,
   picked: Omit<PickedFile, 'release'>,
-  path: string,
+  outputPath: string,
   signal?: AbortSignal,
 ): Promise<number> {
   if (picked.sizeBytes > MAX_BYTES) {
-    throw tooLong();
+    throw createTooLongError();
   }
   await requireSpace(
-    parts.files,
+    adapters.files,
     picked.sizeBytes + WORKING_BYTES,
     'covers.noSpace',
   );
-  const brought = `${path}.picked${splitName(picked.name)[1]}`;
+  const copyPath = `${outputPath}.picked${splitName(picked.name)[1]}`;
   try {
-    await picked.keep(brought);
-    return await convertSong(parts, brought, path, signal);
+    await picked.keep(copyPath);
+    return await convertSong(adapters, copyPath, outputPath, signal);
   } finally {
-    await parts.files.remove(brought);
+    await adapters.files.remove(copyPath);
   }
 }

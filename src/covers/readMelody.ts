@@ -1,4 +1,5 @@
 /** Reads the melody of a full mix with the covers pack. From there on it is read as a hum is. */
+import { isolateMelody } from '../music/listening/isolateMelody';
 import { isSilent, listen } from '../music/listening/listen';
 import {
   cutTrack,
@@ -7,7 +8,6 @@ import {
 } from '../music/listening/melodyTrack';
 import { framesIn, spanOfFrames } from '../music/listening/pitchTrack';
 import {
-  aloneIn,
   nearestFirst,
   surveySong,
   type Stretch,
@@ -22,33 +22,37 @@ import { Problem } from '../problem';
 export type Melody = Survey & { track: MelodyTrack };
 export type StretchReading = TuneReading & { stretch: Stretch };
 
-/** A song is heard a piece at a time, each with a little of its neighbours. */
-const PIECE = framesIn(38);
-const OVERLAP = framesIn(1);
+/** A song is tracked in chunks, each with context from its neighbours. */
+const CHUNK_FRAMES = framesIn(38);
+const CONTEXT_FRAMES = framesIn(1);
 
-/** `path` is a recording, or a song from `convertSong`. `onProgress` may throw, to stop the work. */
-export async function followMelody(
+/**
+ * `path` is a recording or the output of `importSong`, and may end before `maxFrames`.
+ * `onProgress` may throw to abort.
+ */
+export async function trackSongMelody(
   engine: Engine,
   path: string,
-  frames: number,
-  onProgress?: (share: number) => void,
+  maxFrames: number,
+  onProgress?: (fraction: number) => void,
 ): Promise<Melody> {
-  const pieces: MelodyTrack[] = [];
+  const chunks: MelodyTrack[] = [];
   await usingPack(engine, 'covers', async () => {
-    for (let start = 0; start < frames; start += PIECE) {
-      const from = Math.max(0, start - OVERLAP);
-      const to = Math.min(frames, start + PIECE + OVERLAP);
-      const heard = await engine.trackMelody(path, spanOfFrames({ from, to }));
-      pieces.push(
-        cutTrack(heard, { from: start - from, to: start - from + PIECE }),
+    for (let start = 0; start < maxFrames; start += CHUNK_FRAMES) {
+      const from = Math.max(0, start - CONTEXT_FRAMES);
+      const to = Math.min(maxFrames, start + CHUNK_FRAMES + CONTEXT_FRAMES);
+      const chunk = cutTrack(
+        await engine.trackMelody(path, spanOfFrames({ from, to })),
+        { from: start - from, to: start - from + CHUNK_FRAMES },
       );
-      onProgress?.(to / frames);
-      if (heard.pitches.length < to - from) {
+      chunks.push(chunk);
+      onProgress?.(to / maxFrames);
+      if (chunk.pitches.length < CHUNK_FRAMES) {
         break;
       }
     }
   });
-  const track = joinTracks(pieces);
+  const track = joinTracks(chunks);
   return { track, ...(await runInSlices(surveySong(track))) };
 }
 
@@ -60,7 +64,7 @@ export async function readFirstTune(
   for (const stretch of choices) {
     try {
       return {
-        ...(await runInSlices(listen(aloneIn(track, leads, stretch)))),
+        ...(await runInSlices(listen(isolateMelody(track, leads, stretch)))),
         stretch,
       };
     } catch (error) {

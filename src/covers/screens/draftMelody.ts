@@ -7,7 +7,7 @@ import {
 import type { DraftTune } from '../../create/draft';
 import { useServices } from '../../navigation/servicesContext';
 import type { Original } from '../original';
-import { followMelody, readFirstTune, type Melody } from '../readMelody';
+import { trackSongMelody, readFirstTune, type Melody } from '../readMelody';
 
 const keyOf = (path: string): string[] => ['melody', path];
 
@@ -18,7 +18,7 @@ export function useMelody(
   const { engine } = useServices().platform;
   return useQuery({
     queryKey: keyOf(path),
-    queryFn: () => followMelody(engine, path, frames),
+    queryFn: () => trackSongMelody(engine, path, frames),
   });
 }
 
@@ -33,7 +33,7 @@ export function useMelodyReader(): Reader {
   const { engine } = useServices().platform;
   const client = useQueryClient();
   return async (path, song, onProgress) => {
-    const melody = await followMelody(engine, path, song.frames, onProgress);
+    const melody = await trackSongMelody(engine, path, song.frames, onProgress);
     const { tune, stretch } = await readFirstTune(melody);
     client.setQueryData(keyOf(path), melody);
     const frames = melody.track.pitches.length;

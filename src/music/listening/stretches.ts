@@ -2,8 +2,8 @@
 import { cheapest, mean, sum } from '../../arithmetic';
 import { MAX_TUNE_SEC } from '../score/tune';
 import type { Work } from '../work';
-import { cutTrack, type MelodyTrack } from './melodyTrack';
-import { framesIn, type Frames, type PitchTrack } from './pitchTrack';
+import type { MelodyTrack } from './melodyTrack';
+import { framesIn, type Frames } from './pitchTrack';
 
 /** In a stretch that is `sung`, what instruments play between the lines is no part of the tune. */
 export type Stretch = Frames & { sung: boolean };
@@ -29,8 +29,8 @@ const LONGEST_LAPSE = slotsIn(0.4);
 /** A stretch may start about this often, and may stop this much early to end on a breath. */
 const STEP = slotsIn(8);
 const SLACK = slotsIn(15);
-/** The earliest stretch wins that has this share of the fullest one's singing, overall and in its opening. */
-const FULL_ENOUGH = 0.5;
+/** The earliest stretch is selected whose active slot count reaches this ratio of the maximum, in total and in `OPENING`. */
+const SUFFICIENT_DENSITY_RATIO = 0.5;
 const OPENING = slotsIn(12);
 /** With less of its melody sung than this, a song is an instrumental. */
 const LEAST_SUNG_SHARE = 0.15;
@@ -95,21 +95,28 @@ function stretchesOver(on: boolean[]): (Frames | undefined)[] {
   });
 }
 
-function earliestFull(
+function selectBestStretch(
   stretches: Stretch[],
-  on: boolean[],
+  activeSlots: boolean[],
 ): Stretch | undefined {
-  const count = (from: number, to: number): number =>
-    sum(on.slice(from, to).map(Number));
-  const sizes = stretches.map(({ from, to }) => count(from / SLOT, to / SLOT));
-  const openings = stretches.map(({ from }) =>
-    count(from / SLOT, from / SLOT + OPENING),
+  const countActive = (startSlot: number, endSlot: number): number =>
+    sum(activeSlots.slice(startSlot, endSlot).map(Number));
+  const totalCounts = stretches.map(({ from, to }) =>
+    countActive(from / SLOT, Math.ceil(to / SLOT)),
   );
-  const [size, opening] = [Math.max(...sizes), Math.max(...openings)];
+  const openingCounts = stretches.map(({ from }) =>
+    countActive(from / SLOT, from / SLOT + OPENING),
+  );
+  const maxTotalCount = Math.max(...totalCounts);
+  const maxOpeningCount = Math.max(...openingCounts);
   return cheapest(
     stretches,
     (_, index) =>
-      -Math.min(FULL_ENOUGH, sizes[index] / size, openings[index] / opening),
+      -Math.min(
+        SUFFICIENT_DENSITY_RATIO,
+        totalCounts[index] / maxTotalCount,
+        openingCounts[index] / maxOpeningCount,
+      ),
   );
 }
 
@@ -132,36 +139,11 @@ export function* surveySong(track: MelodyTrack): Work<Survey> {
       : [];
   });
   yield;
-  const best = earliestFull(
+  const best = selectBestStretch(
     stretches.filter(stretch => stretch.sung === isSung),
     isSung ? voiced : sounding,
   );
   return { leads, stretches, best };
-}
-
-/** A stretch as if it had been hummed. */
-export function aloneIn(
-  track: MelodyTrack,
-  leads: Lead[],
-  stretch: Stretch,
-): PitchTrack {
-  const part = cutTrack(track, stretch);
-  const nearVoice = (frame: number): boolean => {
-    const slot = Math.floor((stretch.from + frame) / SLOT);
-    return (
-      leads[slot - 1] === 'voice' ||
-      leads[slot] === 'voice' ||
-      leads[slot + 1] === 'voice'
-    );
-  };
-  return stretch.sung
-    ? {
-        ...part,
-        pitches: part.pitches.map((pitch, frame) =>
-          nearVoice(frame) ? pitch : 0,
-        ),
-      }
-    : part;
 }
 
 export function nearestFirst(stretches: Stretch[], frame: number): Stretch[] {
