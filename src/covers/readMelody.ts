@@ -1,6 +1,6 @@
 /** Reads the melody of a full mix with the covers pack. From there on it is read as a hum is. */
 import { isolateMelody } from '../music/listening/isolateMelody';
-import { isSilent, listen } from '../music/listening/listen';
+import { isSilent, transcribeTune } from '../music/listening/listen';
 import {
   cutTrack,
   joinTracks,
@@ -64,7 +64,9 @@ export async function readFirstTune(
   for (const stretch of choices) {
     try {
       return {
-        ...(await runInSlices(listen(isolateMelody(track, leads, stretch)))),
+        ...(await runInSlices(
+          transcribeTune(isolateMelody(track, leads, stretch)),
+        )),
         stretch,
       };
     } catch (error) {

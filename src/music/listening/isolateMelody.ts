@@ -1,9 +1,8 @@
-/** Turns a stretch of a full mix into the pitch track of one voice, for `listen`. */
+/** Turns a stretch of a full mix into the pitch track of one voice, for `transcribeTune`. */
 import { mean, median } from '../../arithmetic';
 import { cutTrack, type MelodyTrack } from './melodyTrack';
 import type { Frames, PitchTrack } from './pitchTrack';
 import { SLOT, type Lead, type Stretch } from './stretches';
-import { removeVibrato } from './vibrato';
 
 /** A larger step between adjacent frames starts a new contour. */
 const MAX_CONTOUR_STEP_SEMITONES = 1.5;
@@ -50,9 +49,7 @@ export function isolateMelody(
   stretch: Stretch,
 ): PitchTrack {
   const excerpt = cutTrack(track, stretch);
-  return removeVibrato(
-    stretch.sung
-      ? removeAccompaniment(excerpt, leads.slice(stretch.from / SLOT))
-      : excerpt,
-  );
+  return stretch.sung
+    ? removeAccompaniment(excerpt, leads.slice(stretch.from / SLOT))
+    : excerpt;
 }

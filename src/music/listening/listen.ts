@@ -15,6 +15,7 @@ import { findPlateaus, type Plateau } from './plateaus';
 import { findRhythm } from './pulse';
 import { mendedPitches } from './slips';
 import { findTuning } from './tuning';
+import { removeVibrato } from './vibrato';
 
 const SILENT_DB = -60;
 /** Of the frames within this of the loudest, a tune gives a pitch to at least this share. */
@@ -71,17 +72,20 @@ export function* hearNotes(track: PitchTrack): Work<TimedNote[]> {
   return asHeard(yield* findPlateaus(track), track.pitches.length);
 }
 
-export function* listen(track: PitchTrack): Work<TuneReading> {
+export { transcribeTune as listen };
+
+export function* transcribeTune(rawTrack: PitchTrack): Work<TuneReading> {
+  const track = removeVibrato(rawTrack);
   const plateaus = yield* findPlateaus(track);
   const notes = yield* findNotes(track, plateaus);
   refuseUnlessTune(track, notes);
   const { key, pitches } = yield* findTuning(mendedPitches(notes));
-  const { tempo, places } = yield* findRhythm(notes);
+  const { tempo, places: beatSpans } = yield* findRhythm(notes);
   const tune = {
     tempo,
     key,
-    notes: places.map((place, index) => ({
-      ...place,
+    notes: beatSpans.map((beatSpan, index) => ({
+      ...beatSpan,
       pitchMidi: pitches[index],
     })),
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { runAtOnce } from '../../composer/runAtOnce';
-import { listen } from '../listen';
+import { transcribeTune } from '../listen';
 import { FRAMES_PER_SEC } from '../pitchTrack';
 import { removeVibrato } from '../vibrato';
 
@@ -35,7 +35,7 @@ test('a note with a wide vibrato is read as one note', () => {
       fc.integer({ min: 5, max: 15 }).map(tenths => tenths / 10),
       (rateHz, depthSemitones) => {
         const track = createTrack(expected, 100, rateHz, depthSemitones);
-        const { sung } = runAtOnce(listen(removeVibrato(track)));
+        const { sung } = runAtOnce(transcribeTune(track));
         expect(sung.map(({ pitchMidi }) => pitchMidi)).toEqual(expected);
       },
     ),
