@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../navigation/servicesContext';
 import type { Services } from '../services';
+import type { Library } from '../storage/library';
 import type { Job, JobState, Song, Tag, WholeSong } from '../storage/records';
 
 export const SONGS = ['songs'];
@@ -18,12 +19,15 @@ export function useVersions(groupId: string): UseQueryResult<Song[]> {
   });
 }
 
+export function buildSongQuery(
+  library: Library,
+  id: string,
+): { queryKey: string[]; queryFn(): Promise<WholeSong> } {
+  return { queryKey: [...SONGS, id], queryFn: () => library.getSong(id) };
+}
+
 export function useSong(id: string): UseQueryResult<WholeSong> {
-  const { library } = useServices();
-  return useQuery({
-    queryKey: [...SONGS, id],
-    queryFn: () => library.getSong(id),
-  });
+  return useQuery(buildSongQuery(useServices().library, id));
 }
 
 export function useSetHearted(
@@ -74,7 +78,7 @@ export function useFinishedSongs(): void {
     if (finished > 0) {
       client.invalidateQueries({ queryKey: LISTS });
       // The next search tries again, and shows what went wrong.
-      search.catchUp().catch(() => {});
+      search.updateIndex().catch(() => {});
     }
   }, [client, search, finished]);
 }

@@ -1,40 +1,53 @@
-/** Compares meanings. The engine gives each as a vector of unit length, or of zeros for words that it doesn't know. */
+/** Compares embeddings. The engine returns a unit vector, or a zero vector for text with no known word. */
+import { fromByteArray, toByteArray } from 'base64-js';
 import type { Work } from '../music/work';
+import type { SongEmbedding } from '../storage/searchEntries';
 
-/** Below this cosine, a song has nothing to do with the query. */
-const LEAST_LIKENESS = 0.2;
-const MOST_SONGS = 20;
+const MIN_COSINE = 0.2;
+const MAX_RESULTS = 20;
 
-/** An embedding is stored as Base64, a byte for each dimension. */
-const ZERO = 128;
-const STEPS = 127;
+/** An embedding is stored as Base64, with each dimension quantized to one unsigned byte. */
+const ZERO_POINT = 128;
+const SCALE = 127;
 
-export function packEmbedding(meaning: number[]): string {
-  return btoa(
-    String.fromCharCode(
-      ...meaning.map(value => ZERO + Math.round(value * STEPS)),
-    ),
+export type SongVector = { songId: string; groupId: string; bytes: Uint8Array };
+
+export function packEmbedding(vector: number[]): string {
+  return fromByteArray(
+    Uint8Array.from(vector, value => ZERO_POINT + Math.round(value * SCALE)),
   );
 }
 
-export function* nearest(
-  meaning: number[],
-  songs: { songId: string; embedding: string }[],
+export function unpackEmbedding({
+  embedding,
+  ...ids
+}: SongEmbedding): SongVector {
+  return { ...ids, bytes: toByteArray(embedding) };
+}
+
+function computeCosine(vector: number[], bytes: Uint8Array): number {
+  let dotProduct = 0;
+  for (let index = 0; index < bytes.length; index++) {
+    dotProduct += (bytes[index] - ZERO_POINT) * vector[index];
+  }
+  return dotProduct / SCALE;
+}
+
+/** Song ids by descending cosine, with only the best version of each group. */
+export function* findNearestSongs(
+  queryVector: number[],
+  candidates: SongVector[],
 ): Work<string[]> {
-  const alike: { songId: string; likeness: number }[] = [];
-  for (const { songId, embedding } of songs) {
-    const bytes = atob(embedding);
-    let sum = 0;
-    for (let at = 0; at < bytes.length; at++) {
-      sum += (bytes.charCodeAt(at) - ZERO) * meaning[at];
-    }
-    if (sum / STEPS >= LEAST_LIKENESS) {
-      alike.push({ songId, likeness: sum });
+  const bestByGroup = new Map<string, { songId: string; cosine: number }>();
+  for (const { songId, groupId, bytes } of candidates) {
+    const cosine = computeCosine(queryVector, bytes);
+    if (cosine > (bestByGroup.get(groupId)?.cosine ?? MIN_COSINE)) {
+      bestByGroup.set(groupId, { songId, cosine });
     }
     yield;
   }
-  return alike
-    .sort((a, b) => b.likeness - a.likeness)
-    .slice(0, MOST_SONGS)
+  return [...bestByGroup.values()]
+    .sort((a, b) => b.cosine - a.cosine)
+    .slice(0, MAX_RESULTS)
     .map(({ songId }) => songId);
 }

@@ -1,38 +1,39 @@
-/** Finds songs by the words of their title, style and lyrics, and by what they mean. */
+/** Finds songs by the words of their title, style and lyrics, and by embedding similarity. */
 import pLimit from 'p-limit';
 import { styleName } from '../library/styleName';
 import { runInSlices } from '../music/work';
 import type { Engine } from '../platform/engine';
 import type {
+  IndexableSong,
   SearchEntries,
   SearchEntry,
-  Unentered,
 } from '../storage/searchEntries';
 import { typedWords } from '../writing/words';
 import { fold } from './fold';
-import { nearest, packEmbedding } from './meaning';
+import { findNearestSongs, packEmbedding, unpackEmbedding } from './meaning';
+import type { SongVector } from './meaning';
 
 export const MAX_QUERY_LENGTH = 200;
 
-/** Song ids, best first. No song is in both lists. */
-export type Found = { byWords: string[]; byMeaning: string[] };
+/** Song ids, best match first. No song is in both lists. */
+export type SearchResults = { byWords: string[]; byMeaning: string[] };
 
 export interface Search {
-  find(query: string): Promise<Found>;
-  /** Enters the songs that are new or renamed. `find` does this too, so it only saves time. */
-  catchUp(): Promise<void>;
+  find(query: string): Promise<SearchResults>;
+  /** Indexes new and renamed songs. `find` also does this, so calling it only shortens the next search. */
+  updateIndex(): Promise<void>;
 }
 
-/** "Hip-hop" and "don't" are also found as "hiphop" and "dont". */
-function findable(text: string): string {
-  const joined = text.match(/[a-zà-ÿ]+(?:[-'’&][a-zà-ÿ]+)+/gi) ?? [];
-  return [fold(text), ...joined.map(word => fold(word).replace(/ /g, ''))]
+/** Folds `text` and appends each compound without its punctuation, so "hiphop" matches "Hip-hop". */
+function buildIndexText(text: string): string {
+  const compounds = text.match(/[a-zà-ÿ]+(?:[-'’&][a-zà-ÿ]+)+/gi) ?? [];
+  return [fold(text), ...compounds.map(word => fold(word).replace(/ /g, ''))]
     .map(words => ` ${words}`)
     .join('');
 }
 
-/** A term matches from the start of a word, so a half-typed one is found too. */
-function termsOf(query: string): string[] {
+/** The leading space makes each term a prefix match on a word. */
+function parseTerms(query: string): string[] {
   return typedWords(query)
     .map(fold)
     .filter(Boolean)
@@ -40,48 +41,60 @@ function termsOf(query: string): string[] {
 }
 
 export function openSearch(entries: SearchEntries, engine: Engine): Search {
-  const inTurn = pLimit(1);
+  const runSerially = pLimit(1);
+  let cachedVectors: SongVector[] = [];
 
-  async function describe({
+  async function buildEntry({
     title,
     styleId,
     score,
-  }: Unentered): Promise<SearchEntry> {
+  }: IndexableSong): Promise<SearchEntry> {
     const lines = score.sections.flatMap(section => section.lines);
     const lyrics = [...new Set(lines.map(({ text }) => text))].join('\n');
     return {
-      heading: findable(`${title} ${styleName(styleId)}`),
-      lyrics: findable(lyrics),
+      heading: buildIndexText(`${title} ${styleName(styleId)}`),
+      lyrics: buildIndexText(lyrics),
       embedding: packEmbedding(await engine.embed(fold(`${title} ${lyrics}`))),
     };
   }
 
-  const catchUp = (): Promise<void> =>
-    inTurn(async () => {
-      for (const songId of await entries.missing()) {
-        await entries.enter(songId, describe);
+  const updateIndex = (): Promise<void> =>
+    runSerially(async () => {
+      // An insert or rename leaves a song without an entry; a deletion leaves the cache too long.
+      const { songCount, entryCount } = await entries.countRows();
+      if (entryCount === songCount && entryCount === cachedVectors.length) {
+        return;
       }
+      cachedVectors = [];
+      for (const songId of await entries.listUnindexedIds()) {
+        await entries.indexSong(songId, buildEntry);
+      }
+      cachedVectors = (await entries.listEmbeddings()).map(unpackEmbedding);
     });
 
   return {
-    catchUp,
-    async find(typed) {
-      const query = typed.slice(0, MAX_QUERY_LENGTH);
-      const terms = termsOf(query);
+    updateIndex,
+    async find(input) {
+      const query = input.slice(0, MAX_QUERY_LENGTH).trim();
+      const terms = parseTerms(query);
       if (terms.length === 0) {
-        return { byWords: [], byMeaning: [] };
+        // The index has no punctuation or emoji, but a title may consist of nothing else.
+        const byWords = query ? await entries.findByTitle(query) : [];
+        return { byWords, byMeaning: [] };
       }
-      await catchUp();
-      const [byWords, meaning, songs] = await Promise.all([
-        entries.holding(terms),
+      await updateIndex();
+      const vectors = cachedVectors;
+      const [byWords, queryVector] = await Promise.all([
+        entries.findByTerms(terms),
         engine.embed(fold(query)),
-        entries.embeddings(),
       ]);
-      const found = new Set(byWords);
-      const others = songs.filter(({ songId }) => !found.has(songId));
+      const matchedIds = new Set(byWords);
+      const candidates = vectors.filter(
+        ({ songId }) => !matchedIds.has(songId),
+      );
       return {
         byWords,
-        byMeaning: await runInSlices(nearest(meaning, others)),
+        byMeaning: await runInSlices(findNearestSongs(queryVector, candidates)),
       };
     },
   };

@@ -1,48 +1,64 @@
-/** What search knows of each song. An entry is derived from its song, and goes with a rename. */
+/** The search index: one entry for each song, derived from it. A trigger deletes the entry on a rename. */
 import type { Database } from '../platform/database';
 import type { Score } from '../music/score/score';
 import type { Song } from './records';
 
-/** `heading` and `lyrics` are folded words, each after a space. */
+/** `heading` and `lyrics` are folded words, each preceded by a space. */
 export type SearchEntry = {
   heading: string;
   lyrics: string;
   embedding: string;
 };
 
-export type Unentered = Pick<Song, 'id' | 'title' | 'styleId'> & {
+export type IndexableSong = Pick<Song, 'id' | 'title' | 'styleId'> & {
   score: Score;
 };
 
+export type SongEmbedding = {
+  songId: string;
+  groupId: string;
+  embedding: string;
+};
+
+type RowCounts = { songCount: number; entryCount: number };
+
 export interface SearchEntries {
-  /** The ids of the songs that have no entry. */
-  missing(): Promise<string[]>;
-  /** Does nothing if the song is deleted or renamed meanwhile. */
-  enter(
+  countRows(): Promise<RowCounts>;
+  listUnindexedIds(): Promise<string[]>;
+  /** Writes nothing if the song is deleted or renamed while `buildEntry` runs. */
+  indexSong(
     songId: string,
-    describe: (song: Unentered) => Promise<SearchEntry>,
+    buildEntry: (song: IndexableSong) => Promise<SearchEntry>,
   ): Promise<void>;
-  /** The songs that hold every term: first those with more of them in their heading, then the newest. */
-  holding(terms: string[]): Promise<string[]>;
+  /** Ids of the songs that contain every term, by the count of terms in `heading` and then newest first. */
+  findByTerms(terms: string[]): Promise<string[]>;
+  /** Ids of the songs whose title contains `substring` exactly, newest first. */
+  findByTitle(substring: string): Promise<string[]>;
   /** Newest first. */
-  embeddings(): Promise<{ songId: string; embedding: string }[]>;
+  listEmbeddings(): Promise<SongEmbedding[]>;
 }
 
 export function openSearchEntries(database: Database): SearchEntries {
-  const ids = async (sql: string, values?: string[]): Promise<string[]> =>
+  const selectIds = async (sql: string, values?: string[]): Promise<string[]> =>
     (await database.select<{ id: string }>(sql, values)).map(({ id }) => id);
   return {
-    missing: () =>
-      ids('SELECT id FROM songs EXCEPT SELECT songId FROM searchEntries'),
-    async enter(songId, describe) {
+    async countRows() {
+      const [counts] = await database.select<RowCounts>(
+        'SELECT (SELECT count(*) FROM songs) AS songCount, (SELECT count(*) FROM searchEntries) AS entryCount',
+      );
+      return counts;
+    },
+    listUnindexedIds: () =>
+      selectIds('SELECT id FROM songs EXCEPT SELECT songId FROM searchEntries'),
+    async indexSong(songId, buildEntry) {
       const [song] = await database.select<
-        Omit<Unentered, 'score'> & { score: string }
+        Omit<IndexableSong, 'score'> & { score: string }
       >(
         'SELECT id, title, styleId, score FROM songs JOIN scores ON songId = id WHERE id = ?',
         [songId],
       );
       if (song) {
-        const { heading, lyrics, embedding } = await describe({
+        const { heading, lyrics, embedding } = await buildEntry({
           ...song,
           score: JSON.parse(song.score),
         });
@@ -54,16 +70,21 @@ export function openSearchEntries(database: Database): SearchEntries {
         ]);
       }
     },
-    holding: terms =>
-      ids(
+    findByTerms: terms =>
+      selectIds(
         `SELECT id FROM searchEntries JOIN songs ON id = songId
         WHERE ${terms.map(() => 'instr(heading || lyrics, ?)').join(' AND ')}
         ORDER BY ${terms.map(() => '(instr(heading, ?) > 0)').join(' + ')} DESC, createdAt DESC`,
         [...terms, ...terms],
       ),
-    embeddings: () =>
+    findByTitle: substring =>
+      selectIds(
+        'SELECT id FROM songs WHERE instr(title, ?) ORDER BY createdAt DESC',
+        [substring],
+      ),
+    listEmbeddings: () =>
       database.select(
-        'SELECT songId, embedding FROM searchEntries JOIN songs ON id = songId ORDER BY createdAt DESC',
+        'SELECT songId, groupId, embedding FROM searchEntries JOIN songs ON id = songId ORDER BY createdAt DESC',
       ),
   };
 }

@@ -11,6 +11,7 @@ const SONGS = [
   { title: 'ひとりごと', lines: ['ギターを弾いて歌う夜'] },
   { title: '노래', lines: ['너를 사랑해요'] },
   { title: `100% "Bob's" _x_ OR 1=1; --`, lines: ['Die Straße ist leer'] },
+  { title: '🎂🎈', lines: ['La la la'] },
 ];
 const home = newFolder();
 let services;
@@ -44,7 +45,10 @@ test.each([
   ['사랑', [5]],
   ['strasse', [6]],
   [SONGS[6].title, [6]],
-  ['%', []],
+  ['%', [6]],
+  ['"', [6]],
+  ['*', []],
+  [' 🎂 ', [7]],
   ['tide OR nights', []],
   ['l_w', []],
   ['   ', []],
