@@ -10,12 +10,16 @@ export const PHOTO_SIDE = 512;
 /** The initial library's groups. The photo song has a second version. */
 export const TITLES = { text: 'Text Song', photo: 'Photo Song' };
 
+/** Garbage collection would close a connection, and so delete its -wal and -shm files while a test lists them. */
+const openDatabases = [];
+
 export function openServices(
   home: string,
   { location, manifest },
   interceptor?: Interceptor,
 ) {
   return servicesAt(home, desktop => {
+    openDatabases.push(desktop.database);
     const downloads = openDownloads(home, location, manifest);
     const platform = { ...desktop, downloads };
     return interceptor ? interceptWrites(platform, interceptor) : platform;
