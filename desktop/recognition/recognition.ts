@@ -2,46 +2,40 @@
 import type { Picture } from '../../src/platform/images';
 import type { Recognition } from '../../src/platform/recognition';
 import { resolveInside } from '../files';
-import { loadPhoto, type Photo } from './photo';
+import { loadPhoto } from './photo';
 import { PHOTO_MODEL } from './scene/photoModel';
 import { fillsPage, findStrips } from './text/detector';
-import type { Strip } from './text/strip';
+import type { Detection } from './text/findText';
 
 const PAGE_LABEL = { text: 'page of writing', confidence: 1 };
-
-type Glance = { photo: Photo; strips: Strip[] };
 
 export function openRecognition(home: string): Recognition {
   // ONNX Runtime reads this as it starts; from version 1.29 it otherwise reports usage.
   process.env.ORT_DISABLE_TELEMETRY = '1';
-  const underWay = new Map<string, Promise<Glance>>();
+  const pendingDetections = new Map<string, Promise<Detection>>();
 
-  /** Both halves start from where the writing lies, and share that work when they are asked together. */
-  function glanceAt({ path }: Picture): Promise<Glance> {
-    const glance =
-      underWay.get(path) ??
+  /** Concurrent calls for one picture share a single detection. */
+  function detectText({ path }: Picture): Promise<Detection> {
+    const detection =
+      pendingDetections.get(path) ??
       loadPhoto(resolveInside(home, path))
         .then(async photo => ({ photo, strips: await findStrips(photo) }))
-        .finally(() => underWay.delete(path));
-    underWay.set(path, glance);
-    return glance;
+        .finally(() => pendingDetections.delete(path));
+    pendingDetections.set(path, detection);
+    return detection;
   }
 
   return {
     async findText(picture, language) {
-      const { photo, strips } = await glanceAt(picture);
-      if (strips.length === 0) {
-        return [];
-      }
       const { findText } = await import('./text/findText');
-      return findText(photo, strips, language);
+      return findText(() => detectText(picture), language);
     },
 
     async findScene(picture) {
       if (!PHOTO_MODEL.isInstalled()) {
         return { labels: [], descriptions: [] };
       }
-      const { photo, strips } = await glanceAt(picture);
+      const { photo, strips } = await detectText(picture);
       if (fillsPage(strips, photo)) {
         return { labels: [PAGE_LABEL], descriptions: [] };
       }

@@ -2,6 +2,7 @@
 import pLimit from 'p-limit';
 import type { Placed } from '../music/score/placed';
 import type { Platform } from '../platform/platform';
+import { waitForAll } from '../promises';
 import type { Stage } from '../storage/records';
 import type { Watcher } from './progress';
 
@@ -13,14 +14,6 @@ export type ClipRenderer = <Clip>(
   clips: Placed<Clip>[],
   writeClip: ClipWriter<Clip>,
 ) => Promise<Placed<string>[]>;
-
-/** Like `Promise.all`, but rejects only after every promise has settled, so that no write outlives a failure. */
-export async function waitForAll<Promises extends unknown[] | []>(
-  promises: Promises,
-): Promise<{ -readonly [Index in keyof Promises]: Awaited<Promises[Index]> }> {
-  await Promise.allSettled(promises);
-  return Promise.all(promises);
-}
 
 export async function openClipRenderer(
   { engine, files }: Pick<Platform, 'engine' | 'files'>,

@@ -13,8 +13,9 @@ import { runInSlices } from '../music/work';
 import { requirePack, usingPack } from '../packs/using';
 import type { Engine, Master, Mix } from '../platform/engine';
 import type { Files } from '../platform/files';
+import { waitForAll } from '../promises';
 import { bandWithin, vocalsWithin } from './audible';
-import { openClipRenderer, waitForAll } from './clipRenderer';
+import { openClipRenderer } from './clipRenderer';
 import type { Watcher } from './progress';
 
 export type Rendering = Pick<Mix, 'stems' | 'gains' | 'patch'> & {

@@ -1,4 +1,4 @@
-/** The writing on a photo, on a desktop: its lines are straightened and cleaned, then read by whichever recogniser suits them. */
+/** Text recognition on a desktop: each detected line is rectified, cleaned and passed to the recogniser for its script. */
 import type { Language } from '../../../src/music/score/proposal';
 import type { TextBox } from '../../../src/platform/recognition';
 import type { Photo } from '../photo';
@@ -6,22 +6,29 @@ import { readStrips } from './readStrips';
 import type { Strip } from './strip';
 import { openTesseract } from './tesseractReader';
 
-/** A `language` is tried first; other scripts are still read. */
+export type Detection = { photo: Photo; strips: Strip[] };
+
+/** Tesseract starts while `detectText` runs. A `language` is tried first; other scripts are still recognised. */
 export async function findText(
-  photo: Photo,
-  strips: Strip[],
-  language?: Language,
+  detectText: () => Promise<Detection>,
+  language: Language | undefined,
 ): Promise<TextBox[]> {
-  const grey = {
-    width: photo.width,
-    height: photo.height,
-    data: new Uint8ClampedArray(
-      await photo.open().greyscale().raw().toBuffer(),
-    ),
-  };
-  const tesseract = await openTesseract();
+  const tesseract = await openTesseract(
+    language && language !== 'zh' ? language : 'en',
+  );
   try {
-    return await readStrips(grey, strips, tesseract, language);
+    const { photo, strips } = await detectText();
+    if (strips.length === 0) {
+      return [];
+    }
+    const greyscale = {
+      width: photo.width,
+      height: photo.height,
+      data: new Uint8ClampedArray(
+        await photo.open().greyscale().raw().toBuffer(),
+      ),
+    };
+    return await readStrips(greyscale, strips, tesseract, language);
   } finally {
     await tesseract.close();
   }

@@ -63,42 +63,48 @@ export function shadeAt(
   return above + (below - above) * (v - Math.floor(v));
 }
 
-/** The groups of side-by-side pixels for which `isSet(index)` holds. */
+/** The 4-connected components of the pixels for which `isSet(index)` is true. */
 export function findBlobs(
   { width, height }: Size,
   isSet: (index: number) => boolean,
 ): Point[][] {
-  const seen = new Uint8Array(width * height);
+  const unvisited = new Uint8Array(width * height);
+  for (let index = 0; index < unvisited.length; index++) {
+    unvisited[index] = isSet(index) ? 1 : 0;
+  }
   const blobs: Point[][] = [];
-  let blob: Point[] = [];
-  const visit = (x: number, y: number): void => {
+  for (
+    let index = unvisited.indexOf(1);
+    index >= 0;
+    index = unvisited.indexOf(1, index)
+  ) {
+    blobs.push(extractBlob(unvisited, width, index));
+  }
+  return blobs;
+}
+
+/** Flood-fills from `startIndex`, and clears each pixel of `mask` that it reaches. */
+function extractBlob(
+  mask: Uint8Array,
+  width: number,
+  startIndex: number,
+): Point[] {
+  const blob: Point[] = [];
+  const visitPixel = (x: number, y: number): void => {
     const index = y * width + x;
-    if (
-      x >= 0 &&
-      y >= 0 &&
-      x < width &&
-      y < height &&
-      !seen[index] &&
-      isSet(index)
-    ) {
-      seen[index] = 1;
+    if (x >= 0 && x < width && y >= 0 && index < mask.length && mask[index]) {
+      mask[index] = 0;
       blob.push({ x, y });
     }
   };
-  for (let index = 0; index < seen.length; index++) {
-    visit(index % width, Math.floor(index / width));
-    if (blob.length > 0) {
-      for (const { x, y } of blob) {
-        visit(x - 1, y);
-        visit(x + 1, y);
-        visit(x, y - 1);
-        visit(x, y + 1);
-      }
-      blobs.push(blob);
-      blob = [];
-    }
+  visitPixel(startIndex % width, Math.floor(startIndex / width));
+  for (const { x, y } of blob) {
+    visitPixel(x - 1, y);
+    visitPixel(x + 1, y);
+    visitPixel(x, y - 1);
+    visitPixel(x, y + 1);
   }
-  return blobs;
+  return blob;
 }
 
 export type Bounds = {

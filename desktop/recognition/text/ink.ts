@@ -6,7 +6,6 @@ import {
   crop,
   findBlobs,
   type Grey,
-  paint,
   WHITE,
 } from './grey';
 import { evenlyLit } from './lighting';
@@ -68,7 +67,7 @@ export function liftLine(photo: Grey, strip: Strip): Line {
       ),
       bottom: Math.max(found.bottom, bounds.bottom),
     }),
-    clean: isolated(flat, ink, bounds),
+    clean: isolateInk(flat, ink, bounds),
     strip: narrowed(strip, {
       left: (bounds.left - wide.width / 2) * step,
       right: (bounds.right - wide.width / 2) * step,
@@ -114,33 +113,27 @@ function ownInk(flat: Grey): Point[] {
   return ([] as Point[]).concat(...own.map(blob => blob.pixels));
 }
 
-/** The ink with its soft edges, alone on white. */
-function isolated(
-  flat: Grey,
+/** Copies the pixels within `HALO_PX` of the ink onto a white background. */
+function isolateInk(
+  { width, height, data }: Grey,
   ink: Point[],
   { left, top, right, bottom }: Bounds,
 ): Grey {
-  const clean = paint(
-    right - left + 2 * PADDING_PX,
-    bottom - top + 2 * PADDING_PX,
-    () => WHITE,
-  );
+  const outputWidth = right - left + 2 * PADDING_PX;
+  const outputHeight = bottom - top + 2 * PADDING_PX;
+  const output = new Uint8ClampedArray(outputWidth * outputHeight).fill(WHITE);
   for (const pixel of ink) {
-    for (
-      let y = Math.max(0, pixel.y - HALO_PX);
-      y <= Math.min(flat.height - 1, pixel.y + HALO_PX);
-      y++
-    ) {
-      for (
-        let x = Math.max(0, pixel.x - HALO_PX);
-        x <= Math.min(flat.width - 1, pixel.x + HALO_PX);
-        x++
-      ) {
-        clean.data[
-          (y - top + PADDING_PX) * clean.width + x - left + PADDING_PX
-        ] = flat.data[y * flat.width + x];
+    const minX = Math.max(0, pixel.x - HALO_PX);
+    const maxX = Math.min(width - 1, pixel.x + HALO_PX);
+    const maxY = Math.min(height - 1, pixel.y + HALO_PX);
+    for (let y = Math.max(0, pixel.y - HALO_PX); y <= maxY; y++) {
+      const inputOffset = y * width;
+      const outputOffset =
+        (y - top + PADDING_PX) * outputWidth - left + PADDING_PX;
+      for (let x = minX; x <= maxX; x++) {
+        output[outputOffset + x] = data[inputOffset + x];
       }
     }
   }
-  return clean;
+  return { width: outputWidth, height: outputHeight, data: output };
 }

@@ -1,12 +1,15 @@
-/** Tesseract reads print with its accents, one language at a time. Its data comes from packages: nothing is fetched or cached. */
+/** A pool of Tesseract workers, which recognise print with its accents. The language data comes from packages: nothing is fetched or cached. */
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import type { Page, Worker } from 'tesseract.js';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import type { Language } from '../../../src/music/score/proposal';
-import { type Grey, WHITE } from './grey';
-import { overallConfidence, type Reading } from './reading';
+import { waitForAll } from '../../../src/promises';
+import { THREAD_COUNT } from '../threads';
+import type { Grey } from './grey';
+import type { Reading } from './reading';
+import { createTesseractWorker, type TesseractWorker } from './tesseractWorker';
 
 const DATA_NAMES = {
   en: 'eng',
@@ -22,100 +25,78 @@ const DATA_NAMES = {
 };
 export type TesseractModel = Exclude<Language, 'zh'> | 'jaVertical';
 
-/** The Italian data names a word list that it doesn't hold, and would complain on standard error. */
-const NO_USER_WORDS = 'user_words_suffix \n';
+/** Starting a worker takes about as long as recognising this many lines. */
+const LINES_PER_WORKER = 10;
 
 export type Tesseract = {
   /** One call at a time. */
   read(lines: Grey[], model: TesseractModel): Promise<Reading[]>;
-  /** Ends the worker thread, which would keep the process alive. */
+  /** Terminates the worker threads, which would keep the process alive. */
   close(): Promise<void>;
 };
 
-export async function openTesseract(): Promise<Tesseract> {
-  // A worker takes all its languages from one folder, while each has a package of its own.
-  const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'linnet-languages-'));
-  const unpacked = new Set<string>();
-  let worker: Worker | undefined;
-  let loaded: string | undefined;
+/** Starts to load `initialModel` in the background. */
+export async function openTesseract(
+  initialModel: TesseractModel,
+): Promise<Tesseract> {
+  // A worker loads every language from one directory, but each language has its own package.
+  const dataDirectory = await fs.mkdtemp(
+    path.join(os.tmpdir(), 'linnet-languages-'),
+  );
+  const extractedNames = new Set<string>();
+  const workers = Array.from({ length: THREAD_COUNT }, () =>
+    createTesseractWorker(dataDirectory),
+  );
 
-  async function workerFor(name: string): Promise<Worker> {
-    if (worker && name === loaded) {
-      return worker;
+  async function recognizeLines(
+    lines: Grey[],
+    model: TesseractModel,
+  ): Promise<Reading[]> {
+    const dataName = DATA_NAMES[model];
+    if (!extractedNames.has(dataName)) {
+      await extractData(dataName, dataDirectory);
+      extractedNames.add(dataName);
     }
-    const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
-    if (!unpacked.has(name)) {
-      await unpack(name, folder);
-      unpacked.add(name);
+    const readings: Reading[] = [];
+    // The workers share this iterator, so each line goes to the first idle worker.
+    const queue = lines.entries();
+    async function drainQueue(worker: TesseractWorker): Promise<void> {
+      await worker.loadData(dataName);
+      for (const [index, line] of queue) {
+        readings[index] = await worker.recognizeLine(line);
+      }
     }
-    await worker?.reinitialize(name);
-    // Without a handler, a failed job is thrown where nothing can catch it.
-    worker ??= await new Promise<Worker>((resolve, reject) =>
-      createWorker(
-        name,
-        OEM.LSTM_ONLY,
-        {
-          langPath: folder,
-          gzip: false,
-          cacheMethod: 'none',
-          errorHandler: reject,
-        },
-        NO_USER_WORDS,
-      ).then(resolve, reject),
-    );
-    loaded = name;
-    await worker.setParameters({
-      tessedit_pageseg_mode: PSM.RAW_LINE,
-      tessedit_do_invert: '0',
-      preserve_interword_spaces: '1',
-      user_defined_dpi: '300',
-    });
-    return worker;
+    const workerCount = 1 + Math.floor(lines.length / LINES_PER_WORKER);
+    await waitForAll(workers.slice(0, workerCount).map(drainQueue));
+    return readings;
   }
+
+  // If the preload fails, `read` repeats the load and reports the error.
+  const preload = recognizeLines([], initialModel).catch(() => {});
 
   return {
     async read(lines, model) {
-      const ready = await workerFor(DATA_NAMES[model]);
-      return Promise.all(
-        lines.map(async line =>
-          asReading(
-            (await ready.recognize(asPgm(line), {}, { blocks: true })).data,
-          ),
-        ),
-      );
+      await preload;
+      return recognizeLines(lines, model);
     },
 
     async close() {
-      await worker?.terminate();
-      await fs.rm(folder, { recursive: true });
+      await preload;
+      await Promise.all(workers.map(worker => worker.terminate()));
+      await fs.rm(dataDirectory, { recursive: true });
     },
   };
 }
 
-async function unpack(name: string, folder: string): Promise<void> {
-  const file = `${name}.traineddata`;
-  const packed = await fs.readFile(
-    require.resolve(`@tesseract.js-data/${name}/4.0.0_best_int/${file}.gz`),
+async function extractData(dataName: string, directory: string): Promise<void> {
+  const fileName = `${dataName}.traineddata`;
+  const compressed = await fs.readFile(
+    require.resolve(
+      `@tesseract.js-data/${dataName}/4.0.0_best_int/${fileName}.gz`,
+    ),
   );
-  await fs.writeFile(path.join(folder, file), gunzipSync(packed));
-}
-
-function asReading({ text, blocks }: Page): Reading {
-  const words = (blocks ?? [])
-    .flatMap(block => block.paragraphs)
-    .flatMap(paragraph => paragraph.lines)
-    .flatMap(line => line.words)
-    .map(word => ({
-      text: word.text.trim(),
-      confidence: word.confidence / 100,
-    }))
-    .filter(word => word.text);
-  return { text: text.trim(), confidence: overallConfidence(words), words };
-}
-
-function asPgm({ width, height, data }: Grey): Buffer {
-  return Buffer.concat([
-    Buffer.from(`P5\n${width} ${height}\n${WHITE}\n`),
-    Buffer.from(data),
-  ]);
+  await fs.writeFile(
+    path.join(directory, fileName),
+    await promisify(gunzip)(compressed),
+  );
 }
