@@ -223,7 +223,7 @@ describe('a bad request', () => {
     [part({ kind: 'theremin' }, [60]), /"kind" must be one of/],
     [
       part({ kind: 'sampled', program: 127 }, [60]),
-      /no instrument sampled-127/,
+      /no instrument .*\/instruments\/sampled-127\.json$/,
     ],
     [part(KIT, [5]), /no key 5/],
     [part(MACHINE, [100]), /no key 100/],
