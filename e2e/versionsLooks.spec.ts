@@ -1,11 +1,14 @@
-/** Screenshots and accessibility checks of New version, the Workshop and Model packs, in each theme and text size. */
+/** Screenshots and accessibility checks of New version, the Workshop and Model packs, in both themes and at the largest text size. */
 import { seedLibrary } from '../test/seedLibrary';
 import { holdCalls } from './support/calls';
 import { test } from './support/fixtures';
 import { openSong } from './support/library';
 import { inspector, LOOKS } from './support/looks';
 
-for (const { name, fontScale, options } of LOOKS) {
+// These screens have the same layout at both large text sizes.
+const DISTINCT_LOOKS = LOOKS.filter(({ name }) => name !== 'large text');
+
+for (const { name, fontScale, options } of DISTINCT_LOOKS) {
   test.describe(name, () => {
     test.use({ ...options, packLocation: 'stand-in:dropping' });
 

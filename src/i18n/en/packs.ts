@@ -4,7 +4,7 @@ export const packs = {
     'Each pack is installed once and then works offline. Songs that you made with a pack still play after you remove it.',
   quality: {
     name: 'Quality pack',
-    about: 'Full-size, lossless instruments, for the Quality level.',
+    about: 'Full-size, lossless instruments for the Quality level.',
   },
   covers: {
     name: 'Covers pack',

@@ -41,7 +41,7 @@ export const versions = {
     from: {
       light: 'The same song in Standard, with the full band and harmonies.',
       standard:
-        'The same song in Quality, with full-size, lossless instruments.',
+        'The same song, on the full-size instruments of the Quality pack.',
       quality: 'This version is already at the highest quality.',
     },
     needsPack: 'Higher quality needs a pack',
