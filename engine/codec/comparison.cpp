@@ -19,7 +19,8 @@ class MonoStream {
  public:
   explicit MonoStream(const std::filesystem::path& path) {
     const ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 1, kSampleRate);
-    if (ma_decoder_init_file(path.c_str(), &config, &decoder_) != MA_SUCCESS) {
+    // Not ma_decoder_init_file: see sound_decoder.cpp.
+    if (ma_decoder_init_vfs(nullptr, path.c_str(), &config, &decoder_) != MA_SUCCESS) {
       InputFile(path).damaged();
     }
   }

@@ -38,7 +38,7 @@ export async function settleInterrupted(stores: Stores): Promise<void> {
   }
 }
 
-/** Gives the bytes freed, or nothing if the song was deleted or taken by a job meanwhile. */
+/** Returns the number of bytes freed, or undefined if the song was deleted or became a job's parent meanwhile. */
 export async function compressSong(
   platform: Codecs & Stores,
   song: LosslessSong & { score: Score },
@@ -47,7 +47,7 @@ export async function compressSong(
   const { database, files } = platform;
   const { id, audioPath: flac, durationSec, score } = song;
   const scratch = scratchOf(id);
-  const m4a = `${scratch}/song.m4a`;
+  const m4a = copyOf(id);
   await requireSpace(
     files,
     durationSec * ENCODING_BYTES_PER_SEC,
@@ -56,17 +56,17 @@ export async function compressSong(
   try {
     await files.makeFolder(scratch);
     const label = labelOf(score, undefined);
+    // The engine writes `m4a` atomically and syncs it, so it is durable before the FLAC is deleted.
     await encodeSong(
       platform,
       { flac, durationSec, label, scratch, m4a },
       task,
     );
-    await files.move(m4a, copyOf(id));
     const sizes = await files.sizes(songFolder(id));
-    await adoptCopy(database, song, copyOf(id));
+    await adoptCopy(database, song, m4a);
     await sweep(platform);
-    const adopted = (await audioPathOf(database, id)) === copyOf(id);
-    return adopted ? sizes[flac] - sizes[copyOf(id)] : undefined;
+    const isReplaced = (await audioPathOf(database, id)) === m4a;
+    return isReplaced ? sizes[flac] - sizes[m4a] : undefined;
   } finally {
     await settle(platform, id);
   }

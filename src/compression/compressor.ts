@@ -1,7 +1,7 @@
 /** Compresses songs one after another. A song that fails is left as it was, and the rest go on. */
 import pLimit from 'p-limit';
 import type { Codecs } from '../exports/aac';
-import { explained } from '../exports/failures';
+import { toExportError } from '../exports/failures';
 import type { Task } from '../exports/task';
 import { Problem } from '../problem';
 import type { Library } from '../storage/library';
@@ -10,9 +10,9 @@ import type { Stores } from '../storage/trash';
 import { compressSong, settleInterrupted } from './compressSong';
 
 /** Every further song would fail in the same way. */
-const DEAD_ENDS: Problem['key'][] = [
+const FATAL_PROBLEMS: Problem['key'][] = [
   'storage.noSpace',
-  'exporting.diskFull',
+  'generation.diskFull',
   'exporting.noFfmpeg',
 ];
 
@@ -67,9 +67,9 @@ export function openCompressor(
         if (signal?.aborted) {
           break;
         }
-        const error = explained(cause, [song.audioPath]);
+        const error = toExportError(cause, [song.audioPath]);
         outcome.failures.push({ title: song.title, error });
-        if (error instanceof Problem && DEAD_ENDS.includes(error.key)) {
+        if (error instanceof Problem && FATAL_PROBLEMS.includes(error.key)) {
           break;
         }
       } finally {

@@ -1,7 +1,7 @@
 /** A song's melody, chords and lyrics in ABC notation, version 2.1. */
 import { Chord as Chords, Interval as Intervals } from 'tonal';
-import { runAtOnce } from '../music/composer/runAtOnce';
 import type { Score } from '../music/score/score';
+import type { Work } from '../music/work';
 import { oneLine } from '../notation/oneLine';
 import { lyricOn } from '../notation/sheet/sheet';
 import type { Bar, Entry, Sheet, WrittenNote } from '../notation/sheet/sheet';
@@ -155,10 +155,8 @@ function playingOf({ bars }: Sheet): string[] {
   return [...definitions, '%%MIDI gchordoff'];
 }
 
-export function writeAbc(score: Score): string {
-  const sheet = runAtOnce(
-    writeSheet(score, { cues: false, cutAtChords: true }),
-  );
+export function* writeAbc(score: Score): Work<string> {
+  const sheet = yield* writeSheet(score, { cues: false, cutAtChords: true });
   const { key, octaveClef, beatsPerBar, tempo } = sheet;
   const swing = swingName(sheet);
   return [
@@ -169,7 +167,6 @@ export function writeAbc(score: Score): string {
     `M:${beatsPerBar}/4`,
     'L:1/8',
     `Q:${swing ? `"${swing}" ` : ''}1/4=${tempo}`,
-
     `K:${key.tonic}${key.mode === 'minor' ? 'm' : ''}${octaveClef ? ' clef=treble-8' : ''}`,
     ...playingOf(sheet),
     ...bodyOf(sheet),

@@ -1,13 +1,14 @@
-/** Words what can go wrong while a song's files are read and written. */
+/** Maps I/O errors during an export or a compression to user-facing Problems. */
 import { Problem } from '../problem';
+import { toStorageProblem } from '../storage/errors';
 
-/** The engine's failures name the file at fault, which may be one of `songFiles`. */
-export function explained(error: unknown, songFiles: string[]): unknown {
-  const message = String(error);
-  if (/ENOSPC|disk is full/.test(message)) {
-    return new Problem('exporting.diskFull');
+/** An engine error that names one of `songPaths` means that file is missing or corrupt. Unknown errors are returned unchanged. */
+export function toExportError(error: unknown, songPaths: string[]): unknown {
+  const storageProblem = toStorageProblem(error);
+  if (storageProblem) {
+    return storageProblem;
   }
-  return songFiles.some(path => message.includes(path))
+  return songPaths.some(path => String(error).includes(path))
     ? new Problem('exporting.damaged')
     : error;
 }

@@ -12,6 +12,7 @@ import {
   SECTION_KINDS,
 } from '../music/score/proposal';
 import type { Line, Score } from '../music/score/score';
+import { hasValidTimeline } from '../music/score/timeline';
 import { findVoice } from '../music/singer/voices';
 import { findStyle } from '../music/styles/catalogue';
 import { Problem } from '../problem';
@@ -113,7 +114,9 @@ const makings: z.ZodType<Makings> = z.object({
   quality: z.enum(QUALITIES),
   gains: z.object({ vocalsDb: gain, bandDb: gain }),
   about: z.string(),
-  score: score.refine(hasMelody, 'nothing is sung'),
+  score: score
+    .refine(hasMelody, 'nothing is sung')
+    .refine(hasValidTimeline, 'the sections, chords or notes are out of order'),
 });
 
 /** Throws a Problem that names `file` and the first thing wrong with it. */

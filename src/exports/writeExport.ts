@@ -11,7 +11,7 @@ import {
   type Export,
   type Exportable,
 } from './audio';
-import { explained } from './failures';
+import { toExportError } from './failures';
 import { safeName } from './fileName';
 import { canExport, FILE_TYPES, STEMS, type ExportFormat } from './formats';
 import { writeLrc } from './lrc';
@@ -28,7 +28,7 @@ function namesOf(title: string, format: ExportFormat): string[] {
   return names.map(each => `${each}.${FILE_TYPES[format].extension}`);
 }
 
-async function write(
+async function writeFiles(
   job: Export,
   format: ExportFormat,
   paths: string[],
@@ -50,11 +50,11 @@ async function write(
       const staff = format === 'pdf' ? 'notation' : format;
       return files.writeBytes(
         path,
-        await writePdf(score, staff, files.readAsset),
+        await writePdf(score, staff, files.readAsset, job.task),
       );
     }
     case 'abc':
-      return files.writeText(path, writeAbc(score));
+      return files.writeText(path, await runInSlices(writeAbc(score)));
     case 'midi':
       return files.writeBytes(
         path,
@@ -83,12 +83,12 @@ export async function writeExport(
   );
   try {
     await files.makeFolder(scratch);
-    await write({ codecs, song, scratch, task }, format, paths);
+    await writeFiles({ codecs, song, scratch, task }, format, paths);
     await files.remove(scratch);
     reach(task, 1);
     return paths;
   } catch (error) {
     await files.remove(folder);
-    throw explained(error, [song.audioPath, song.coverPath]);
+    throw toExportError(error, [song.audioPath, song.coverPath]);
   }
 }

@@ -221,7 +221,7 @@ describe('when it is disturbed', () => {
         if (outcome) {
           const keys = outcome.failures.map(({ error }) => error.key);
           expect(keys).toEqual(
-            outcome.compressed ? [] : ['exporting.diskFull'],
+            outcome.compressed ? [] : ['generation.diskFull'],
           );
         } else {
           await servicesAt(setting.home);
@@ -238,19 +238,19 @@ describe('when it is disturbed', () => {
     expect(await expectIntact(setting)).toBe('aac');
   });
 
-  test('a song that a job takes as its parent meanwhile stays lossless', async () => {
-    const setting = await libraryOf([{ id: 'a' }]);
-    const { jobs } = await servicesAt(setting.home);
+  test('a song that becomes a job’s parent during compression stays lossless', async () => {
+    const fixture = await libraryOf([{ id: 'a' }]);
+    const { jobs } = await servicesAt(fixture.home);
     await jobs.pause();
-    const outcome = await setting.compress(
+    const outcome = await fixture.compress(
       watched(
-        setting,
-        name => name === 'move' && jobs.start(editOf(setting.songs[0])),
+        fixture,
+        method => method === 'writeM4a' && jobs.start(editOf(fixture.songs[0])),
       ),
     );
     expect(outcome).toEqual({ compressed: 0, freedBytes: 0, failures: [] });
-    expect(await expectIntact(setting)).toBe('flac');
-    expect(await listCompressible(setting.platform.database)).toEqual([]);
+    expect(await expectIntact(fixture)).toBe('flac');
+    expect(await listCompressible(fixture.platform.database)).toEqual([]);
   });
 
   test('stopping keeps what is done, and leaves the rest', async () => {

@@ -119,17 +119,22 @@ test('in every style, each pitched part has a channel of its own', () => {
   }
 });
 
-test('an instrumental has no words, and an instrument plays the melody', () => {
+test('an instrumental has no lyric events', () => {
+  const events = exported(withoutVoice(composeScore()), 'light').flat();
+  expect(ofType(events, 'lyrics')).toEqual([]);
+});
+
+test('an instrumental’s pitched channels contain every melody note', () => {
   const score = composeScore();
-  const tracks = exported(withoutVoice(score), 'light');
-  const playsMelody = track =>
-    sungNotes(score).every(note =>
-      ofType(track, 'noteOn').some(
-        ({ sec, noteNumber }) =>
-          Math.abs(sec - spanOf(score, note).startSec) < 0.05 &&
-          (noteNumber - note.pitchMidi) % 12 === 0,
-      ),
+  const events = exported(withoutVoice(score), 'light').flat();
+  const noteOns = ofType(events, 'noteOn').filter(
+    ({ channel }) => channel !== 9,
+  );
+  const isMissing = note =>
+    !noteOns.some(
+      ({ sec, noteNumber }) =>
+        Math.abs(sec - spanOf(score, note).startSec) < 0.05 &&
+        (noteNumber - note.pitchMidi) % 12 === 0,
     );
-  expect(ofType(tracks.flat(), 'lyrics')).toEqual([]);
-  expect(tracks.some(playsMelody)).toBe(true);
+  expect(sungNotes(score).filter(isMissing)).toEqual([]);
 });

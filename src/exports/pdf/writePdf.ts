@@ -13,15 +13,18 @@ import { engrave } from '../../notation/engraving/engrave';
 import { oneLine } from '../../notation/oneLine';
 import type { Staff } from '../../notation/staff';
 import { AI_NOTE, AI_SOURCE_TYPE, AI_XMP } from '../marker';
+import { reach, type Task } from '../task';
+import { embedFonts, loadFonts, type PrintFace, type ReadAsset } from './fonts';
 import { openInk, SPACE } from './ink';
 import { PAGE, paginate, wrap } from './pages';
-import { openTypesetter } from './typesetter';
-import type { PrintFace, ReadAsset, Typesetter } from './typesetter';
+import { createTypesetter, type Typesetter } from './typesetter';
 
 const WIDTH = PAGE.width - 2 * PAGE.side;
 /** In points. */
 const SIZES = { title: 24, subtitle: 11, lyrics: 10.5, footer: 8.5 };
 const LEADING = 1.3;
+/** Approximate fractions of the total time. Saving takes the remainder. */
+const PROGRESS = { layout: 0.3, drawing: 0.35 };
 
 /** `align` is 0 for the left margin, and 1 for the right. */
 type Line = { y: number; size: number; face?: PrintFace; align?: number };
@@ -40,11 +43,12 @@ function describe(document: PDFDocument, { title, language }: Score): void {
   catalog.set(PDFName.of('Metadata'), context.register(xmp));
 }
 
-function* print(
+function* drawPages(
   document: PDFDocument,
   typesetter: Typesetter,
   score: Score,
   staff: Staff,
+  task: Task,
 ): Work<void> {
   const { measure } = typesetter;
   function writeLine(
@@ -58,21 +62,26 @@ function* print(
   }
 
   const title = oneLine(score.title);
+  // Shaping Devanagari is slow, so the typesetter's cache is filled one word per step.
+  for (const word of title.split(' ')) {
+    measure(word, 'display');
+    yield;
+  }
   const addPage = (): PDFPage => document.addPage([PAGE.width, PAGE.height]);
-  const first = addPage();
+  const firstPage = addPage();
   let y = PAGE.top + SIZES.title / 2;
   for (const line of wrap(
     title,
     text => measure(text, 'display') * SIZES.title <= WIDTH,
   )) {
-    writeLine(first, line, { y, size: SIZES.title, face: 'display' });
+    writeLine(firstPage, line, { y, size: SIZES.title, face: 'display' });
     y += SIZES.title * LEADING;
   }
   const subtitle = [
     findStyle(score.styleId)?.name,
     staff === 'tablature' && i18n.t('notation.standardTuning'),
   ];
-  writeLine(first, subtitle.filter(Boolean).join(' · '), {
+  writeLine(firstPage, subtitle.filter(Boolean).join(' · '), {
     y: y - SIZES.title / 3,
     size: SIZES.subtitle,
   });
@@ -84,34 +93,39 @@ function* print(
     leastBar: 0,
     measure,
   });
-  const ink = openInk(document, typesetter);
+  const drawMarks = openInk(document, typesetter);
   const pages = paginate(
     systems.map(({ top, bottom }) => (bottom - top) * SPACE),
     y,
   );
-  for (const [nth, tops] of pages.entries()) {
-    const page = nth === 0 ? first : addPage();
-    if (nth > 0) {
+  let systemIndex = 0;
+  for (const [pageIndex, systemTops] of pages.entries()) {
+    const page = pageIndex === 0 ? firstPage : addPage();
+    if (pageIndex > 0) {
       writeLine(page, title, {
         y: PAGE.height - PAGE.footer,
         size: SIZES.footer,
       });
     }
-    for (const top of tops) {
-      const system = systems.shift()!;
-      ink(page, system.marks, {
+    for (const top of systemTops) {
+      const system = systems[systemIndex++];
+      drawMarks(page, system.marks, {
         x: PAGE.side,
         y: PAGE.height - top + system.top * SPACE,
       });
       yield;
     }
     const footer = { y: PAGE.footer, size: SIZES.footer };
-    const number = i18n.t('notation.page', {
-      page: nth + 1,
+    const pageNumber = i18n.t('notation.page', {
+      page: pageIndex + 1,
       pages: pages.length,
     });
     writeLine(page, AI_NOTE, { ...footer, align: 0 });
-    writeLine(page, number, { ...footer, align: 1 });
+    writeLine(page, pageNumber, { ...footer, align: 1 });
+    reach(
+      task,
+      PROGRESS.layout + (PROGRESS.drawing * systemIndex) / systems.length,
+    );
   }
 }
 
@@ -119,16 +133,18 @@ export async function writePdf(
   score: Score,
   staff: Staff,
   readAsset: ReadAsset,
+  task: Task = {},
 ): Promise<Uint8Array> {
   const document = await PDFDocument.create({ updateMetadata: false });
   const lyrics = score.sections.flatMap(({ lines }) =>
     lines.map(({ text }) => text),
   );
-  const typesetter = await openTypesetter(document, readAsset, {
-    text: oneLine([score.title, ...lyrics].join(' ')),
-    language: score.language,
-  });
+  const userText = oneLine([score.title, ...lyrics].join(' '));
+  const fonts = await loadFonts(document, readAsset, userText, score.language);
   describe(document, score);
-  await runInSlices(print(document, typesetter, score, staff));
+  await runInSlices(
+    drawPages(document, createTypesetter(fonts), score, staff, task),
+  );
+  await embedFonts(fonts);
   return document.save({ objectsPerTick: 1 });
 }

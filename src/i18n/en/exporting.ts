@@ -10,7 +10,7 @@ export const exporting = {
     m4a: {
       name: 'M4A',
       about: 'Small, and plays everywhere',
-      preparing: 'Compressing the audio',
+      preparing: 'Preparing the audio',
     },
     flac: {
       name: 'FLAC',
@@ -59,7 +59,6 @@ export const exporting = {
   suffix: { vocals: '(vocals)', band: '(band)', tablature: '(tablature)' },
   noSpace:
     'This export needs {{needed}} of free space, and {{free}} is left. Free some space and try again.',
-  diskFull: 'The device ran out of space. Free some and try again.',
   damaged: 'One of the song’s files is missing or damaged.',
   unfaithful:
     'The compressed copy did not play back as the song, so it was not kept.',

@@ -132,8 +132,8 @@ function entryColumns(
   });
 }
 
-/** The last is the final bar line. */
-export function* columnsOf(
+/** The last column is the final bar line. Yields after each entry, because measuring a syllable may shape it. */
+export function* buildColumns(
   sheet: Sheet,
   scribe: Scribe,
   setting: Setting,
@@ -143,12 +143,15 @@ export function* columnsOf(
   for (const bar of bars) {
     columns.push(
       lineColumn(bar.opens ? 'double' : 'single', bar.beat, bar, setting),
-      ...bar.entries.flatMap(entry =>
-        entryColumns(entry, bar, scribe, setting),
-      ),
     );
-    yield;
+    for (const entry of bar.entries) {
+      columns.push(...entryColumns(entry, bar, scribe, setting));
+      yield;
+    }
   }
-  const end = sheet.bars.length * sheet.beatsPerBar;
-  return [...columns, lineColumn('final', end, bars[bars.length - 1], setting)];
+  const endBeat = sheet.bars.length * sheet.beatsPerBar;
+  return [
+    ...columns,
+    lineColumn('final', endBeat, bars[bars.length - 1], setting),
+  ];
 }

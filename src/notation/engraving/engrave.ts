@@ -6,7 +6,7 @@ import type { Sheet, WrittenNote } from '../sheet/sheet';
 import { writeSheet } from '../sheet/writeSheet';
 import type { Staff } from '../staff';
 import { chooseBreaks } from './breaks';
-import { columnsOf, type Column } from './columns';
+import { buildColumns, type Column } from './columns';
 import type { Setting } from './marks';
 import { notationScribe } from './notation';
 import { METRE_WIDTH } from './signs';
@@ -47,7 +47,7 @@ export function* engrave(
   const scribe = frets
     ? tablatureScribe(frets, setting)
     : notationScribe(sheet);
-  const all = yield* columnsOf(sheet, scribe, setting);
+  const all = yield* buildColumns(sheet, scribe, setting);
   const startOf = (at: number): number =>
     scribe.opening.width + (at === 0 ? METRE_WIDTH : 0);
   const breaks = yield* chooseBreaks(all, startOf, setting.width);
