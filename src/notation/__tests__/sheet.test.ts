@@ -163,6 +163,27 @@ test('an instrumental keeps its song’s sections and notes, at full size and wi
   ).toEqual([]);
 });
 
+test('consecutive outro sections have one section mark', () => {
+  const score = scoreOfNotes([[0, 4]]);
+  const outros = [8, 12].map(beat => ({
+    kind: 'outro',
+    beat,
+    beats: 4,
+    lines: [],
+    tune: [],
+  }));
+  const { bars } = sheetOf({
+    ...score,
+    sections: [...score.sections, ...outros],
+  });
+  expect(bars.map(({ opens }) => opens?.kind)).toEqual([
+    'verse',
+    undefined,
+    'outro',
+    undefined,
+  ]);
+});
+
 describe('fingering', () => {
   const fingered = notes => [
     ...runAtOnce(finger(sheetOf(scoreOfNotes(notes)).bars)).values(),

@@ -22,34 +22,45 @@ export type Choices = {
   cutAtChords: boolean;
 };
 
-/** With their section marks and chords. A chord is named when it changes, and at each section's start. */
-function emptyBars(score: Score, key: WrittenKey, endBeat: number): Bar[] {
+/** Creates bars with section marks and chord symbols. A chord is labelled when it changes, and at each section's start. */
+function createEmptyBars(
+  score: Score,
+  key: WrittenKey,
+  endBeat: number,
+): Bar[] {
   const { beatsPerBar, sections, chords } = withVoice(score);
   const bars = Array.from(
     { length: Math.ceil(endBeat / beatsPerBar) },
-    (_, at): Bar => ({
-      number: at + 1,
-      beat: at * beatsPerBar,
+    (_, index): Bar => ({
+      number: index + 1,
+      beat: index * beatsPerBar,
       count: 1,
       entries: [],
       chords: [],
     }),
   );
   const verses = sections.filter(({ kind }) => kind === 'verse');
-  for (const section of sections.filter(({ beats }) => beats > 0)) {
-    const numbered = section.kind === 'verse' && verses.length > 1;
+  // A sung outro and the instrumental one after it share one mark.
+  const markedSections = sections
+    .filter(({ beats }) => beats > 0)
+    .filter(
+      ({ kind }, index, all) =>
+        kind !== 'outro' || all[index - 1]?.kind !== 'outro',
+    );
+  for (const section of markedSections) {
+    const isNumbered = section.kind === 'verse' && verses.length > 1;
     bars[section.beat / beatsPerBar].opens = {
       kind:
         section.kind === 'bridge' && section.lines.length === 0
           ? 'interlude'
           : section.kind,
-      number: numbered ? verses.indexOf(section) + 1 : undefined,
+      number: isNumbered ? verses.indexOf(section) + 1 : undefined,
     };
   }
-  chords.forEach((chord, at) => {
+  chords.forEach((chord, index) => {
     const bar = bars[Math.floor(chord.beat / beatsPerBar)];
-    const opensSection = bar.opens && chord.beat === bar.beat;
-    if (opensSection || chord.symbol !== chords[at - 1]?.symbol) {
+    const startsSection = bar.opens && chord.beat === bar.beat;
+    if (startsSection || chord.symbol !== chords[index - 1]?.symbol) {
       bar.chords.push(spellChord(key, chord));
     }
   });
@@ -63,7 +74,7 @@ export function* writeSheet(score: Score, choices: Choices): Work<Sheet> {
   const ends = [...score.sections, ...melody.slice(-1)].map(
     ({ beat, beats }) => beat + beats,
   );
-  const bars = emptyBars(score, key, Math.max(...ends));
+  const bars = createEmptyBars(score, key, Math.max(...ends));
   const barAt = (beat: number): Bar => bars[Math.floor(beat / beatsPerBar)];
   const enter = (entry: Entry): number => barAt(entry.beat).entries.push(entry);
 
