@@ -39,6 +39,7 @@ export const FOR_TESTING = {
     '-c',
     'echo "#include <gtest/gtest.h>" | c++ -E -x c++ -',
   ],
+  'libimage-exiftool-perl': onPath('exiftool'),
   'poppler-utils': onPath('pdfinfo'),
   'python3-venv': ['python3', '-c', 'import ensurepip'],
 };
