@@ -53,7 +53,7 @@ std::string toJson(const listen::PitchTrack& track, const std::string& more = ""
          R"(,"vowelsDb":)" + jsonList(track.vowelsDb) + more + "}";
 }
 
-std::string runThreads(const Json&) { return std::to_string(usefulThreads()); }
+std::string runThreads(const Json&) { return std::to_string(getThreadCount()); }
 
 std::string runHashText(const Json& request) {
   packs::Sha256 hash;

@@ -5,6 +5,10 @@
 
 #include "commands.h"
 
+#if defined(__GLIBC__)
+#include <malloc.h>
+#endif
+
 namespace {
 
 class Command : public Napi::AsyncWorker {
@@ -31,11 +35,23 @@ Napi::Value run(const Napi::CallbackInfo& call) {
   return command->promise();
 }
 
-Napi::Object init(Napi::Env env, Napi::Object exports) {
+/**
+ * By default glibc raises both thresholds as large blocks are freed, and each pool thread's arena
+ * then retains a whole clip's buffers. Fixed thresholds return those buffers to the system.
+ */
+void configureAllocator() {
+#if defined(__GLIBC__)
+  ::mallopt(M_MMAP_THRESHOLD, 2 << 20);
+  ::mallopt(M_TRIM_THRESHOLD, 8 << 20);
+#endif
+}
+
+Napi::Object initializeModule(Napi::Env env, Napi::Object exports) {
+  configureAllocator();
   exports.Set("run", Napi::Function::New(env, run));
   return exports;
 }
 
 }  // namespace
 
-NODE_API_MODULE(linnet, init)
+NODE_API_MODULE(linnet, initializeModule)
