@@ -25,8 +25,8 @@ const DATA_NAMES = {
 };
 export type TesseractModel = Exclude<Language, 'zh'> | 'jaVertical';
 
-/** Starting a worker takes about as long as recognising this many lines. */
-const LINES_PER_WORKER = 10;
+/** Starting another worker pays off only for a batch of at least this many lines. */
+const LINES_PER_WORKER = 16;
 
 export type Tesseract = {
   /** One call at a time. */
