@@ -1,5 +1,5 @@
 /** Reads the tune in a recording of someone humming, singing or whistling. */
-import { listen } from '../music/listening/listen';
+import { transcribeTune } from '../music/listening/listen';
 import { framesIn, type PitchTrack } from '../music/listening/pitchTrack';
 import { MAX_TUNE_SEC, type TuneReading } from '../music/score/tune';
 import { runInSlices } from '../music/work';
@@ -37,7 +37,7 @@ export async function readTune(
   if (track.pitches.length >= framesIn(MAX_TUNE_SEC + GRACE_SEC)) {
     throw new Problem('hum.tooLong', { max: MAX_TUNE_SEC });
   }
-  return runInSlices(listen(track));
+  return runInSlices(transcribeTune(track));
 }
 
 /** The same for the app's own recording, which is cut at the limit however late a busy phone stopped it. */
@@ -45,5 +45,5 @@ export async function readRecording(
   engine: Engine,
   path: string,
 ): Promise<TuneReading> {
-  return runInSlices(listen(await trackOf(engine, path, MAX_TUNE_SEC)));
+  return runInSlices(transcribeTune(await trackOf(engine, path, MAX_TUNE_SEC)));
 }

@@ -72,8 +72,6 @@ export function* hearNotes(track: PitchTrack): Work<TimedNote[]> {
   return asHeard(yield* findPlateaus(track), track.pitches.length);
 }
 
-export { transcribeTune as listen };
-
 export function* transcribeTune(rawTrack: PitchTrack): Work<TuneReading> {
   const track = removeVibrato(rawTrack);
   const plateaus = yield* findPlateaus(track);
