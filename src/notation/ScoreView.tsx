@@ -1,11 +1,12 @@
 /** The Score tab of a song: notation or tablature, and the export of whichever is shown. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ExportButton } from '../exports/screens/ExportButton';
 import { useFlags } from '../settings/flags';
 import type { WholeSong } from '../storage/records';
-import { SPACE } from '../theme/measures';
+import { SPACE, STROKE } from '../theme/measures';
+import { themedStyles } from '../theme/palette';
 import { useLargeText } from '../theme/type';
 import { ChipGroup } from '../ui/Chips';
 import { usePageStyle } from '../ui/page';
@@ -19,7 +20,8 @@ import { useScroll } from './useScroll';
 
 export function ScoreView({ song }: { song: WholeSong }): ReactElement {
   const { t } = useTranslation();
-  const page = usePageStyle();
+  const styles = useStyles();
+  const pageStyle = usePageStyle();
   const staff = useFlags(flags => flags.staff);
   const {
     data: scroll,
@@ -39,7 +41,7 @@ export function ScoreView({ song }: { song: WholeSong }): ReactElement {
   };
   return (
     <View style={styles.fill}>
-      <View style={[page, styles.tools]}>
+      <View style={[pageStyle, styles.toolbar]}>
         <View style={styles.fill}>
           {largeText ? (
             <Menu {...choice} look="heading" />
@@ -64,12 +66,14 @@ export function ScoreView({ song }: { song: WholeSong }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
   fill: { flex: 1 },
-  tools: {
+  toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACE.xs,
     gap: SPACE.sm,
+    borderBottomWidth: STROKE.hairline,
+    borderColor: palette.rule,
   },
-});
+}));
