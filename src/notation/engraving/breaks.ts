@@ -14,7 +14,7 @@ const COSTS = {
   /** Against the square of the share of a system that is spare, or lacking. */
   loose: 1,
   tight: 4,
-  sectionInside: 0.6,
+  sectionInside: 0.4,
   oddBar: 0.06,
   onBeat: 0.1,
   offBeat: 0.5,
