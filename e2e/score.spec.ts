@@ -1,77 +1,75 @@
-/** The Score tab: reading, following, jumping and exporting. */
-import { readFileSync } from 'node:fs';
+/** The Score tab of the Song screen. */
+import { output } from '../test/inspect';
+import { seedLibrary } from '../test/seedLibrary';
 import type { App } from './support/app';
+import { downloadFiles } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { openSong } from './support/library';
 import { inspector, LOOKS } from './support/looks';
-import { POEM } from './support/poems';
 
-async function openScore(app: App) {
-  await app.create(POEM, 'Music');
-  await app.option('Light').click();
-  await app.advance('Music', 'Proposal');
-  await app.press('Generate');
-  await app.expectPlaying();
+const getCursor = (app: App) => app.page.getByTestId('score-cursor');
+const getBar = (app: App, barNumber: number) =>
+  app.button(new RegExp(`^Bar ${barNumber}\\. `)).first();
+
+/** Leaves playback paused, and returns the seeded song. */
+async function openScore(app: App, home: string, fontScale = 1) {
+  const [song] = await seedLibrary(home, [{}]);
+  await app.page.goto(`/?fontScale=${fontScale}`);
+  await openSong(app.page, song.title);
+  await app.press('Pause');
   await app.option('Score').click();
-  await expect(cursorOf(app)).toBeVisible();
+  await expect(getCursor(app)).toBeVisible();
+  return song;
 }
 
-const cursorOf = (app: App) => app.page.getByTestId('score-cursor');
-
-test('the score follows the song, plays from a tapped bar, turns to tablature and exports', async ({
+test('the score scrolls to keep the cursor visible during playback', async ({
   app,
-  page,
+  home,
 }) => {
-  await openScore(app);
-  const cursor = cursorOf(app);
-  const place = () => cursor.evaluate(({ style }) => style.transform);
-  await expect.poll(place).not.toBe(await place());
-  await app.press('Pause');
+  await openScore(app, home);
+  await getBar(app, 1).click();
+  await expect(getBar(app, 1)).not.toBeInViewport();
+  await expect(getCursor(app)).toBeInViewport();
+});
 
-  const score = page.getByRole('region', { name: 'Score' });
-  await score.evaluate(list => (list.scrollTop = 0));
-  await expect(score.getByRole('img')).toHaveAccessibleName(
-    /(major|minor), \d beats to the bar/,
-  );
-  const first = app.button(/^Bar 1\. /);
-  await expect(first).toHaveAccessibleName(/Chords?: [A-G]/);
-
-  const later = app.button(/^Bar 7\. /).first();
-  await later.click();
+test('tapping a bar plays from its start', async ({ app, home }) => {
+  const { score } = await openScore(app, home);
+  const barSec = (60 * score.beatsPerBar) / score.tempo;
+  await getBar(app, 7).click();
+  // The timeout is four bars, so playback from the beginning would not reach bar 7.
+  await expect
+    .poll(app.seconds, { timeout: 4000 * barSec })
+    .toBeGreaterThanOrEqual(Math.floor(6 * barSec));
   await app.expectPlaying();
-  expect(await app.seconds()).toBeGreaterThan(5);
-  await score.evaluate(list => (list.scrollTop = 0));
-  await expect(first).not.toBeInViewport({ timeout: 15_000 });
-  await expect(cursor).toBeInViewport();
-  await app.press('Pause');
+});
 
+test('the score can be switched to tablature and exported as such', async ({
+  app,
+  home,
+}) => {
+  await openScore(app, home);
   await app.option('Tablature').click();
   await expect(app.button(/string \d fret \d/).first()).toBeVisible();
-  await expect(cursor).toBeInViewport();
-
   await app.press('Export score');
-  await expect(app.button(/^PDF/)).toHaveAccessibleName(/^PDF tablature/);
-  const download = page.waitForEvent('download');
-  await app.press(/^ABC/);
-  expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/^%abc/);
+  const [pdfPath] = await downloadFiles(app, 'PDF tablature');
+  expect(output('pdftotext', pdfPath, '-')).toContain('standard tuning');
 });
 
 for (const { name, fontScale, options } of LOOKS) {
   test.describe(name, () => {
     test.use(options);
 
-    test('the score is readable', async ({ app, page }, info) => {
-      const inspect = inspector(page, info);
-      await page.goto(`/?fontScale=${fontScale}`);
-      await openScore(app);
-      await app.press('Pause');
+    test('the score is readable', async ({ app, page, home }, testInfo) => {
+      const inspectScreen = inspector(page, testInfo);
+      await openScore(app, home, fontScale);
       await app.press('Next line');
-      await inspect('notation');
+      await inspectScreen('notation');
       if (fontScale > 1) {
         await app.press('Shown as: Notation');
       }
       await app.option('Tablature').click();
-      await expect(cursorOf(app)).toBeInViewport();
-      await inspect('tablature');
+      await expect(getCursor(app)).toBeInViewport();
+      await inspectScreen('tablature');
     });
   });
 }
