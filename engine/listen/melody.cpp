@@ -21,9 +21,12 @@ constexpr int kPeakReach = 2;
 constexpr float kSilenceDb = -80;
 
 /** Costs are natural logarithms. A missed note harms a cover more than a stray one does. */
-constexpr float kCostOfRest = 2;
-constexpr float kCostOfVoicingChange = 2;
+constexpr float kCostOfRest = 3.2f;
+constexpr float kCostOfVoicingChange = 4;
 constexpr float kFreeSemitones = 0.7f, kCostPerSemitone = 0.6f, kCostOfLeap = 5;
+/** Lead instruments get low voicing logits. With this floor, a dominant pitch still beats a rest.
+ */
+constexpr float kMinVoicingLogit = -2;
 /** Between two frames that are further apart than this, the pitch steps and doesn't slide. */
 constexpr float kWidestSlide = 1.5f;
 
@@ -40,26 +43,26 @@ MelodyNetwork openNetwork(const std::filesystem::path& path) try {
 
 float sigmoid(float logit) { return 1 / (1 + std::exp(-logit)); }
 
-/** The likeliest pitches, and a rest. Strengths are the logarithms of their odds against that rest.
- */
-std::vector<Candidate> candidatesOf(const float* shares, float soundingLogit) {
-  std::vector<Candidate> found;
+/** Returns the highest peaks of `probabilities` and a rest, with strengths as log odds. */
+std::vector<Candidate> findCandidates(const float* probabilities, float voicingLogit) {
+  std::vector<Candidate> peaks;
   for (int bin = 1; bin + 1 < kPitches; ++bin) {
-    if (shares[bin] <= shares[bin - 1] || shares[bin] < shares[bin + 1]) continue;
-    float share = 0, centre = 0;
-    for (int i = std::max(0, bin - kPeakReach); i <= std::min(kPitches - 1, bin + kPeakReach);
-         ++i) {
-      share += shares[i];
-      centre += i * shares[i];
+    const float height = probabilities[bin];
+    if (height <= probabilities[bin - 1] || height < probabilities[bin + 1]) continue;
+    const int lastBin = std::min(kPitches - 1, bin + kPeakReach);
+    float mass = 0, weightedBinSum = 0;
+    for (int i = std::max(0, bin - kPeakReach); i <= lastBin; ++i) {
+      mass += probabilities[i];
+      weightedBinSum += i * probabilities[i];
     }
-    found.push_back({MelodyNetwork::kLowestPitch + centre / share / kBinsPerSemitone,
-                     soundingLogit + std::log(share)});
+    peaks.push_back({MelodyNetwork::kLowestPitch + weightedBinSum / mass / kBinsPerSemitone,
+                     std::max(voicingLogit, kMinVoicingLogit) + std::log(mass)});
   }
-  std::ranges::sort(found, std::greater(), &Candidate::strength);
-  std::vector<Candidate> kept(found.begin(),
-                              found.begin() + std::min(found.size(), kMostCandidates));
-  kept.push_back({0, -kCostOfRest});
-  return kept;
+  std::ranges::sort(peaks, std::greater(), &Candidate::strength);
+  std::vector<Candidate> candidates(peaks.begin(),
+                                    peaks.begin() + std::min(peaks.size(), kMostCandidates));
+  candidates.push_back({0, -kCostOfRest});
+  return candidates;
 }
 
 std::vector<Moment> hearBatch(const MelodyNetwork& network, std::span<const float> whole,
@@ -75,7 +78,7 @@ std::vector<Moment> hearBatch(const MelodyNetwork& network, std::span<const floa
   const auto verdicts = network(spectraOf(sound));
   for (int frame = first - from; Moment & moment : moments) {
     const float* traits = verdicts.traits[frame];
-    moment = {candidatesOf(verdicts.pitches[frame++], traits[kSounding]),
+    moment = {findCandidates(verdicts.pitches[frame++], traits[kSounding]),
               meanDb + 10 * traits[kLevel], meanDb + 10 * traits[kOvertones],
               sigmoid(traits[kSounding]) * sigmoid(traits[kSung])};
   }

@@ -7,7 +7,7 @@ import { SLOT, type Lead, type Stretch } from './stretches';
 /** A larger step between adjacent frames starts a new contour. */
 const MAX_CONTOUR_STEP_SEMITONES = 1.5;
 /** A contour is accompaniment if its mean vocal probability is below this ratio of the stretch's median. */
-const MIN_VOCAL_PROBABILITY_RATIO = 0.4;
+const MIN_VOCAL_PROBABILITY_RATIO = 0.6;
 
 function splitContours(pitches: number[]): Frames[] {
   const contours: Frames[] = [];

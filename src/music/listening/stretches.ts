@@ -23,7 +23,7 @@ const slotsIn = (seconds: number): number =>
   Math.round(framesIn(seconds) / SLOT);
 
 /** A line is sung if it is `sure` for `sureSec`, and then as far to each side as it is `likely`. */
-const SINGING = { sure: 0.55, sureSec: 0.6, likely: 0.12 };
+const SINGING = { sure: 0.7, sureSec: 0.6, likely: 0.45 };
 /** A consonant, or a note that the band covers, doesn't end a line. */
 const LONGEST_LAPSE = slotsIn(0.4);
 /** A stretch may start about this often, and may stop this much early to end on a breath. */
