@@ -2,6 +2,8 @@ export const generation = {
   noSpace:
     'This song needs {{needed}} of free space, and {{free}} is left. Free some space and try again.',
   diskFull: 'The device ran out of space. Free some and try again.',
+  storageFailed:
+    'The device’s storage couldn’t be used, and may be full. Free some space and try again.',
   checkpointDamaged:
     'The saved progress of this song is damaged. Try again to make it from the start.',
   libraryDamaged:

@@ -28,6 +28,12 @@ test('recognises a full disk on iOS by its code, in any language', () => {
   expect(toStorageProblem(error).key).toBe('generation.diskFull');
 });
 
+test('recognises SQLite failing to open on a full disk', () => {
+  const problem = toStorageProblem(new Error('disk I/O error'));
+
+  expect(problem.key).toBe('generation.storageFailed');
+});
+
 test.each([new Error('EACCES: permission denied'), 'text', null, undefined])(
   'ignores %p',
   error => {
