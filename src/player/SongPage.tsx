@@ -43,7 +43,7 @@ export function SongPage({
   const tab = useFlags(flags => flags.songTab);
   const failed = usePlayer(state => state.status === 'failed');
   const sheet = useMemo(() => lyricSheet(song.score), [song.score]);
-  const playFrom = useCallback(
+  const playFromLine = useCallback(
     (line: SheetLine) => {
       player.play(song);
       player.seek(line.cueSec);
@@ -52,7 +52,7 @@ export function SongPage({
   );
 
   const tools = (
-    <View style={styles.tools}>
+    <View key={song.id} style={styles.tools}>
       {!isInstrumental(song.score) && (
         <Tool
           icon="notebook"
@@ -87,12 +87,13 @@ export function SongPage({
         )}
       </View>
       {tab === 'score' ? (
-        <ScoreView song={song} />
+        <ScoreView key={song.id} song={song} />
       ) : (
         <Lyrics
+          key={song.id}
           sheet={sheet}
           header={cramped && header}
-          onPressLine={playFrom}
+          onPressLine={playFromLine}
         />
       )}
     </Screen>

@@ -1,10 +1,12 @@
 /** Song: its page, or the same song as the Notebook. It follows the player to the list's next song. */
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useSong } from '../library/queries';
+import { buildSongQuery, useSong } from '../library/queries';
 import { isInstrumental } from '../music/score/instrumental';
 import type { Routes, ScreenProps } from '../navigation/routes';
+import { useServices } from '../navigation/servicesContext';
 import { melodyLines } from '../notebook/melodyLines';
 import { Notebook } from '../notebook/Notebook';
 import type { WholeSong } from '../storage/records';
@@ -14,12 +16,12 @@ import { SongPage } from './SongPage';
 import { useStayOnSong } from './useStayOnSong';
 import { useTurning } from './useTurning';
 
-function begin(song: WholeSong, { line, quiet }: Routes['Song']): void {
-  const alone =
+function startPlayback(song: WholeSong, { line, quiet }: Routes['Song']): void {
+  const singleLine =
     line !== undefined &&
     melodyLines(song.score).find(({ index }) => index === line);
-  if (alone) {
-    player.playPart(song, alone.cueSec, alone.stopSec);
+  if (singleLine) {
+    player.playPart(song, singleLine.cueSec, singleLine.stopSec);
   } else if (quiet) {
     player.load(song);
   } else {
@@ -32,16 +34,18 @@ export function SongScreen({
   route,
 }: ScreenProps<'Song'>): ReactElement {
   const { songId } = route.params;
+  const { library } = useServices();
+  const queryClient = useQueryClient();
   const { data: song, error, refetch } = useSong(songId);
   const focused = useIsFocused();
   const notebook = Boolean(
     route.params.notebook && song && !isInstrumental(song.score),
   );
-  const showNotebook = (shown: boolean): void =>
-    navigation.setParams({ notebook: shown });
+  const showNotebook = (visible: boolean): void =>
+    navigation.setParams({ notebook: visible });
   const showVersion = (id: string): void =>
     navigation.setParams({ songId: id, line: undefined, quiet: false });
-  const edit = useCallback(
+  const editLine = useCallback(
     (index: number, withIdea: boolean) => {
       player.pause();
       navigation.navigate('EditLine', { songId, line: index, withIdea });
@@ -55,20 +59,27 @@ export function SongScreen({
       ? showNotebook(false)
       : navigation.dispatch(action),
   );
-  const opened = useEffectEvent(() => song && begin(song, route.params));
-  useLayoutEffect(() => {
-    opened();
-  }, [song?.id]);
-  const follow = useEffectEvent(
-    (id: string) =>
-      id !== songId &&
-      navigation.setParams({ songId: id, line: undefined, quiet: true }),
+  const onSongLoaded = useEffectEvent(
+    () => song && startPlayback(song, route.params),
   );
+  useLayoutEffect(() => {
+    onSongLoaded();
+  }, [song?.id]);
+  const onTrackChange = useEffectEvent(async (id: string) => {
+    if (id === songId) {
+      return;
+    }
+    // Prefetching skips the loading state, which would unmount the controls and drop a screen reader's focus.
+    await queryClient.prefetchQuery(buildSongQuery(library, id));
+    if (usePlayer.getState().track?.id === id) {
+      navigation.setParams({ songId: id, line: undefined, quiet: true });
+    }
+  });
   useEffect(
     () =>
       usePlayer.subscribe(
         ({ track }, before) =>
-          track && track.id !== before.track?.id && follow(track.id),
+          track && track.id !== before.track?.id && onTrackChange(track.id),
       ),
     [],
   );
@@ -84,12 +95,11 @@ export function SongScreen({
       key={song.id}
       song={song}
       onClose={() => showNotebook(false)}
-      onEdit={edit}
+      onEdit={editLine}
       onVersion={showVersion}
     />
   ) : (
     <SongPage
-      key={song.id}
       song={song}
       onBack={navigation.goBack}
       onNotebook={() => showNotebook(true)}

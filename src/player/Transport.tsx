@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { nextCue, previousCue } from './lyricSheet';
 import type { SheetLine } from './lyricSheet';
 import { PlayButton } from './PlayButton';
-import { player, usePlayer } from './playerStore';
+import { hasNext, player, usePlayer } from './playerStore';
 import { Waveform } from './Waveform';
 
 export function Transport({
@@ -23,60 +23,75 @@ export function Transport({
 }): ReactElement {
   const { t } = useTranslation();
   const elapsed = usePlayer(state => clockTime(state.positionSec));
-  const jumpTo = (cue: typeof nextCue): void =>
+  const hasNextSong = usePlayer(hasNext);
+  const seekToCue = (findCue: typeof nextCue): void =>
     player.seek(
-      cue(sheet, usePlayer.getState().positionSec) ?? song.durationSec,
+      findCue(sheet, usePlayer.getState().positionSec) ?? song.durationSec,
     );
   return (
-    <>
-      <Waveform levels={song.master.waveform} durationSec={song.durationSec} />
-      <View>
-        <View aria-hidden style={styles.times}>
-          <Text type="mono" tone="secondary">
-            {elapsed}
-          </Text>
-          <Text type="mono" tone="secondary">
-            {clockTime(song.durationSec)}
-          </Text>
-        </View>
-        <View style={styles.buttons}>
-          <View style={styles.side} />
-          <IconButton
-            icon="previous"
-            label={t('player.previousLine')}
-            onPress={() => jumpTo(previousCue)}
+    <View>
+      <View style={styles.timeline}>
+        <View style={styles.waveform}>
+          <Waveform
+            levels={song.master.waveform}
+            durationSec={song.durationSec}
           />
-          <PlayButton track={song} look="filled" />
-          <IconButton
-            icon="next"
-            label={t('player.nextLine')}
-            onPress={() => jumpTo(nextCue)}
-          />
-          <View style={styles.side}>
-            <Heart song={song} />
+          <View aria-hidden style={styles.row}>
+            <Text type="caps" tone="secondary">
+              {elapsed}
+            </Text>
+            <Text type="caps" tone="secondary">
+              {clockTime(song.durationSec)}
+            </Text>
           </View>
         </View>
+        <Heart key={song.id} song={song} />
       </View>
-    </>
+      <View style={[styles.row, styles.buttons]}>
+        <IconButton
+          icon="previous"
+          label={t('player.previousSong')}
+          onPress={player.previous}
+        />
+        <IconButton
+          icon="left"
+          label={t('player.previousLine')}
+          disabled={sheet.length === 0}
+          onPress={() => seekToCue(previousCue)}
+        />
+        <PlayButton track={song} look="filled" />
+        <IconButton
+          icon="forward"
+          label={t('player.nextLine')}
+          disabled={sheet.length === 0}
+          onPress={() => seekToCue(nextCue)}
+        />
+        <IconButton
+          icon="next"
+          label={t('player.nextSong')}
+          disabled={!hasNextSong}
+          onPress={player.next}
+        />
+      </View>
+    </View>
   );
 }
 
+/** Aligns an icon, rather than its larger touch target, with the page margin. */
+const ICON_MARGIN = (SIZE.icon - SIZE.target) / 2;
+
 const styles = StyleSheet.create({
-  times: {
+  timeline: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.xs,
+    marginRight: ICON_MARGIN,
+  },
+  waveform: { flex: 1, gap: SPACE.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: -SPACE.sm,
   },
-  buttons: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-  },
-  // The heart's icon stands on the page's margin.
-  side: {
-    flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    marginRight: (SIZE.icon - SIZE.target) / 2,
-  },
+  buttons: { marginHorizontal: ICON_MARGIN, marginTop: SPACE.xs },
 });
