@@ -17,8 +17,8 @@ import {
   useBrowsing,
 } from './browsing/browsing';
 import { ListTools } from './browsing/ListTools';
+import { PlaylistChips } from './browsing/PlaylistChips';
 import { SearchBar } from './browsing/SearchBar';
-import { Shelves } from './browsing/Shelves';
 import { useSongList } from './browsing/useSongList';
 import { CreateButton } from './CreateButton';
 import { SmartOffer } from './playlists/SmartOffer';
@@ -33,9 +33,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const typing = useKeyboardOpen();
   const browsing = useBrowsing();
   const list = useSongList(browsing);
-  const { total, behind, shown } = list;
+  const { total, isStale, request } = list;
   const narrowed =
-    isNarrowed(browsing) || (shown && isNarrowed(shown.browsing));
+    isNarrowed(browsing) || (request && isNarrowed(request.browsing));
   const openCreate = (): void => {
     // A search or filter left standing would hide the new song.
     browse(EVERYTHING);
@@ -49,7 +49,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             {t('common.appName')}
           </Text>
           <IconButton
-            icon="settings"
+            icon="gear"
             label={t('library.settings')}
             onPress={() => navigation.navigate('Settings')}
           />
@@ -60,8 +60,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               query={browsing.query}
               onChange={query => browse({ query })}
             />
-            <Shelves shelf={browsing.shelf} />
-            <ListTools browsing={browsing} total={total} behind={behind} />
+            <PlaylistChips selectedId={browsing.shelf} />
+            <ListTools browsing={browsing} total={total} isStale={isStale} />
           </View>
         )}
         {total >= OFFER_FROM_SONGS && !narrowed && <SmartOffer />}

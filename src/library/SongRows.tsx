@@ -30,7 +30,7 @@ export function SongRows({ list, children }: Props): ReactElement {
   const page = usePageStyle();
   const navigation = useNavigation<NavigationProp<Routes>>();
   const { library } = useServices();
-  const { songs, shown, error } = list;
+  const { songs, request, error } = list;
   const [menu, setMenu] = useState<{ song: Song; page: MenuPage }>();
 
   const { mutate: playFrom } = useMutation({
@@ -38,7 +38,7 @@ export function SongRows({ list, children }: Props): ReactElement {
     async mutationFn(song: Song) {
       const whole =
         songs.length < list.total
-          ? await library.listSongs(shown?.listing).catch(() => songs)
+          ? await library.listSongs(request?.listing).catch(() => songs)
           : songs;
       const index = whole.findIndex(({ id }) => id === song.id);
       player.playList(index < 0 ? [song] : whole, Math.max(0, index));
@@ -60,7 +60,9 @@ export function SongRows({ list, children }: Props): ReactElement {
     [navigation, playFrom],
   );
 
-  const firstByMeaning = songs.find(({ id }) => shown?.byMeaning.includes(id));
+  const firstByMeaning = songs.find(({ id }) =>
+    request?.byMeaning.includes(id),
+  );
   const renderItem = useCallback(
     ({ item }: { item: ListedSong }) => (
       <>
@@ -82,7 +84,7 @@ export function SongRows({ list, children }: Props): ReactElement {
         testID="songs"
         data={songs}
         renderItem={renderItem}
-        onEndReached={list.readMore}
+        onEndReached={list.loadNextPage}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[page, styles.fill]}
@@ -91,10 +93,10 @@ export function SongRows({ list, children }: Props): ReactElement {
         ListFooterComponent={
           error ? (
             <ErrorState error={error} onRetry={list.retry} />
-          ) : !shown ? (
+          ) : !request ? (
             <LoadingState label={t('common.opening')} />
           ) : songs.length === 0 ? (
-            <NoSongs browsing={shown.browsing} />
+            <NoSongs browsing={request.browsing} />
           ) : undefined
         }
       />

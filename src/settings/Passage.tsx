@@ -1,4 +1,4 @@
-/** A paragraph under its small heading. It takes the focus, so that a keyboard can scroll a page of them. */
+/** A paragraph and its small heading, grouped as one screen reader element. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/measures';
@@ -8,7 +8,7 @@ type Props = { name: string; text: string };
 
 export function Passage({ name, text }: Props): ReactElement {
   return (
-    <View accessible tabIndex={0} style={styles.passage}>
+    <View accessible style={styles.passage}>
       <Text type="caps" tone="secondary">
         {name}
       </Text>

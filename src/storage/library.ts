@@ -79,15 +79,10 @@ export function joinGroup({ id, parentId, groupId }: Song): Statement[] {
 
 export function openLibrary(database: Database): Library {
   async function listPage(listing: Listing, page?: Page): Promise<SongPage> {
-    const [listed, ...values] = selectListing(listing, page);
+    const [sql, ...values] = selectListing(listing, page);
     const rows = await database.select<
       SongRow & { versionCount: number; total: number }
-    >(
-      `SELECT songs.*, total,
-        (SELECT count(*) FROM songs AS version WHERE version.groupId = songs.groupId) AS versionCount
-      FROM (${listed}) JOIN songs ON songs.rowid = shown ORDER BY rank`,
-      values,
-    );
+    >(sql, values);
     return { songs: rows.map(toSong), total: rows[0]?.total ?? 0 };
   }
 

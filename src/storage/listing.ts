@@ -82,34 +82,37 @@ function conditions({
 }
 
 /**
- * The rows to show, each with its `place` if the list has an order of its own. A playlist shows the
- * very versions that were put in it. Other lists show one for each group: the best found, or else
- * the newest that passes the filters.
+ * Selects each listed `songRowid`, with its `listIndex` if the listing is a playlist or a search.
+ * A playlist selects the exact versions added to it. Other listings select one version for each
+ * group: the best search match, or else the newest that passes the filters.
  */
-function shownRows(listing: Listing): Clause {
+function selectListedRows(listing: Listing): Clause {
   const { among, playlistId } = listing;
   const [where, ...values] = conditions(listing);
   const from = among
-    ? 'json_each(?) AS found CROSS JOIN songs ON songs.id = found.value'
+    ? 'json_each(?) AS result CROSS JOIN songs ON songs.id = result.value'
     : 'songs';
   const sql = playlistId
-    ? `SELECT songs.rowid AS shown, ${among ? 'found.key' : 'position'} AS place
+    ? `SELECT songs.rowid AS songRowid, ${among ? 'result.key' : 'position'} AS listIndex
         FROM ${from} JOIN playlistSongs ON songId = songs.id WHERE ${where}`
-    : `SELECT ${among ? 'songs.rowid AS shown, min(found.key)' : 'max(songs.rowid) AS shown, NULL'} AS place
+    : `SELECT ${among ? 'songs.rowid AS songRowid, min(result.key)' : 'max(songs.rowid) AS songRowid, NULL'} AS listIndex
         FROM ${from} WHERE ${where} GROUP BY groupId`;
   return [sql, ...(among ? [JSON.stringify(among)] : []), ...values];
 }
 
-/** Selects a page of `shown` rowids, each with its `rank` in the list and the list's `total`. */
+/** Selects a page of songs, each with its `versionCount` and the listing's `total` row count. */
 export function selectListing(
   listing: Listing,
   { offset, limit }: Page = { offset: 0, limit: -1 },
 ): Clause {
   const { sort = 'date' } = listing;
-  const [rows, ...values] = shownRows(listing);
+  const [listedRows, ...values] = selectListedRows(listing);
   return [
-    `SELECT shown, row_number() OVER (ORDER BY place, ${ORDERS[sort]}) AS rank, count(*) OVER () AS total
-    FROM (${rows}) JOIN songs ON songs.rowid = shown ORDER BY rank LIMIT ? OFFSET ?`,
+    `WITH listed AS MATERIALIZED (${listedRows})
+    SELECT songs.*, (SELECT count(*) FROM listed) AS total,
+      (SELECT count(*) FROM songs AS version WHERE version.groupId = songs.groupId) AS versionCount
+    FROM listed CROSS JOIN songs ON songs.rowid = songRowid
+    ORDER BY listIndex, ${ORDERS[sort]} LIMIT ? OFFSET ?`,
     ...values,
     limit,
     offset,

@@ -23,7 +23,7 @@ export function FilterSheet({ filters, total, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { data: tags = [] } = useTags();
   const { hearted, formats, tagIds } = filters;
-  const set = (changes: Partial<Filters>): void =>
+  const updateFilters = (changes: Partial<Filters>): void =>
     browse({ filters: { ...filters, ...changes } });
   return (
     <Sheet
@@ -33,9 +33,10 @@ export function FilterSheet({ filters, total, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <Toggle
+        role="checkbox"
         label={t('library.filters.hearted')}
         value={hearted}
-        onChange={on => set({ hearted: on })}
+        onChange={on => updateFilters({ hearted: on })}
       />
       <Labelled
         label={t('library.filters.tags')}
@@ -48,7 +49,9 @@ export function FilterSheet({ filters, total, onClose }: Props): ReactElement {
               role="checkbox"
               label={name}
               value={tagIds.includes(id)}
-              onChange={on => set({ tagIds: toggled(tagIds, id, on) })}
+              onChange={on =>
+                updateFilters({ tagIds: toggled(tagIds, id, on) })
+              }
             />
           ))}
         </View>
@@ -61,7 +64,9 @@ export function FilterSheet({ filters, total, onClose }: Props): ReactElement {
               role="checkbox"
               label={t(`create.formats.${format}.name`)}
               value={formats.includes(format)}
-              onChange={on => set({ formats: toggled(formats, format, on) })}
+              onChange={on =>
+                updateFilters({ formats: toggled(formats, format, on) })
+              }
             />
           ))}
         </View>

@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSignalOn } from '../../learning/queries';
-import { FadeIn } from '../../motion/FadeIn';
 import type { Routes } from '../../navigation/routes';
 import { useFlags } from '../../settings/flags';
 import type { Sort } from '../../storage/listing';
@@ -18,21 +17,24 @@ import { Menu } from '../../ui/Select';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useTimeoutElapsed } from '../useTimeoutElapsed';
 import { filterCount, isSearching } from './browsing';
 import type { Browsing } from './browsing';
 import { FilterSheet, FilterSummary } from './Filters';
 
-type Props = { browsing: Browsing; total: number; behind: boolean };
+/** A search that ends sooner shows no spinner, so typing causes no flicker. */
+const SPINNER_DELAY_MS = 300;
 
-export function ListTools({ browsing, total, behind }: Props): ReactElement {
+type Props = { browsing: Browsing; total: number; isStale: boolean };
+
+export function ListTools({ browsing, total, isStale }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const navigation = useNavigation<NavigationProp<Routes>>();
   const [filtering, setFiltering] = useState(false);
   const { filters, playlist, sort } = browsing;
   const searching = isSearching(browsing);
   const count = t('library.count', { count: total });
-  useAnnouncement(searching && !behind ? count : undefined);
+  useAnnouncement(searching && !isStale ? count : undefined);
   return (
     <View>
       <View style={styles.line}>
@@ -40,14 +42,7 @@ export function ListTools({ browsing, total, behind }: Props): ReactElement {
           <Text type="caps" tone="secondary">
             {count}
           </Text>
-          {searching && behind && (
-            <FadeIn>
-              <ActivityIndicator
-                aria-label={t('library.search.waiting')}
-                color={palette.ink}
-              />
-            </FadeIn>
-          )}
+          {searching && isStale && <SearchSpinner />}
         </View>
         {playlist ? (
           <ListTool
@@ -76,6 +71,17 @@ export function ListTools({ browsing, total, behind }: Props): ReactElement {
       )}
     </View>
   );
+}
+
+function SearchSpinner(): ReactElement | null {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return useTimeoutElapsed(SPINNER_DELAY_MS) ? (
+    <ActivityIndicator
+      aria-label={t('library.search.waiting')}
+      color={palette.ink}
+    />
+  ) : null;
 }
 
 function SortMenu({ sort }: { sort: Sort }): ReactElement {

@@ -1,7 +1,7 @@
-/** A list of songs, searched and filtered, and read a page at a time as it is scrolled. */
+/** A searched, filtered and sorted list of songs, paginated as it is scrolled. */
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import pLimit from 'p-limit';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useServices } from '../../navigation/servicesContext';
 import type { SongPage } from '../../storage/library';
 import type { Listing } from '../../storage/listing';
@@ -10,11 +10,11 @@ import { LISTS } from '../queries';
 import { isSearching, listingOf } from './browsing';
 import type { Browsing } from './browsing';
 
-const PAGE_SONGS = 40;
+const PAGE_SIZE = 40;
 
-/** A `FlatList` of songs draws only the rows near the screen, and few in any one frame. */
+/** `FlatList` props that render only the rows near the viewport, in small batches. */
 export const SONG_LIST = {
-  // By default it would take a song's musical `key`.
+  // The default extractor would read a song's musical `key`.
   keyExtractor: ({ id }: Song): string => id,
   initialNumToRender: 7,
   maxToRenderPerBatch: 3,
@@ -23,36 +23,43 @@ export const SONG_LIST = {
   onEndReachedThreshold: 2,
 } as const;
 
-type Resolved = { listing: Listing; byMeaning: string[] };
-type Cursor = { offset: number; resolved?: Resolved };
+/** A `Browsing` with its search already run, so that later pages do not repeat it. */
+type ListRequest = {
+  browsing: Browsing;
+  listing: Listing;
+  byMeaning: string[];
+};
+type Cursor = { offset: number; request?: ListRequest };
 
 export type SongList = SongPage & {
-  /** What these songs answer. The last list stays in view while the next is read, which is when it is `behind`. */
-  shown?: Resolved & { browsing: Browsing };
-  behind: boolean;
+  /** The request that produced `songs`; undefined until the first page has loaded. */
+  request?: ListRequest;
+  /** True while `songs` is still the result of the previous `Browsing`. */
+  isStale: boolean;
   error: Error | null;
   retry(): void;
-  readMore(): void;
+  loadNextPage(): void;
 };
 
-const inTurn = pLimit(1);
+const runSerially = pLimit(1);
 
 export function useSongList(browsing: Browsing): SongList {
   const { library, search } = useServices();
 
-  async function resolve(signal: AbortSignal): Promise<Resolved> {
+  async function buildRequest(signal: AbortSignal): Promise<ListRequest> {
     const listing = listingOf(browsing);
-    // A search that has been typed over while it waited its turn is skipped.
-    const found =
+    // A queued search is skipped if a later keystroke has aborted it.
+    const results =
       isSearching(browsing) &&
-      (await inTurn(
+      (await runSerially(
         async () => !signal.aborted && search.find(browsing.query),
       ));
-    if (!found) {
-      return { listing, byMeaning: [] };
+    if (!results) {
+      return { browsing, listing, byMeaning: [] };
     }
-    const { byWords, byMeaning } = found;
+    const { byWords, byMeaning } = results;
     return {
+      browsing,
       listing: { ...listing, among: [...byWords, ...byMeaning] },
       byMeaning,
     };
@@ -61,39 +68,44 @@ export function useSongList(browsing: Browsing): SongList {
   const query = useInfiniteQuery({
     queryKey: [...LISTS, 'pages', browsing],
     queryFn: async ({ pageParam: cursor, signal }) => {
-      const resolved = cursor.resolved ?? (await resolve(signal));
-      const page = { offset: cursor.offset, limit: PAGE_SONGS };
-      return {
-        ...(await library.listPage(resolved.listing, page)),
-        shown: { ...resolved, browsing },
-      };
+      const request = cursor.request ?? (await buildRequest(signal));
+      const page = { offset: cursor.offset, limit: PAGE_SIZE };
+      return { ...(await library.listPage(request.listing, page)), request };
     },
     initialPageParam: { offset: 0 } as Cursor,
-    getNextPageParam: ({ total, shown }, _pages, { offset }) =>
-      offset + PAGE_SONGS < total
-        ? { offset: offset + PAGE_SONGS, resolved: shown }
+    getNextPageParam: ({ total, request }, _pages, { offset }) =>
+      offset + PAGE_SIZE < total
+        ? { offset: offset + PAGE_SIZE, request }
         : undefined,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
   const { data, error, isPlaceholderData, refetch, fetchNextPage } = query;
-  const songs = useMemo(
-    () => data?.pages.flatMap(page => page.songs) ?? [],
-    [data],
-  );
+  const request = data?.pages[0].request;
+
+  // A `FlatList` would replace its whole render window in one commit, so a new list starts with one screen of rows.
+  const isFirstCommit =
+    useDeferredValue(request?.browsing) !== request?.browsing;
+  const songs = useMemo(() => {
+    const loadedSongs = data?.pages.flatMap(page => page.songs) ?? [];
+    return isFirstCommit
+      ? loadedSongs.slice(0, SONG_LIST.initialNumToRender)
+      : loadedSongs;
+  }, [data, isFirstCommit]);
+
   return {
     songs,
     total: data?.pages[0].total ?? 0,
-    shown: data?.pages[0].shown,
-    behind: isPlaceholderData,
+    request,
+    isStale: isPlaceholderData,
     error,
     retry: refetch,
-    async readMore() {
-      // A refresh that is under way must finish, and brings no new page.
-      const after = await fetchNextPage({ cancelRefetch: false });
+    async loadNextPage() {
+      // During a refetch, the first call only awaits that refetch and adds no page.
+      const result = await fetchNextPage({ cancelRefetch: false });
       if (
-        after.hasNextPage &&
-        after.data?.pages.length === data?.pages.length
+        result.hasNextPage &&
+        result.data?.pages.length === data?.pages.length
       ) {
         await fetchNextPage({ cancelRefetch: false });
       }

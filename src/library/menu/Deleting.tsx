@@ -1,5 +1,5 @@
 /** Asks what to delete: the song, or one or all of its versions. */
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteSongs } from '../../storage/deletion';
@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { versionName } from '../../workshop/versionName';
 import { Failure } from '../Failure';
 import { useLibraryChange, useVersions } from '../queries';
+import { useTimeoutElapsed } from '../useTimeoutElapsed';
 
 /** These buttons appear where the menu's Delete was, so they wait out a double tap. */
 const DOUBLE_TAP_MS = 400;
@@ -21,21 +22,17 @@ export function Deleting({ song, onDeleted }: Props): ReactElement {
     keyPrefix: 'library.deleting',
   });
   const { data: versions, error } = useVersions(song.groupId);
-  const [chosen, setChosen] = useState(song.id);
-  const [ready, setReady] = useState(false);
+  const [selectedId, setSelectedId] = useState(song.id);
+  const ready = useTimeoutElapsed(DOUBLE_TAP_MS);
   const deletion = useLibraryChange(({ platform }, ids: string[]) =>
     deleteSongs(platform, ids),
   );
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
   if (!versions) {
     return <Failure error={error} />;
   }
 
-  const several = versions.length > 1;
-  const button = (label: string, ids: string[]): ReactElement => (
+  const hasVersions = versions.length > 1;
+  const renderButton = (label: string, ids: string[]): ReactElement => (
     <Button
       label={label}
       disabled={!ready || deletion.isPending}
@@ -44,22 +41,24 @@ export function Deleting({ song, onDeleted }: Props): ReactElement {
   );
   return (
     <>
-      <Text tone="secondary">{t(several ? 'groupWarning' : 'warning')}</Text>
-      {several && (
+      <Text tone="secondary">
+        {t(hasVersions ? 'groupWarning' : 'warning')}
+      </Text>
+      {hasVersions && (
         <Chips
           label={t('which')}
           options={versions.map((version, index) => ({
             value: version.id,
             label: versionName(version, index),
           }))}
-          value={chosen}
-          onChange={setChosen}
+          value={selectedId}
+          onChange={setSelectedId}
         />
       )}
       <Failure error={deletion.error} />
-      {button(t(several ? 'version' : 'song'), [chosen])}
-      {several &&
-        button(
+      {renderButton(t(hasVersions ? 'version' : 'song'), [selectedId])}
+      {hasVersions &&
+        renderButton(
           t('group'),
           versions.map(({ id }) => id),
         )}

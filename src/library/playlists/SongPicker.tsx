@@ -42,7 +42,7 @@ export function SongPicker({ chosen, onChange, onDone }: Props): ReactElement {
       <FlatList
         {...SONG_LIST}
         data={list.songs}
-        onEndReached={list.readMore}
+        onEndReached={list.loadNextPage}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={page}
         ListHeaderComponent={
@@ -53,7 +53,7 @@ export function SongPicker({ chosen, onChange, onDone }: Props): ReactElement {
         ListFooterComponent={
           list.error ? (
             <ErrorState error={list.error} onRetry={list.retry} />
-          ) : !list.shown ? (
+          ) : !list.request ? (
             <LoadingState label={t('common.opening')} />
           ) : list.total === 0 ? (
             <EmptyState message={t('library.none.found')} />
