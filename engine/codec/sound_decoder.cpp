@@ -29,6 +29,13 @@ class Decoder {
     if (ma_decoder_seek_to_pcm_frame(&decoder_, sample) != MA_SUCCESS) file_.damaged();
   }
 
+  /** From the file's header, or for MP3 from its frame headers. Zero if unknown. */
+  uint64_t getStatedSampleCount() {
+    ma_uint64 sampleCount = 0;
+    ma_decoder_get_length_in_pcm_frames(&decoder_, &sampleCount);
+    return sampleCount;
+  }
+
   Samples read(size_t most) {
     Samples samples(most);
     ma_uint64 count = 0;
@@ -47,6 +54,16 @@ class Decoder {
   ma_decoder decoder_;
 };
 
+/** Decides without decoding the file. */
+bool isLongerThan(const std::filesystem::path& path, int rateHz, size_t sampleCount) {
+  Decoder decoder(path, rateHz);
+  if (decoder.getStatedSampleCount() <= sampleCount) return false;
+  if (InputFile(path).read(0, 4) != "RIFF") return true;
+  // A WAV file that was written to a stream states a placeholder length.
+  decoder.seek(sampleCount);
+  return !decoder.read(1).empty();
+}
+
 }  // namespace
 
 Samples decodeSound(const std::filesystem::path& path, int rateHz, double maxSec, double fromSec) {
@@ -55,24 +72,28 @@ Samples decodeSound(const std::filesystem::path& path, int rateHz, double maxSec
   return decoder.read(maxSec * rateHz);
 }
 
-double copySound(const std::filesystem::path& from, int rateHz, double maxSec,
-                 const std::filesystem::path& to) {
-  Decoder decoder(from, rateHz);
-  OutputFile out(to);
-  out.append(zeros(kWavHeaderBytes));
-  const size_t most = maxSec * rateHz;
-  size_t count = 0;
-  for (Samples run; !(run = decoder.read(std::min(kRunSamples, most - count))).empty();) {
-    std::vector<int16_t> whole(run.size());
-    std::ranges::transform(run, whole.begin(), [](float x) { return dsp::nearest(x * INT16_MAX); });
-    out.append(std::as_bytes(std::span(whole)));
-    count += run.size();
+double copySound(const std::filesystem::path& inputPath, int rateHz, double maxSec,
+                 const std::filesystem::path& outputPath) {
+  const size_t maxSampleCount = maxSec * rateHz;
+  if (isLongerThan(inputPath, rateHz, maxSampleCount)) return maxSec;
+
+  Decoder decoder(inputPath, rateHz);
+  OutputFile output(outputPath);
+  output.append(zeros(kWavHeaderBytes));
+  size_t sampleCount = 0;
+  while (true) {
+    const Samples block = decoder.read(std::min(kRunSamples, maxSampleCount - sampleCount));
+    if (block.empty()) break;
+    std::vector<int16_t> pcm(block.size());
+    std::ranges::transform(block, pcm.begin(), [](float x) { return dsp::nearest(x * INT16_MAX); });
+    output.append(std::as_bytes(std::span(pcm)));
+    sampleCount += block.size();
   }
-  const std::string header = wavHeader(1, rateHz, out.size(), out.size() - kWavHeaderBytes);
-  out.write(0, std::as_bytes(std::span(header)));
-  out.sync();
-  out.commit();
-  return static_cast<double>(count) / rateHz;
+  const std::string header = wavHeader(1, rateHz, output.size(), output.size() - kWavHeaderBytes);
+  output.write(0, std::as_bytes(std::span(header)));
+  output.sync();
+  output.commit();
+  return static_cast<double>(sampleCount) / rateHz;
 }
 
 }  // namespace linnet::codec

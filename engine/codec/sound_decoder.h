@@ -11,8 +11,11 @@ namespace linnet::codec {
 Samples decodeSound(const std::filesystem::path& path, int rateHz, double maxSec,
                     double fromSec = 0);
 
-/** Streams the same into a 16-bit WAV file, and returns its length in seconds. */
-double copySound(const std::filesystem::path& from, int rateHz, double maxSec,
-                 const std::filesystem::path& to);
+/**
+ * Converts the input to a 16-bit mono WAV file, and returns its duration in seconds. For an input
+ * of `maxSec` or longer it returns `maxSec`, and may write nothing.
+ */
+double copySound(const std::filesystem::path& inputPath, int rateHz, double maxSec,
+                 const std::filesystem::path& outputPath);
 
 }  // namespace linnet::codec

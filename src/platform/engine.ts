@@ -59,7 +59,10 @@ export interface Engine extends AudioFiles {
   trackFile(file: string, maxSec: number): Promise<PitchTrack>;
   /** The same for 16-bit samples at `LISTENING_RATE_HZ`, as they come from the microphone. */
   trackSamples(samples: number[]): Promise<PitchTrack>;
-  /** Writes at most the first `maxSec` of a WAV, FLAC or MP3 file as the recorder would have, and counts its `PitchTrack` frames. */
+  /**
+   * Converts a WAV, FLAC or MP3 file to the recorder's format, and returns its `PitchTrack` frame count.
+   * For a file of `maxSec` or longer it returns the count for `maxSec`, and may write nothing.
+   */
   copySound(file: string, maxSec: number, path: string): Promise<number>;
   /** Follows the melody through a part of such a file, which holds a full mix. It needs the covers pack. */
   trackMelody(file: string, part: Span): Promise<MelodyTrack>;
