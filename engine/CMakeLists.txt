@@ -80,7 +80,7 @@ if(LINNET_TESTS)
   target_link_libraries(linnet_tests PRIVATE linnet_engine GTest::gtest_main)
   # One CTest test for each GoogleTest case, so that `ctest -j` runs them in parallel.
   include(GoogleTest)
-  gtest_discover_tests(linnet_tests DISCOVERY_MODE PRE_TEST DISCOVERY_TIMEOUT 60)
+  gtest_discover_tests(linnet_tests DISCOVERY_MODE PRE_TEST DISCOVERY_TIMEOUT 60 NO_PRETTY_VALUES)
 endif()
 
 if(LINNET_FUZZER)
