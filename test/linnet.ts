@@ -2,7 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-export function linnet(args, env = {}) {
+export function linnet(args: string[], env = {}) {
   return spawnSync(
     process.execPath,
     [path.join(__dirname, '../desktop/linnet.js'), ...args],
