@@ -1,6 +1,7 @@
 /** The `linnet` command. Bad input exits with 2 and one line; anything else that fails, with 1. */
 import { Command, CommanderError } from 'commander';
-import { describeError } from '../../src/i18n';
+import { describeError, i18n } from '../../src/i18n';
+import { en } from '../../src/i18n/en';
 import { Problem } from '../../src/problem';
 
 type RegisterCommand = (program: Command) => void;
@@ -17,8 +18,16 @@ const COMMAND_LOADERS: [name: string, load: () => Promise<RegisterCommand>][] =
     ['pack', async () => (await import('./pack')).addPack],
   ];
 
+/** Replaces the messages that refer to Settings with ones that refer to `linnet pack`. */
+function overridePackMessages(): void {
+  for (const [key, message] of Object.entries(en.packs.cli.advice)) {
+    i18n.addResource('en', 'translation', `packs.${key}`, message);
+  }
+}
+
 /** Loads only the requested command's modules. Help and usage errors need every command. */
 async function runProgram(): Promise<void> {
+  overridePackMessages();
   const program = new Command('linnet')
     .description('Makes a complete sung song on this machine.')
     .showSuggestionAfterError(false)
