@@ -103,9 +103,12 @@ float SamplerVoice::advanceModulators() {
 }
 
 bool SamplerVoice::detectSilence(const Playhead::Block& block) {
-  const bool isSilent =
-      getBlockEndSec() > heldSec_ && gain_ * gain_ * dsp::meanSquare(block) < kNoiseFloorPower;
-  silentBlockCount_ = isSilent ? silentBlockCount_ + 1 : 0;
+  const bool isReleased = getBlockEndSec() > heldSec_;
+  if (hasBeenAudible_ && !isReleased) return false;
+  const bool isSilent = gain_ * gain_ * dsp::meanSquare(block) < kNoiseFloorPower;
+  hasBeenAudible_ = hasBeenAudible_ || !isSilent;
+  // A recording's leading silence may outlast a short note, so it does not count.
+  silentBlockCount_ = isSilent && hasBeenAudible_ ? silentBlockCount_ + 1 : 0;
   return silentBlockCount_ >= kMaxSilentBlocks;
 }
 

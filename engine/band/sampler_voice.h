@@ -48,7 +48,7 @@ class SamplerVoice {
   dsp::SweepFilter filter_;
   float lfoLevel_ = 0, sweepLevel_ = 0;
   int elapsedFrames_ = 0, silentBlockCount_ = 0;
-  bool isFinished_ = false;
+  bool hasBeenAudible_ = false, isFinished_ = false;
 };
 
 }  // namespace linnet::band

@@ -8,16 +8,17 @@ namespace {
 constexpr double kHeldSec = 2;
 constexpr float kHalfScale = 16384;
 
-/** Plays a constant signal. Every envelope stage is 0 timecents, or 1 s, long. */
-Track renderVoice(float sourceValue) {
+/** The source is silent outside the given interval. Each envelope stage lasts 1 s. */
+Track renderVoice(double signalStartSec = 0, double signalEndSec = 10) {
   Settings settings{};
   settings[kAmpDelay] = -12000;
   settings[kCutoff] = 13500;
   SamplerVoice voice(settings, {0, toFrames(kHeldSec), 60, 1}, 1);
   Playhead::Block source;
-  source.fill(sourceValue);
   Track track;
   while (!voice.isFinished()) {
+    const double sec = static_cast<double>(track.left.size()) / kSampleRate;
+    source.fill(sec >= signalStartSec && sec < signalEndSec ? kHalfScale : 0);
     voice.advanceModulators();
     voice.addBlock(source, false, track);
   }
@@ -29,15 +30,19 @@ double getReleaseSec(const Track& track) {
 }
 
 TEST(SamplerVoice, EndsWhenItsReleaseHasFallenBy60Db) {
-  EXPECT_NEAR(getReleaseSec(renderVoice(kHalfScale)), 60.0 / 96, 0.01);
+  EXPECT_NEAR(getReleaseSec(renderVoice()), 60.0 / 96, 0.01);
 }
 
 TEST(SamplerVoice, EndsSoonAfterItsReleaseIfInaudible) {
-  EXPECT_NEAR(getReleaseSec(renderVoice(0.5f)), 0.046, 0.005);
+  EXPECT_NEAR(getReleaseSec(renderVoice(0, 1)), 0.046, 0.005);
+}
+
+TEST(SamplerVoice, PlaysARecordingWhoseLeadingSilenceOutlastsTheNote) {
+  EXPECT_GT(dsp::peak(renderVoice(kHeldSec + 0.1).left), 0.1);
 }
 
 TEST(SamplerVoice, SlowAttackIsLinear) {
-  const Track track = renderVoice(kHalfScale);
+  const Track track = renderVoice();
   EXPECT_NEAR(track.left[toFrames(0.25)] / track.left[toFrames(1.5)], 0.25, 1e-4);
 }
 
