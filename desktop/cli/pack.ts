@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Argument, type Command } from 'commander';
 import { i18n } from '../../src/i18n';
-import { en } from '../../src/i18n/en';
 import { PACK_IDS, type PackId } from '../../src/packs/manifest';
 import { openPacks, type PackFile, type Packs } from '../../src/packs/packs';
 import { packName } from '../../src/packs/using';
@@ -102,15 +101,7 @@ async function listPacks(): Promise<void> {
   );
 }
 
-/** For every command, replaces the messages that refer to Settings with ones that refer to `linnet pack`. */
-function overridePackMessages(): void {
-  for (const [key, message] of Object.entries(en.packs.cli.advice)) {
-    i18n.addResource('en', 'translation', `packs.${key}`, message);
-  }
-}
-
 export function addPack(program: Command): void {
-  overridePackMessages();
   const idArgument = new Argument('<id>', 'the pack').choices(PACK_IDS);
   const packCommand = program
     .command('pack')
