@@ -42,10 +42,7 @@ export const FOR_TESTING = {
   'libimage-exiftool-perl': onPath('exiftool'),
   'poppler-utils': onPath('pdfinfo'),
   'python3-venv': ['python3', '-c', 'import ensurepip'],
-};
-
-/** @type {Programs} */
-export const FOR_CHECKING_PHONES = {
+  // For the native, sanitizers and arm64 checks.
   'clang-19': onPath('clang++-19'),
   'default-jre-headless': onPath('java'),
   'g++-aarch64-linux-gnu': onPath('aarch64-linux-gnu-g++'),

@@ -2,12 +2,7 @@
 /** `npm run setup`: installs and builds whatever is missing. `--for-tests` adds what `npm test` needs. */
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import {
-  FOR_BUILDING,
-  FOR_CHECKING_PHONES,
-  FOR_TESTING,
-  installPrograms,
-} from './programs.mjs';
+import { FOR_BUILDING, FOR_TESTING, installPrograms } from './programs.mjs';
 import { ROOT, run } from './shell.mjs';
 
 const forTests = process.argv.includes('--for-tests');
@@ -31,10 +26,7 @@ function installOnce(folder, list, install) {
   }
 }
 
-installPrograms({
-  ...FOR_BUILDING,
-  ...(forTests ? { ...FOR_TESTING, ...FOR_CHECKING_PHONES } : {}),
-});
+installPrograms({ ...FOR_BUILDING, ...(forTests ? FOR_TESTING : {}) });
 installOnce('node_modules', 'package-lock.json', () =>
   run(['npm', 'ci', '--include=dev', '--loglevel=error'], {
     env: {
