@@ -1,4 +1,4 @@
-/** One try at a file: picked, read, and made the draft's. A try that fails or is given up leaves the draft as it was. */
+/** Imports a picked file into the draft. A failed or cancelled import leaves the draft unchanged. */
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { editDraft } from '../../create/draftStore';
@@ -25,30 +25,33 @@ export function useImport(): Import {
   const [reading, setReading] = useState<Reading>();
   const attempt = useRef<AbortController>(undefined);
 
-  async function read(picked: PickedFile, signal: AbortSignal): Promise<void> {
+  async function importPickedFile(
+    picked: PickedFile,
+    signal: AbortSignal,
+  ): Promise<void> {
     const [name] = splitName(picked.name);
-    function advance(progress: number): void {
+    function reportProgress(progress: number): void {
       if (signal.aborted) {
-        throw new Error('The import was given up');
+        throw new Error('Import aborted');
       }
       setReading({ name, progress });
     }
 
     const path = await newHumPath(platform.files, 'wav');
     try {
-      advance(0);
+      reportProgress(0);
       const frames = await importSong(platform, picked, path, signal);
       const hum = await readMelody(
         path,
         { kind: 'import', name, frames },
-        advance,
+        reportProgress,
       );
-      advance(1);
+      reportProgress(1);
       editDraft({ hum });
-    } catch (error) {
+    } catch (importError) {
       discardHumFile(platform.files, path);
       if (!signal.aborted) {
-        throw error;
+        throw importError;
       }
     }
   }
@@ -57,7 +60,8 @@ export function useImport(): Import {
     async mutationFn() {
       const { signal } = (attempt.current = new AbortController());
       const picked = await platform.documents.pick('audio');
-      await (picked && read(picked, signal).finally(picked.release));
+      await (picked &&
+        importPickedFile(picked, signal).finally(picked.release));
     },
     onSettled: () => setReading(undefined),
   });

@@ -3,6 +3,7 @@ import { mean, median } from '../../arithmetic';
 import { cutTrack, type MelodyTrack } from './melodyTrack';
 import type { Frames, PitchTrack } from './pitchTrack';
 import { SLOT, type Lead, type Stretch } from './stretches';
+import { removeVibrato } from './vibrato';
 
 /** A larger step between adjacent frames starts a new contour. */
 const MAX_CONTOUR_STEP_SEMITONES = 1.5;
@@ -49,7 +50,9 @@ export function isolateMelody(
   stretch: Stretch,
 ): PitchTrack {
   const excerpt = cutTrack(track, stretch);
-  return stretch.sung
-    ? removeAccompaniment(excerpt, leads.slice(stretch.from / SLOT))
-    : excerpt;
+  return removeVibrato(
+    stretch.sung
+      ? removeAccompaniment(excerpt, leads.slice(stretch.from / SLOT))
+      : excerpt,
+  );
 }

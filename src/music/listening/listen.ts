@@ -15,7 +15,6 @@ import { findPlateaus, type Plateau } from './plateaus';
 import { findRhythm } from './pulse';
 import { mendedPitches } from './slips';
 import { findTuning } from './tuning';
-import { removeVibrato } from './vibrato';
 
 const SILENT_DB = -60;
 /** Of the frames within this of the loudest, a tune gives a pitch to at least this share. */
@@ -72,8 +71,7 @@ export function* hearNotes(track: PitchTrack): Work<TimedNote[]> {
   return asHeard(yield* findPlateaus(track), track.pitches.length);
 }
 
-export function* transcribeTune(rawTrack: PitchTrack): Work<TuneReading> {
-  const track = removeVibrato(rawTrack);
+export function* transcribeTune(track: PitchTrack): Work<TuneReading> {
   const plateaus = yield* findPlateaus(track);
   const notes = yield* findNotes(track, plateaus);
   refuseUnlessTune(track, notes);
