@@ -7,6 +7,7 @@ import { findStyle } from '../styles/catalogue';
 import type { MelodyManner, Style } from '../styles/style';
 import type { Work } from '../work';
 import type { Metre } from './metre';
+import { pronounceLines } from './pronounceLines';
 
 export type Lyric = Omit<Line, 'notes'> & {
   /** The index of the word that ends the name, brand or line given as the format's answer, or -1. */
@@ -92,16 +93,15 @@ export function* readStanzas(
   pronouncer: Pronouncer,
 ): Work<Stanza[]> {
   const { passages } = proposal;
-  const findName = nameFinder(
-    proposal,
-    passages.flatMap(({ lines }) => lines),
-  );
+  const allLines = passages.flatMap(({ lines }) => lines);
+  const findName = nameFinder(proposal, allLines);
+  const wordsByLine = yield* pronounceLines(allLines, pronouncer);
   const stanzas: Stanza[] = [];
-  // A passage with nothing to sing, such as a row of stars, joins its neighbour.
+  // A passage without words, such as a row of asterisks, is merged into an adjacent one.
   let lyrics: Lyric[] = [];
   for (const { kind, lines } of passages) {
     for (const text of lines.filter(line => line.trim())) {
-      const words = pronouncer.words(text);
+      const words = wordsByLine.get(text)!;
       lyrics.push({ text, words, featured: findName(words) });
       yield;
     }
