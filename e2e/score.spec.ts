@@ -32,6 +32,15 @@ test('the score scrolls to keep the cursor visible during playback', async ({
   await expect(getCursor(app)).toBeInViewport();
 });
 
+test('the score follows a seek while paused', async ({ app, home }) => {
+  await openScore(app, home);
+  for (let lineIndex = 0; lineIndex < 4; lineIndex++) {
+    await app.press('Next line');
+  }
+  await expect(getBar(app, 1)).not.toBeInViewport();
+  await expect(getCursor(app)).toBeInViewport();
+});
+
 test('tapping a bar plays from its start', async ({ app, home }) => {
   const { score } = await openScore(app, home);
   const barSec = (60 * score.beatsPerBar) / score.tempo;

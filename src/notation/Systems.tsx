@@ -6,12 +6,12 @@ import { FlatList } from 'react-native';
 import { useTiles, type Drawing } from '../motion/useTiles';
 import { secondsAt } from '../music/score/time';
 import { player } from '../player/playerStore';
-import { useFollowedList } from '../player/useFollowedList';
 import type { WholeSong } from '../storage/records';
 import { usePalette } from '../theme/palette';
 import { Ink } from './Ink';
-import { rowAt, type Row, type Scroll } from './rows';
+import type { Scroll } from './rows';
 import { SystemRow } from './SystemRow';
+import { useAutoScroll } from './useAutoScroll';
 
 /** How many windows' worth of systems are kept mounted, and how many are mounted at a time. */
 const WINDOWS_MOUNTED = 5;
@@ -42,8 +42,8 @@ export function Systems({ song, scroll }: Props): ReactElement {
     }),
     [scroll, ink],
   );
-  const tiles = useTiles(drawing);
-  const following = useFollowedList<Row>(seconds => rowAt(scroll, seconds));
+  const tileProps = useTiles(drawing);
+  const autoScrollProps = useAutoScroll(scroll);
   const playFrom = useCallback(
     (beat: number) => {
       player.play(song);
@@ -54,8 +54,8 @@ export function Systems({ song, scroll }: Props): ReactElement {
 
   return (
     <FlatList
-      {...tiles}
-      {...following}
+      {...tileProps}
+      {...autoScrollProps}
       role="region"
       aria-label={t('notation.score')}
       data={rows}
