@@ -11,10 +11,10 @@ import { ROUNDING_BEATS } from './steps';
 /** The velocity of a plain stroke. The few who play a breakdown have to carry it. */
 const VELOCITIES: Record<Energy, number> = {
   0: 0.7,
-  1: 0.66,
+  1: 0.63,
   2: 0.69,
   3: 0.75,
-  4: 0.8,
+  4: 0.81,
 };
 /** The velocity that a phrase gains on its way into a bigger one. */
 const SWELL = 0.06;
