@@ -41,7 +41,11 @@ export function* playSolo(
   const beats = bars * metre.beatsPerBar;
   const phraseBeats =
     Math.min(bars, barsNear(metre, SOLO_PHRASE_SEC)) * metre.beatsPerBar;
-  const feet = [random.pick(SOLO_FEET), random.pick(SOLO_FEET)];
+  // `fitRhythm` needs one grid step per note, and a slow or swung phrase has few.
+  const maxNoteCount = 1 + Math.floor((phraseBeats - grid.tail) / grid.step);
+  const feet = [random.pick(SOLO_FEET), random.pick(SOLO_FEET)].map(pattern =>
+    pattern.slice(-maxNoteCount),
+  );
   const phrases = Array.from({ length: beats / phraseBeats }, (_, index) => ({
     beat: index * phraseBeats,
     beats: phraseBeats,
