@@ -1,7 +1,7 @@
 /** The song's waveform, inked in as far as it has played. It is dragged, tapped or adjusted to move through the song. */
-import { Canvas, Group, Path, Rect, Skia } from '@shopify/react-native-skia';
+import { Canvas, Path, Skia } from '@shopify/react-native-skia';
 import type { SkPath } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import {
 import { mean } from '../arithmetic';
 import { useSize } from '../motion/useSize';
 import { SIZE, SPACE, STROKE } from '../theme/measures';
-import { usePalette } from '../theme/palette';
+import { themedStyles, usePalette } from '../theme/palette';
 import { clockTime } from '../ui/figures';
 import { player, usePlayer } from './playerStore';
 
@@ -57,6 +57,53 @@ function drawBars(levels: number[], width: number): SkPath {
   return bars.build();
 }
 
+/** Memoized, so playback never redraws the canvas. */
+const Bars = memo(function WaveformBars({
+  levels,
+  width,
+}: {
+  levels: number[];
+  width: number;
+}): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Canvas style={styles.canvas}>
+      <Path
+        path={drawBars(levels, width)}
+        color={palette.ink}
+        style="stroke"
+        strokeWidth={STROKE.pen}
+      />
+    </Canvas>
+  );
+});
+
+/** A line at the playback position, followed by an overlay that dims the unplayed bars. */
+function Cursor({
+  durationSec,
+  width,
+}: {
+  durationSec: number;
+  width: number;
+}): ReactElement {
+  const styles = useStyles();
+  const translateX = usePlayer(state =>
+    Math.round((state.positionSec / durationSec) * (width - STROKE.bold)),
+  );
+  return (
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.cursor,
+        { transform: [{ translateX }] },
+      ]}
+    >
+      <View style={styles.overlay} />
+    </View>
+  );
+}
+
 export function Waveform({
   levels,
   durationSec,
@@ -65,25 +112,22 @@ export function Waveform({
   durationSec: number;
 }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const styles = useStyles();
   const [{ width }, onLayout] = useSize();
-  const bars = useMemo(() => drawBars(levels, width), [levels, width]);
   const second = usePlayer(state => Math.floor(state.positionSec));
-  const cursor = usePlayer(state =>
-    Math.round((state.positionSec / durationSec) * (width - STROKE.pen)),
-  );
 
-  const secondsAt = ({ x }: { x: number }): number => (x / width) * durationSec;
+  const getSeconds = ({ x }: { x: number }): number =>
+    (x / width) * durationSec;
   const gesture = useCompetingGestures(
     usePanGesture({
       runOnJS: true,
       minDistance: SPACE.xs,
-      onUpdate: event => player.scrub(secondsAt(event)),
-      onDeactivate: event => player.seek(secondsAt(event)),
+      onUpdate: event => player.scrub(getSeconds(event)),
+      onDeactivate: event => player.seek(getSeconds(event)),
     }),
     useTapGesture({
       runOnJS: true,
-      onActivate: event => player.seek(secondsAt(event)),
+      onActivate: event => player.seek(getSeconds(event)),
     }),
   );
 
@@ -107,33 +151,22 @@ export function Waveform({
         }
         onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
         onLayout={onLayout}
+        style={styles.frame}
       >
-        <Canvas style={styles.canvas}>
-          <Path
-            path={bars}
-            color={palette.tertiary}
-            style="stroke"
-            strokeWidth={STROKE.outline}
-          />
-          <Group clip={{ x: 0, y: 0, width: cursor, height: HEIGHT }}>
-            <Path
-              path={bars}
-              color={palette.ink}
-              style="stroke"
-              strokeWidth={STROKE.bold}
-            />
-          </Group>
-          <Rect
-            x={cursor}
-            y={0}
-            width={STROKE.pen}
-            height={HEIGHT}
-            color={palette.ink}
-          />
-        </Canvas>
+        <Bars levels={levels} width={width} />
+        <Cursor durationSec={durationSec} width={width} />
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ canvas: { height: HEIGHT } });
+const useStyles = themedStyles(palette => ({
+  frame: { overflow: 'hidden' },
+  canvas: { height: HEIGHT },
+  cursor: {
+    borderLeftWidth: STROKE.bold,
+    borderColor: palette.ink,
+    pointerEvents: 'none',
+  },
+  overlay: { flex: 1, backgroundColor: palette.paper, opacity: 0.55 },
+}));
