@@ -37,10 +37,11 @@ export const SongRow = memo(function RowOfSong({
     state.track?.id === id ? state.status : undefined,
   );
   const longPress = useLongPressGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: () => onCommand('menu', song),
   });
-  const mark = status && t(status === 'playing' ? 'row.playing' : 'row.paused');
+  const statusLabel =
+    status && t(status === 'playing' ? 'row.playing' : 'row.paused');
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       <Row
@@ -50,7 +51,7 @@ export const SongRow = memo(function RowOfSong({
           ...particulars(song),
           ...(versionCount > 1 ? [t('versions', { count: versionCount })] : []),
         ]}
-        spokenState={mark}
+        spokenState={statusLabel}
         onPress={() => onCommand(status ? 'open' : 'play', song)}
         accessibilityHint={t(status ? 'row.opens' : 'row.plays')}
         accessibilityActions={MENU_ITEMS.map(({ name }) => ({
@@ -71,11 +72,11 @@ export const SongRow = memo(function RowOfSong({
           </>
         }
       >
-        {mark && (
+        {statusLabel && (
           <View style={styles.mark}>
             <Icon name="wave" size={SIZE.smallIcon} />
             <Text type="caps" style={styles.words}>
-              {t('row.open', { mark })}
+              {t('row.open', { mark: statusLabel })}
             </Text>
             <Icon name="forward" size={SIZE.smallIcon} />
           </View>

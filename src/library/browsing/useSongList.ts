@@ -20,6 +20,7 @@ export const SONG_LIST = {
   maxToRenderPerBatch: 3,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
+  strictMode: true,
   onEndReachedThreshold: 2,
 } as const;
 
