@@ -3,6 +3,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { handleRefusedPlays } from './devices';
+import { addIdleCallbackTimeout } from './idleCallbacks';
 
 const FONTS = import.meta.glob<string>('../../../assets/fonts/*.ttf', {
   eager: true,
@@ -16,6 +17,7 @@ async function loadFont([file, url]: [string, string]): Promise<void> {
 }
 
 handleRefusedPlays();
+addIdleCallbackTimeout();
 Promise.all([
   LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
   ...Object.entries(FONTS).map(loadFont),
