@@ -25,27 +25,33 @@ const LAST_CHORUS: Choir = [
   { gainDb: -13, pan: -0.5, lateSec: 0.011, formantScale: 0.97, side: 'below' },
 ];
 
-const HALF_POWER_DB = -3;
+/** Twice the singers add 3 dB. The further decibel offsets their denser masking of the lead. */
+const DOUBLING_GAIN_DB = -4;
 const PARTNER = { lateSec: 0.007, formantScale: 0.975 };
 
-/** Each singer gains a partner across the stage. The choir grows no louder, so the words stay as clear. */
-function doubled(choir: Choir): Choir {
-  const partners = choir.map(singer => ({
+/** Pans each singer further from the lead, and adds a partner on the opposite side. */
+function doubleChoir(choir: Choir): Choir {
+  const singers = choir.map(singer => ({
+    ...singer,
+    gainDb: singer.gainDb + DOUBLING_GAIN_DB,
+    pan: Math.sign(singer.pan) * Math.sqrt(Math.abs(singer.pan)),
+  }));
+  const partners = singers.map(singer => ({
     ...singer,
     pan: -singer.pan,
     lateSec: singer.lateSec + PARTNER.lateSec,
     formantScale: singer.formantScale * PARTNER.formantScale,
   }));
-  return [...choir, ...partners].map(singer => ({
-    ...singer,
-    gainDb: singer.gainDb + HALF_POWER_DB,
-  }));
+  return [...singers, ...partners];
 }
 
 export const CHOIRS: Record<Quality, { chorus: Choir; lastChorus: Choir }> = {
   light: { chorus: [], lastChorus: [] },
   standard: { chorus: CHORUS, lastChorus: LAST_CHORUS },
-  quality: { chorus: doubled(CHORUS), lastChorus: doubled(LAST_CHORUS) },
+  quality: {
+    chorus: doubleChoir(CHORUS),
+    lastChorus: doubleChoir(LAST_CHORUS),
+  },
 };
 
 /** The words are left to the lead. */

@@ -155,17 +155,35 @@ test('only choruses have backing, the last has most, and Light has none', () => 
   );
 });
 
-test('Quality has twice the backing singers, each with a take of their own, and is no louder', () => {
+describe('compared with Standard, the Quality choir', () => {
   const [standard, quality] = ['standard', 'quality'].map(
     level => clipsOf(song, level).at(-1).clip.backing,
   );
-  const power = parts =>
-    parts.reduce((sum, { gainDb }) => sum + 10 ** (gainDb / 10), 0);
-  expect(new Set(quality.map(({ seed }) => seed)).size).toBe(
-    2 * standard.length,
-  );
-  expect(power(quality)).toBeCloseTo(power(standard), 2);
+
+  test('has twice as many distinct takes', () => {
+    expect(new Set(quality.map(({ seed }) => seed)).size).toBe(
+      2 * standard.length,
+    );
+  });
+
+  test('is 1 dB quieter', () => {
+    const getLevelDb = parts =>
+      10 *
+      Math.log10(
+        parts.reduce((power, { gainDb }) => power + 10 ** (gainDb / 10), 0),
+      );
+    expect(getLevelDb(quality) - getLevelDb(standard)).toBeCloseTo(-1, 1);
+  });
 });
+
+test.each(['standard', 'quality'])(
+  'the lead in %s equals the lead in light',
+  quality => {
+    const getLeads = level =>
+      clipsOf(song, level).map(({ clip }) => ({ ...clip, backing: [] }));
+    expect(getLeads(quality)).toEqual(getLeads('light'));
+  },
+);
 
 test.each([
   ['a third above', 'Am', 69, 84, 72],
