@@ -2,7 +2,7 @@
 import { FILLS } from '../../library/fills';
 import { DOO_WOP_HARMONY } from '../../library/harmonies/dooWop';
 import { answers, lead, PLAYERS } from '../../library/players';
-import { BACKBEAT, HELD, SOFT_BACKBEAT } from '../../library/rhythms';
+import { BACKBEAT, HELD } from '../../library/rhythms';
 import { KITS, SOUNDS } from '../../library/sounds';
 import type { Style } from '../../style';
 
