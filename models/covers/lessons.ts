@@ -15,7 +15,7 @@ import { createRandom, type Random } from '../../src/music/random';
 import type { Placed } from '../../src/music/score/placed';
 import { MOODS } from '../../src/music/score/proposal';
 import type { Score } from '../../src/music/score/score';
-import { perform } from '../../src/music/singer/perform';
+import { createVocalClips } from '../../src/music/singer/perform';
 import { VOICES } from '../../src/music/singer/voices';
 import { STYLES } from '../../src/music/styles/catalogue';
 import { runInSlices } from '../../src/music/work';
@@ -83,7 +83,7 @@ async function renderLesson(seed: number, folder: string): Promise<void> {
     {
       ...whole,
       vocals: await record(
-        await runInSlices(perform(score, quality)),
+        await runInSlices(createVocalClips(score, quality)),
         (clip, file) => engine.sing(restyle(clip), file),
       ),
       band: await record(

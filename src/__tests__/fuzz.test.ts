@@ -21,7 +21,7 @@ import {
   MOODS,
   SECTION_KINDS,
 } from '../music/score/proposal';
-import { perform } from '../music/singer/perform';
+import { createVocalClips } from '../music/singer/perform';
 import { findStyle } from '../music/styles/catalogue';
 import { Problem } from '../problem';
 import { readLink, WAYS } from '../surfaces/link';
@@ -155,7 +155,7 @@ describe('a mutated song.json that is accepted', () => {
   });
 
   test.each([
-    ['sung', score => runAtOnce(perform(score, 'light'))],
+    ['sung', score => runAtOnce(createVocalClips(score, 'light'))],
     ['arranged', score => runAtOnce(arrange(score, 'light'))],
     ['written as ABC', score => runAtOnce(writeAbc(score))],
     ['written as LRC', writeLrc],

@@ -4,7 +4,7 @@ import { withText } from '../create/lyrics/stanzas';
 import { orderOf } from '../create/order';
 import { writeScore } from '../generation/makeSong';
 import { runAtOnce } from '../music/composer/runAtOnce';
-import { perform } from '../music/singer/perform';
+import { createVocalClips } from '../music/singer/perform';
 
 const CHORUS = `Carry the lantern over the water
 Don't let it fall before we're there
@@ -43,7 +43,7 @@ async function describeAudio(lyrics) {
       ...section,
       lines: section.lines.map(line => line.notes),
     })),
-    vocals: runAtOnce(perform(score, 'light')),
+    vocals: runAtOnce(createVocalClips(score, 'light')),
   };
 }
 

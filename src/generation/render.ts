@@ -8,7 +8,7 @@ import { cutIntoClips } from '../music/arranger/clips';
 import type { Placed } from '../music/score/placed';
 import type { Quality } from '../music/score/proposal';
 import type { Score } from '../music/score/score';
-import { perform } from '../music/singer/perform';
+import { createVocalClips } from '../music/singer/perform';
 import { runInSlices } from '../music/work';
 import { requirePack, usingPack } from '../packs/using';
 import type { Engine, Master, Mix } from '../platform/engine';
@@ -67,7 +67,7 @@ async function renderAndMixClips(
     return renderClips('playing', bandWithin(window, bandClips), engine.play);
   }
 
-  const vocalClips = await runInSlices(perform(score, quality));
+  const vocalClips = await runInSlices(createVocalClips(score, quality));
   // This thread arranges the band while the engine's threads render the vocals.
   const [vocals, band] = await waitForAll([
     renderClips('singing', vocalsWithin(window, vocalClips), engine.sing),

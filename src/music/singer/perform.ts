@@ -93,14 +93,16 @@ function choirFor(score: Score, section: Section, quality: Quality): Choir {
   return CHOIRS[quality][more ? 'chorus' : 'lastChorus'];
 }
 
-export function* perform(
+export function* createVocalClips(
   score: Score,
   quality: Quality,
 ): Work<Placed<VocalClip>[]> {
   const voice = findVoice(score.voiceId);
   const manner = findStyle(score.styleId)?.vocal;
   if (!voice || !manner) {
-    throw new Error(`No singer ${score.voiceId} or style ${score.styleId}`);
+    throw new Error(
+      `Unknown voiceId "${score.voiceId}" or styleId "${score.styleId}"`,
+    );
   }
   const clips: Placed<VocalClip>[] = [];
   for (const section of score.sections) {

@@ -6,12 +6,12 @@ import type { Quality } from '../../score/proposal';
 import type { Score, SungNote } from '../../score/score';
 import { secondsAt } from '../../score/time';
 import { harmonise } from '../harmonise';
-import { perform } from '../perform';
+import { createVocalClips } from '../perform';
 import type { Phrase } from '../vocalClip';
 
 const song = composeScore();
 const clipsOf = (score: Score, quality: Quality = 'standard') =>
-  runAtOnce(perform(score, quality));
+  runAtOnce(createVocalClips(score, quality));
 const spelling = (phrase: Phrase) =>
   phrase.tokens.map(token => token.symbol).join('');
 

@@ -15,7 +15,7 @@ import { english } from '../../lyrics/english/english';
 import { withVoice } from '../../score/instrumental';
 import { TEMPO } from '../../score/limits';
 import { secondsAt } from '../../score/time';
-import { perform } from '../../singer/perform';
+import { createVocalClips } from '../../singer/perform';
 import { findVoice } from '../../singer/voices';
 import { STYLES } from '../../styles/catalogue';
 import { lyricsOf } from '../newLyrics';
@@ -148,7 +148,7 @@ test('any chain of versions keeps the rules of a Score and the promise of each k
           changed(sung, { kind: 'workshop', lyrics: lyricsOf(sung) }),
         ).toEqual(sung);
         expect(runAtOnce(arrange(score, 'light')).parts).not.toEqual([]);
-        expect(runAtOnce(perform(score, 'light')).length === 0).toBe(
+        expect(runAtOnce(createVocalClips(score, 'light')).length === 0).toBe(
           'asSung' in score,
         );
       },

@@ -12,7 +12,7 @@ import { arrange } from '../../arranger/arrange';
 import { runAtOnce } from '../../composer/runAtOnce';
 import { english } from '../../lyrics/english/english';
 import { secondsAt } from '../../score/time';
-import { perform } from '../../singer/perform';
+import { createVocalClips } from '../../singer/perform';
 import { STYLES } from '../../styles/catalogue';
 import { linesOf } from '../lineEdit';
 import { fitLines, lyricsOf } from '../newLyrics';
@@ -113,7 +113,7 @@ describe('an instrumental', () => {
   });
 
   test('has no lead or backing vocal clips', () => {
-    expect(runAtOnce(perform(instrumental, 'quality'))).toEqual([]);
+    expect(runAtOnce(createVocalClips(instrumental, 'quality'))).toEqual([]);
   });
 
   test('has instrumental variations', () => {
