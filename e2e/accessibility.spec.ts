@@ -10,62 +10,68 @@ for (const { name, fontScale, options } of LOOKS) {
     test.use(options);
 
     test(name, async ({ app, page }, info) => {
-      const inspect = inspector(page, info);
+      const inspectScreen = inspector(page, info);
 
       await page.goto(`/?fontScale=${fontScale}`);
       await expect(page.getByText('No songs yet')).toBeVisible();
-      await inspect('empty');
+      await inspectScreen('empty');
       await app.create(
         'A lullaby for my niece Mia, who loves the sea',
         'Source',
       );
-      await inspect('source');
+      await inspectScreen('source');
       await app.advance('Source', 'Format');
-      await inspect('format');
+      await inspectScreen('format');
       await app.advance('Format', 'Music');
-      await inspect('music');
+      await inspectScreen('music');
       await app.option('Light').click();
-      await inspect('quality');
+      await inspectScreen('quality');
       const releaseLyrics = await holdCalls(page, /languageModel\.ask/, {
         after: 2,
       });
       await app.advance('Music', 'Lyrics');
-      await inspect('proposing');
+      await inspectScreen('proposing');
       await releaseLyrics();
       await expect(app.button('Another angle')).toBeVisible();
-      await inspect('proposed');
+      await inspectScreen('proposed');
       await app.option('Step-by-step').click();
-      await inspect('step-by-step');
+      await inspectScreen('step-by-step');
       await app.option('Paste poem').click();
       await app.field('Your poem').fill(POEM);
       await app.button('Section 2: Chorus').scrollIntoViewIfNeeded();
-      await inspect('poem');
+      await inspectScreen('poem');
       await app.advance('Lyrics', 'Proposal');
       await app.field('Title').fill('Harbour Lantern');
       await app.field('Title').blur();
-      await inspect('proposal');
+      await inspectScreen('proposal');
       await app.press(/^Style: /);
-      await inspect('styles');
+      await inspectScreen('styles');
       await app.press('Close');
+      // Closing the sheet restores focus, which scrolls the page.
+      await expect(app.button(/^Style: /)).toBeFocused();
       await app.field('Tempo').fill('300');
       await app.press('Generate');
       await expect(app.alert()).toBeInViewport();
-      await inspect('refused');
+      await inspectScreen('refused');
       await app.field('Tempo').fill('');
 
-      const mend = await failCalls(page, /engine\.sing/, 'The disk is full');
+      const restoreEngine = await failCalls(
+        page,
+        /engine\.sing/,
+        'ENOSPC: no space left on device',
+      );
       const releaseMix = await holdCalls(page, /engine\.mix/);
       await app.press('Generate');
       await expect(app.button('Try again')).toBeVisible(LONG_TIMEOUT);
-      await inspect('failed');
-      mend();
+      await inspectScreen('failed');
+      restoreEngine();
       await app.press('Try again');
       await expect(page.getByText('Mixing')).toBeVisible(LONG_TIMEOUT);
-      await inspect('generating');
+      await inspectScreen('generating');
       await app.setVisibility('hidden');
-      await inspect('paused');
+      await inspectScreen('paused');
       await app.press('Back');
-      await inspect('unfinished');
+      await inspectScreen('unfinished');
       await app.press(/^Harbour Lantern, Paused/);
       await app.press('Resume');
       await releaseMix();
@@ -73,13 +79,13 @@ for (const { name, fontScale, options } of LOOKS) {
       await app.lyrics().nth(1).click();
       await expect(app.sungWord()).toBeVisible();
       await app.press('Pause');
-      await inspect('song');
+      await inspectScreen('song');
       await app.press('Back');
       await app.create('A birthday song for Sam', 'Source');
       await app.press('Back');
-      await inspect('library');
+      await inspectScreen('library');
       await app.press('Create');
-      await inspect('question');
+      await inspectScreen('question');
     });
   });
 }
