@@ -1,6 +1,12 @@
 // @ts-check
 /** Every check, quickest first. `node scripts/check.mjs lint types` runs only those. */
+import path from 'node:path';
 import { listSources, run } from './shell.mjs';
+
+/** Each directory is its own import root, so mypy checks them separately. */
+const PYTHON_DIRECTORIES = [
+  ...new Set(listSources('*.py').map(file => path.dirname(file))),
+];
 
 /** @type {Record<string, string[][]>} */
 const CHECKS = {
@@ -19,11 +25,11 @@ const CHECKS = {
   types: [
     ['npx', 'tsc'],
     ['npx', 'tsc', '--project', 'tsconfig.desktop.json'],
-    [
+    ...PYTHON_DIRECTORIES.map(directory => [
       'build/python/bin/mypy',
       '--ignore-missing-imports',
-      ...listSources('*.py'),
-    ],
+      directory,
+    ]),
   ],
   engine: [
     [
