@@ -5,7 +5,7 @@ import path from 'node:path';
 import { openDatabase } from '../desktop/database';
 import type { Score } from '../src/music/score/score';
 import type { Statement } from '../src/platform/database';
-import { songFolder } from '../src/storage/folders';
+import { getSongDirectory } from '../src/storage/directories';
 import { insertSong, openLibrary } from '../src/storage/library';
 import type { Song, WholeSong } from '../src/storage/records';
 import { migrate } from '../src/storage/schema';
@@ -39,9 +39,9 @@ export async function copySongs(
   const original = await library.getSong((await library.listSongs())[0].id);
   const songs = copies.map(({ lines, ...copy }, index): WholeSong => {
     const { id = randomUUID(), groupId = id, title = original.title } = copy;
-    fs.mkdirSync(path.join(home, songFolder(id)), { recursive: true });
+    fs.mkdirSync(path.join(home, getSongDirectory(id)), { recursive: true });
     const link = (file: string): string => {
-      const linked = `${songFolder(id)}/${path.basename(file)}`;
+      const linked = `${getSongDirectory(id)}/${path.basename(file)}`;
       fs.linkSync(path.join(from, file), path.join(home, linked));
       return linked;
     };

@@ -1,7 +1,10 @@
 /** The library's repositories on real SQLite and files. Each file holds only its own path, since nothing here plays it. */
 import { openDatabase } from '../desktop/database';
 import { openFiles } from '../desktop/files';
-import { songFolder, sourceFolder } from '../src/storage/folders';
+import {
+  getSongDirectory,
+  getSourceDirectory,
+} from '../src/storage/directories';
 import { openJobRecords } from '../src/storage/jobRecords';
 import { openLibrary } from '../src/storage/library';
 import { openPlaylists } from '../src/storage/playlists';
@@ -54,7 +57,7 @@ export async function openShelves() {
       : {
           source: {
             kind: 'photo',
-            mediaPath: await write(sourceFolder(id), 'photo.jpg'),
+            mediaPath: await write(getSourceDirectory(id), 'photo.jpg'),
           },
         };
     const job = {
@@ -74,8 +77,8 @@ export async function openShelves() {
       parentId: parent?.id ?? null,
       groupId: parent?.groupId ?? id,
       sourceId: parent?.sourceId ?? id,
-      audioPath: await write(songFolder(id), 'song.flac'),
-      coverPath: await write(songFolder(id), 'cover.jpg'),
+      audioPath: await write(getSongDirectory(id), 'song.flac'),
+      coverPath: await write(getSongDirectory(id), 'cover.jpg'),
       createdAt: ++clock,
       ...changes,
     };

@@ -17,7 +17,7 @@ import { Problem } from '../../src/problem';
 import { suggestIdea, type IdeaRequest } from '../../src/writing/idea';
 import { openLanguageModel } from '../languageModel/languageModel';
 import { wholeNumber } from './options';
-import { openParent } from './parentFolder';
+import { openParent } from './parentDirectory';
 import { openSongDirectory } from './songDirectory';
 
 type Options = {

@@ -11,7 +11,7 @@ import { openFiles } from '../files';
 import { makeScratchFolderFor } from '../scratch';
 import { openTranscoder } from '../transcoder';
 import { choice } from './options';
-import { openParent } from './parentFolder';
+import { openParent } from './parentDirectory';
 
 const AUDIO = ['flac', 'wav', 'm4a'] as const;
 const KINDS = [...AUDIO, 'pdf', 'abc', 'midi', 'lrc', ...STEMS] as const;

@@ -6,7 +6,7 @@ import { STYLES } from '../../src/music/styles/catalogue';
 import type { Change } from '../../src/music/versions/change';
 import { Problem } from '../../src/problem';
 import { choice, readLyrics, wholeNumber } from './options';
-import { openParent } from './parentFolder';
+import { openParent } from './parentDirectory';
 import { openSongDirectory } from './songDirectory';
 
 const KINDS = [

@@ -10,7 +10,7 @@ import {
 import { labelOf } from '../exports/label';
 import type { Task } from '../exports/task';
 import type { Score } from '../music/score/score';
-import { songFolder } from '../storage/folders';
+import { getSongDirectory } from '../storage/directories';
 import {
   adoptCopy,
   audioPathOf,
@@ -22,7 +22,7 @@ import { sweep, type Stores } from '../storage/trash';
 export const COMPRESSING_FOLDER = 'compressing';
 
 const scratchOf = (id: string): string => `${COMPRESSING_FOLDER}/${id}`;
-const copyOf = (id: string): string => `${songFolder(id)}/song.m4a`;
+const copyOf = (id: string): string => `${getSongDirectory(id)}/song.m4a`;
 
 async function settle({ database, files }: Stores, id: string): Promise<void> {
   if ((await audioPathOf(database, id)) !== copyOf(id)) {
@@ -62,7 +62,7 @@ export async function compressSong(
       { flac, durationSec, label, scratch, m4a },
       task,
     );
-    const sizes = await files.sizes(songFolder(id));
+    const sizes = await files.sizes(getSongDirectory(id));
     await adoptCopy(database, song, m4a);
     await sweep(platform);
     const isReplaced = (await audioPathOf(database, id)) === m4a;

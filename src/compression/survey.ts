@@ -2,7 +2,7 @@
 import { sum } from '../arithmetic';
 import { AAC_BYTES_PER_SEC } from '../exports/aac';
 import { PACKS_FOLDER } from '../packs/folders';
-import { songFolder, sourceFolder } from '../storage/folders';
+import { getSongDirectory, getSourceDirectory } from '../storage/directories';
 import { listCompressible, type LosslessSong } from '../storage/losslessSongs';
 import type { Stores } from '../storage/trash';
 
@@ -13,8 +13,8 @@ export const USES = ['songs', 'sources', 'packs', 'other'] as const;
 export type Use = (typeof USES)[number];
 
 const PREFIXES: Record<Use, string> = {
-  songs: songFolder(''),
-  sources: sourceFolder(''),
+  songs: getSongDirectory(''),
+  sources: getSourceDirectory(''),
   packs: `${PACKS_FOLDER}/`,
   other: '',
 };

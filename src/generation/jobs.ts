@@ -6,7 +6,11 @@ import { describeError } from '../i18n';
 import type { Score } from '../music/score/score';
 import { Problem } from '../problem';
 import { toStorageProblem } from '../storage/errors';
-import { checkpointFolder, songFolder, sourceFolder } from '../storage/folders';
+import {
+  getCheckpointDirectory,
+  getSongDirectory,
+  getSourceDirectory,
+} from '../storage/directories';
 import type { JobRecords, JobStatus, MediaCopy } from '../storage/jobRecords';
 import type { Library } from '../storage/library';
 import { isVersion } from '../storage/orders';
@@ -47,7 +51,7 @@ function relocateMedia(
     return { order };
   }
   const sourcePath = order.source.mediaPath;
-  const targetPath = `${sourceFolder(songId)}/${sourcePath.split('/').pop()}`;
+  const targetPath = `${getSourceDirectory(songId)}/${sourcePath.split('/').pop()}`;
   return {
     order: { ...order, source: { ...order.source, mediaPath: targetPath } },
     mediaCopy: { sourcePath, targetPath },
@@ -57,7 +61,8 @@ function relocateMedia(
 /** The engine's read errors name the file that is missing or corrupt. */
 function describeJobError(error: unknown, jobId: string): string {
   const isCheckpointError =
-    String(error).includes(checkpointFolder(jobId)) && !toStorageProblem(error);
+    String(error).includes(getCheckpointDirectory(jobId)) &&
+    !toStorageProblem(error);
   return describeError(
     isCheckpointError ? new Problem('generation.checkpointDamaged') : error,
   );
@@ -127,8 +132,8 @@ export async function openJobs(
       updateJob(id, { score });
       await requireSpaceForSong(files, score.durationSec * (1 - job.progress));
       const destination = {
-        folder: songFolder(job.songId),
-        checkpoint: checkpointFolder(id),
+        folder: getSongDirectory(job.songId),
+        checkpoint: getCheckpointDirectory(id),
       };
       const song = await production.record(score, destination, watcher);
       if (getJob(id).state !== 'cancelled') {
@@ -205,7 +210,7 @@ export async function openJobs(
       updateJob(id, { stage: 'composing', progress: 0, error: null });
       // A corrupt checkpoint may have caused the failure.
       await Promise.all([
-        runExclusive(() => files.remove(checkpointFolder(id))),
+        runExclusive(() => files.remove(getCheckpointDirectory(id))),
         enqueueJob(id),
       ]);
     },

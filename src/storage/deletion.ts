@@ -1,7 +1,7 @@
 /** Deleting songs: one transaction drops their rows and lists their files, and then the files go. */
 import type { Statement } from '../platform/database';
 import { Problem } from '../problem';
-import { songFolder, sourceFolder } from './folders';
+import { getSongDirectory, getSourceDirectory } from './directories';
 import { PARENT_IN_USE } from './schema';
 import { DROP_UNUSED_TAGS } from './tags';
 import { discard, sweep, type Stores } from './trash';
@@ -17,7 +17,7 @@ function deletion(id: string): Statement[] {
       [id],
     ],
     ['DELETE FROM songs WHERE id = ?', [id]],
-    discard(songFolder(id)),
+    discard(getSongDirectory(id)),
   ];
 }
 
@@ -34,7 +34,7 @@ export async function deleteSongs(
       ...ids.flatMap(deletion),
       [
         `INSERT OR IGNORE INTO trash SELECT ? || id ${UNUSED_SOURCES}`,
-        [sourceFolder('')],
+        [getSourceDirectory('')],
       ],
       [`DELETE ${UNUSED_SOURCES}`],
       DROP_UNUSED_TAGS,

@@ -1,5 +1,9 @@
 /** The repository of jobs. A job ends in one transaction, which also discards the files it no longer needs. */
-import { checkpointFolder, songFolder, sourceFolder } from './folders';
+import {
+  getCheckpointDirectory,
+  getSongDirectory,
+  getSourceDirectory,
+} from './directories';
 import { insertSong, joinGroup } from './library';
 import { isVersion } from './orders';
 import type { Job, WholeSong } from './records';
@@ -33,9 +37,11 @@ export function openJobRecords(stores: Stores): JobRecords {
   async function cancelJob({ id, songId }: JobIds): Promise<void> {
     await database.write([
       update('jobs', id, { state: 'cancelled', params: '{}' }),
-      ...[checkpointFolder(id), songFolder(songId), sourceFolder(songId)].map(
-        discard,
-      ),
+      ...[
+        getCheckpointDirectory(id),
+        getSongDirectory(songId),
+        getSourceDirectory(songId),
+      ].map(discard),
     ]);
     await sweep(stores);
   }
@@ -78,7 +84,7 @@ export function openJobRecords(stores: Stores): JobRecords {
         return;
       }
       try {
-        await files.makeFolder(sourceFolder(job.songId));
+        await files.makeFolder(getSourceDirectory(job.songId));
         await files.copy(mediaCopy.sourcePath, mediaCopy.targetPath);
         await database.write([update('jobs', job.id, { state: job.state })]);
       } catch (error) {
@@ -103,7 +109,7 @@ export function openJobRecords(stores: Stores): JobRecords {
             ]),
         // An ended job keeps none of the user's words.
         update('jobs', job.id, { state: 'done', progress: 1, params: '{}' }),
-        discard(checkpointFolder(job.id)),
+        discard(getCheckpointDirectory(job.id)),
       ]);
       await sweep(stores);
     },

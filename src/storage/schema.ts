@@ -4,7 +4,7 @@
  */
 import type { Database, Statement } from '../platform/database';
 import { Problem } from '../problem';
-import { SONGS_DIRECTORY } from './folders';
+import { SONGS_DIRECTORY } from './directories';
 import type { Stores } from './trash';
 
 /** The error for deleting a song that an unfinished job is making a version of. */

@@ -2,12 +2,13 @@
 
 export const SONGS_DIRECTORY = 'songs';
 
-export const songFolder = (songId: string): string =>
+export const getSongDirectory = (songId: string): string =>
   `${SONGS_DIRECTORY}/${songId}`;
 
 /** The photo or recording that a song came from. */
-export const sourceFolder = (sourceId: string): string => `sources/${sourceId}`;
+export const getSourceDirectory = (sourceId: string): string =>
+  `sources/${sourceId}`;
 
 /** The clips that a job has finished. */
-export const checkpointFolder = (jobId: string): string =>
+export const getCheckpointDirectory = (jobId: string): string =>
   `checkpoints/${jobId}`;
