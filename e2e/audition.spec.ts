@@ -56,23 +56,23 @@ for (const { name, fontScale, options } of LOOKS) {
       app,
       page,
     }, info) => {
-      const inspect = inspector(page, info);
+      const inspectScreen = inspector(page, info);
       await page.goto(`/?fontScale=${fontScale}`);
-      await holdCalls(page, /engine\./);
+      await holdCalls(page, /engine\.(sing|play|mix)/);
       await app.create('a song about a kite', 'Music');
       await app.press('Hear Soul');
-      await inspect('suggested');
+      await inspectScreen('suggested');
       await app.press(/^All \d+ styles/);
       const amapiano = page
         .getByRole('radiogroup', { name: 'African' })
         .getByRole('radio', { name: 'Amapiano' });
       await amapiano.scrollIntoViewIfNeeded();
-      await inspect('families');
+      await inspectScreen('families');
       await amapiano.click();
       await expect(page.getByRole('dialog')).toHaveCount(0);
       await expect(app.option('Amapiano')).toBeChecked();
       await app.option(/^Thrush/).click();
-      await inspect('singers');
+      await inspectScreen('singers');
     });
   });
 }
