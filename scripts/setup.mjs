@@ -2,6 +2,7 @@
 /** `npm run setup`: installs and builds whatever is missing. `--for-tests` adds what `npm test` needs. */
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { FOR_BUILDING, FOR_TESTING, installPrograms } from './programs.mjs';
 import { ROOT, run } from './shell.mjs';
 
@@ -26,11 +27,24 @@ function installOnce(folder, list, install) {
   }
 }
 
+/**
+ * Points node-gyp at the running Node's headers, so that addons match its ABI whatever npm's `nodedir` is.
+ * @returns {Record<string, string>}
+ */
+function getNodeHeaderEnvironment() {
+  const nodeDirectory = path.resolve(process.execPath, '../..');
+  const hasHeaders = existsSync(
+    path.join(nodeDirectory, 'include/node/node.h'),
+  );
+  return hasHeaders ? { npm_config_nodedir: nodeDirectory } : {};
+}
+
 installPrograms({ ...FOR_BUILDING, ...(forTests ? FOR_TESTING : {}) });
 installOnce('node_modules', 'package-lock.json', () =>
   run(['npm', 'ci', '--include=dev', '--loglevel=error'], {
     env: {
       ...process.env,
+      ...getNodeHeaderEnvironment(),
       NODE_LLAMA_CPP_SKIP_DOWNLOAD: 'true',
       ONNXRUNTIME_NODE_INSTALL: 'skip',
     },
